@@ -1,0 +1,16 @@
+const shared = {
+  roots: ['<rootDir>/src', '<rootDir>/tests'],
+  setupFilesAfterEnv: ['<rootDir>/tests/setup.js'],
+  moduleNameMapper: {
+    '^@/assets/(.*)$': '<rootDir>/assets/$1',
+    '^@/(.*)$': '<rootDir>/src/$1',
+  },
+};
+
+module.exports = {
+  projects: [
+    { ...shared, preset: 'jest-expo/ios', testMatch: ['**/*.test.ts?(x)'] },
+    // Tests that render run as each phone.
+    { ...shared, preset: 'jest-expo/android', testMatch: ['**/*.test.tsx'] },
+  ],
+};
