@@ -1,0 +1,3 @@
+// Made by `npm run voices`.
+import type { Clip } from '@/audio/clip';
+export const voices: Record<string, Clip> = {};
