@@ -1,0 +1,175 @@
+// Made by `npm run sounds`.
+import type { Clip } from '@/audio/clip';
+export type SoundName =
+  | 'alien'
+  | 'bear'
+  | 'bell'
+  | 'bike_bell'
+  | 'bird'
+  | 'boing'
+  | 'brush'
+  | 'bubble'
+  | 'buzz'
+  | 'cat'
+  | 'chick'
+  | 'chirp_0'
+  | 'chirp_1'
+  | 'chirp_2'
+  | 'chirp_3'
+  | 'chirp_4'
+  | 'chirp_5'
+  | 'chirp_6'
+  | 'chirp_7'
+  | 'click'
+  | 'cow'
+  | 'crack'
+  | 'croak_1'
+  | 'croak_2'
+  | 'croak_3'
+  | 'ding'
+  | 'dino_roar'
+  | 'dino_rumble'
+  | 'dino_squeak'
+  | 'dog'
+  | 'door'
+  | 'drop'
+  | 'drum'
+  | 'duck'
+  | 'elephant'
+  | 'engine'
+  | 'frog'
+  | 'frog_chord'
+  | 'giggle'
+  | 'hen'
+  | 'hippo'
+  | 'horn'
+  | 'horse'
+  | 'knock'
+  | 'launch'
+  | 'lion'
+  | 'lock_chime'
+  | 'lullaby'
+  | 'monkey'
+  | 'mouse'
+  | 'munch'
+  | 'note_0'
+  | 'note_1'
+  | 'note_2'
+  | 'note_3'
+  | 'note_4'
+  | 'note_5'
+  | 'note_6'
+  | 'note_7'
+  | 'owl'
+  | 'paper'
+  | 'pick'
+  | 'pig'
+  | 'plop'
+  | 'pop'
+  | 'pour'
+  | 'rasp'
+  | 'rooster'
+  | 'running_water'
+  | 'scribble'
+  | 'shaker'
+  | 'sheep'
+  | 'siren'
+  | 'sizzle'
+  | 'slurp'
+  | 'snore'
+  | 'sparkle'
+  | 'splash'
+  | 'spray'
+  | 'stir'
+  | 'stomp'
+  | 'swish'
+  | 'tap'
+  | 'tumble'
+  | 'zebra';
+export const sounds: Record<SoundName, Clip> = {
+  alien: { source: require('./alien.mp3'), ms: 848 },
+  bear: { source: require('./bear.mp3'), ms: 1020 },
+  bell: { source: require('./bell.mp3'), ms: 1224 },
+  bike_bell: { source: require('./bike_bell.mp3'), ms: 1000 },
+  bird: { source: require('./bird.mp3'), ms: 1400 },
+  boing: { source: require('./boing.mp3'), ms: 543 },
+  brush: { source: require('./brush.mp3'), ms: 299 },
+  bubble: { source: require('./bubble.mp3'), ms: 361 },
+  buzz: { source: require('./buzz.mp3'), ms: 1095 },
+  cat: { source: require('./cat.mp3'), ms: 934 },
+  chick: { source: require('./chick.mp3'), ms: 717 },
+  chirp_0: { source: require('./chirp_0.mp3'), ms: 459 },
+  chirp_1: { source: require('./chirp_1.mp3'), ms: 455 },
+  chirp_2: { source: require('./chirp_2.mp3'), ms: 443 },
+  chirp_3: { source: require('./chirp_3.mp3'), ms: 464 },
+  chirp_4: { source: require('./chirp_4.mp3'), ms: 464 },
+  chirp_5: { source: require('./chirp_5.mp3'), ms: 455 },
+  chirp_6: { source: require('./chirp_6.mp3'), ms: 438 },
+  chirp_7: { source: require('./chirp_7.mp3'), ms: 439 },
+  click: { source: require('./click.mp3'), ms: 198 },
+  cow: { source: require('./cow.mp3'), ms: 1447 },
+  crack: { source: require('./crack.mp3'), ms: 327 },
+  croak_1: { source: require('./croak_1.mp3'), ms: 340 },
+  croak_2: { source: require('./croak_2.mp3'), ms: 392 },
+  croak_3: { source: require('./croak_3.mp3'), ms: 494 },
+  ding: { source: require('./ding.mp3'), ms: 996 },
+  dino_roar: { source: require('./dino_roar.mp3'), ms: 1374 },
+  dino_rumble: { source: require('./dino_rumble.mp3'), ms: 1335 },
+  dino_squeak: { source: require('./dino_squeak.mp3'), ms: 669 },
+  dog: { source: require('./dog.mp3'), ms: 1212 },
+  door: { source: require('./door.mp3'), ms: 562 },
+  drop: { source: require('./drop.mp3'), ms: 233 },
+  drum: { source: require('./drum.mp3'), ms: 396 },
+  duck: { source: require('./duck.mp3'), ms: 912 },
+  elephant: { source: require('./elephant.mp3'), ms: 1369 },
+  engine: { source: require('./engine.mp3'), ms: 1274 },
+  frog: { source: require('./frog.mp3'), ms: 997 },
+  frog_chord: { source: require('./frog_chord.mp3'), ms: 1220 },
+  giggle: { source: require('./giggle.mp3'), ms: 778 },
+  hen: { source: require('./hen.mp3'), ms: 1438 },
+  hippo: { source: require('./hippo.mp3'), ms: 1384 },
+  horn: { source: require('./horn.mp3'), ms: 628 },
+  horse: { source: require('./horse.mp3'), ms: 1417 },
+  knock: { source: require('./knock.mp3'), ms: 382 },
+  launch: { source: require('./launch.mp3'), ms: 2188 },
+  lion: { source: require('./lion.mp3'), ms: 1426 },
+  lock_chime: { source: require('./lock_chime.mp3'), ms: 819 },
+  lullaby: { source: require('./lullaby.mp3'), ms: 10000 },
+  monkey: { source: require('./monkey.mp3'), ms: 1432 },
+  mouse: { source: require('./mouse.mp3'), ms: 609 },
+  munch: { source: require('./munch.mp3'), ms: 619 },
+  note_0: { source: require('./note_0.mp3'), ms: 686 },
+  note_1: { source: require('./note_1.mp3'), ms: 710 },
+  note_2: { source: require('./note_2.mp3'), ms: 702 },
+  note_3: { source: require('./note_3.mp3'), ms: 704 },
+  note_4: { source: require('./note_4.mp3'), ms: 704 },
+  note_5: { source: require('./note_5.mp3'), ms: 712 },
+  note_6: { source: require('./note_6.mp3'), ms: 701 },
+  note_7: { source: require('./note_7.mp3'), ms: 670 },
+  owl: { source: require('./owl.mp3'), ms: 1550 },
+  paper: { source: require('./paper.mp3'), ms: 396 },
+  pick: { source: require('./pick.mp3'), ms: 272 },
+  pig: { source: require('./pig.mp3'), ms: 1106 },
+  plop: { source: require('./plop.mp3'), ms: 255 },
+  pop: { source: require('./pop.mp3'), ms: 196 },
+  pour: { source: require('./pour.mp3'), ms: 1289 },
+  rasp: { source: require('./rasp.mp3'), ms: 298 },
+  rooster: { source: require('./rooster.mp3'), ms: 1506 },
+  running_water: { source: require('./running_water.mp3'), ms: 1606 },
+  scribble: { source: require('./scribble.mp3'), ms: 299 },
+  shaker: { source: require('./shaker.mp3'), ms: 271 },
+  sheep: { source: require('./sheep.mp3'), ms: 1101 },
+  siren: { source: require('./siren.mp3'), ms: 1475 },
+  sizzle: { source: require('./sizzle.mp3'), ms: 1301 },
+  slurp: { source: require('./slurp.mp3'), ms: 628 },
+  snore: { source: require('./snore.mp3'), ms: 1464 },
+  sparkle: { source: require('./sparkle.mp3'), ms: 824 },
+  splash: { source: require('./splash.mp3'), ms: 778 },
+  spray: { source: require('./spray.mp3'), ms: 548 },
+  stir: { source: require('./stir.mp3'), ms: 700 },
+  stomp: { source: require('./stomp.mp3'), ms: 301 },
+  swish: { source: require('./swish.mp3'), ms: 319 },
+  tap: { source: require('./tap.mp3'), ms: 160 },
+  tumble: { source: require('./tumble.mp3'), ms: 790 },
+  zebra: { source: require('./zebra.mp3'), ms: 1113 },
+};

@@ -1,0 +1,85 @@
+"""A voice: vocal-fold pulses and breath, passed through moving formants."""
+
+import numpy as np
+from numpy.random import Generator
+
+from synth.waves import RATE, Curve, Wave, cycles, gain, samples, shape, trace, unit, wander
+
+# Centre in hertz, width in hertz, height in decibels.
+Formant = tuple[Curve, float, Curve]
+
+HOP = 96
+FRAME = 2048
+HIGHEST_HARMONIC = 10_500
+
+
+def resonate(source: Wave, formants: list[Formant]) -> Wave:
+    """Filters through moving formants. Minimum phase makes each pulse ring after it, not before."""
+    count = len(source) // HOP + 2
+    hertz = np.fft.rfftfreq(FRAME, 1 / RATE)
+    response = np.zeros((count, len(hertz)))
+    for centre, width, height in formants:
+        distance = (hertz - trace(centre, count)[:, None]) / (width * 0.78)
+        response += gain(trace(height, count))[:, None] / (1 + distance**2) ** 1.25
+    cepstrum = np.fft.irfft(np.log(response))
+    cepstrum[:, 1 : FRAME // 2] *= 2
+    cepstrum[:, FRAME // 2 + 1 :] = 0
+
+    padded = np.pad(source, (HOP, 2 * HOP))
+    pieces = np.lib.stride_tricks.sliding_window_view(padded, 2 * HOP)[::HOP][:count]
+    spectra = np.fft.rfft(pieces * np.hanning(2 * HOP + 1)[:-1], FRAME)
+    result = np.zeros(count * HOP + FRAME)
+    for index, piece in enumerate(np.fft.irfft(spectra * np.exp(np.fft.rfft(cepstrum)))):
+        result[index * HOP : index * HOP + FRAME] += piece
+    return result[HOP : HOP + len(source)]
+
+
+def pulses(hertz: Wave, phase: Wave) -> Wave:
+    """A pulse train of constant power, with no harmonic high enough to alias."""
+    total = np.zeros(len(hertz))
+    for harmonic in range(1, int(HIGHEST_HARMONIC / hertz.min()) + 1):
+        total += np.cos(harmonic * phase) * ((HIGHEST_HARMONIC - harmonic * hertz) / 500).clip(0, 1)
+    return total * np.sqrt(2 * hertz / HIGHEST_HARMONIC)
+
+
+def voice(
+    rng: Generator,
+    seconds: float,
+    pitch: Curve,
+    formants: list[Formant],
+    level: Curve,
+    *,
+    breath: Curve = 0.08,
+    rough: Curve = 0.005,
+    shimmer: Curve = 0.08,
+    growl: Curve = 0,
+    quaver: tuple[Curve, Curve, Curve] = (0, 0, 0),
+) -> Wave:
+    """One syllable.
+
+    `breath` is noise against the pulses, `rough` and `shimmer` are cycle-to-cycle changes of pitch
+    and strength, `growl` weakens every other pulse, and `quaver` is a bleat or trill: its rate in
+    hertz, then its depth in pitch and in strength.
+    """
+    count = samples(seconds)
+    rate, pitch_depth, level_depth = (trace(curve, count) for curve in quaver)
+    swing = np.sin(cycles(rate * (1 + 0.08 * wander(rng, count, 10))))
+    hertz = trace(pitch, count)
+    per_cycle = min(hertz.mean(), 400)
+    hertz *= np.exp(
+        pitch_depth * swing
+        + 0.005 * wander(rng, count, 18)
+        + trace(rough, count) * wander(rng, count, per_cycle)
+    )
+    phase = cycles(hertz) - 0.5
+    folds = pulses(hertz, phase) * (1 + trace(growl, count) * np.cos(phase / 2))
+    # Air escapes mostly while the folds are open, which fuses the breath with the voice.
+    air = shape(rng.standard_normal(count), breath) * (1 + 0.7 * np.cos(phase))
+    source = (folds + air) * np.exp(trace(shimmer, count) * wander(rng, count, per_cycle))
+    strength = (1 + level_depth * swing) * np.exp(0.07 * wander(rng, count, 22))
+    return unit(shape(resonate(source, formants) * strength, level))
+
+
+def whoosh(rng: Generator, seconds: float, formants: list[Formant], level: Curve) -> Wave:
+    """Air alone through the formants."""
+    return unit(shape(resonate(rng.standard_normal(samples(seconds)), formants), level))
