@@ -22,3 +22,21 @@ export const colours = {
   wood: '#CFA273',
   bark: '#94704F',
 } as const;
+
+/** Colours of the grown-ups' screens. Each text colour keeps 4.5:1 on its wash and on paper. */
+export const tints = {
+  line: '#E6DCC3',
+  outline: '#8A8672',
+  pineWash: '#E6F1DD',
+  amber: '#74500A',
+  amberWash: '#FCEDC2',
+  brick: '#A23B2B',
+  brickWash: '#FBE5DF',
+  veil: '#33403A99',
+} as const;
+
+export const space = { small: 8, medium: 12, large: 16, gutter: 18 } as const;
+
+export const radius = { row: 13, card: 18, pill: 25 } as const;
+
+export const size = { target: 48, button: 50, column: 500 } as const;

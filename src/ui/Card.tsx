@@ -1,0 +1,45 @@
+import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { Copy } from './Copy';
+import { colours, radius, space, tints } from './tokens';
+
+export function Card({ style, ...rest }: ViewProps): ReactElement {
+  return <View style={[styles.sheet, styles.padded, style]} {...rest} />;
+}
+
+/** A card of rows with a line between each. */
+export function RowCard({ children, ...rest }: ViewProps): ReactElement {
+  return (
+    <View style={styles.sheet} {...rest}>
+      {Children.toArray(children)
+        .filter(isValidElement)
+        .map((row, index) => (
+          <View key={row.key} style={index > 0 && styles.ruled}>
+            {row}
+          </View>
+        ))}
+    </View>
+  );
+}
+
+export function Section({ title, children }: { title: string; children: ReactNode }): ReactElement {
+  return (
+    <View style={styles.section}>
+      <Copy kind="heading">{title}</Copy>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: {
+    backgroundColor: colours.card,
+    borderColor: tints.line,
+    borderWidth: 1,
+    borderRadius: radius.card,
+  },
+  padded: { padding: space.large, gap: space.small },
+  ruled: { borderTopWidth: 1, borderTopColor: tints.line },
+  section: { gap: space.small },
+});
