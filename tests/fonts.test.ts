@@ -1,0 +1,20 @@
+/** @jest-environment node */
+import { openSync } from 'fontkit';
+
+import { charactersFor } from '../tools/fonts/characters';
+import { FACES } from '../tools/fonts/faces';
+
+describe.each(Object.entries(FACES))('the %s font', (name, face) => {
+  const font = openSync(`assets/fonts/${name}.ttf`);
+  const lacking = (text) =>
+    [...new Set(text)].filter((character) => !font.hasGlyphForCodePoint(character.codePointAt(0)));
+
+  it('has every character of its words, sounds and cards (or run `npm run fonts`)', () => {
+    expect(lacking(charactersFor(face))).toEqual([]);
+  });
+
+  it('does not carry the name of the font it was cut from', () => {
+    expect([font.familyName, font.postscriptName]).toEqual([`ToyRoom-${name}`, `ToyRoom-${name}`]);
+    expect(font.copyright).toMatch(/copyright/i);
+  });
+});
