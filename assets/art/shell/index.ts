@@ -29,7 +29,7 @@ export const shellArt: Record<ShellArtName, Art> = {
   card_white: { source: require('./card_white.webp'), width: 120, height: 120 },
   card_yellow: { source: require('./card_yellow.webp'), width: 120, height: 120 },
   empty_shelf: { source: require('./empty_shelf.webp'), width: 240, height: 180 },
-  grain: { source: require('./grain.webp'), width: 96, height: 96 },
+  grain: { source: require('./grain.webp'), width: 48, height: 48 },
   grownups: { source: require('./grownups.webp'), width: 64, height: 64 },
   home: { source: require('./home.webp'), width: 64, height: 64 },
   lock: { source: require('./lock.webp'), width: 40, height: 40 },

@@ -1,0 +1,111 @@
+import type { Clip } from './clip';
+import { MAX_PLAYERS, type PlayerPool } from './playerPool';
+
+const MUSIC_VOLUME = 0.4;
+const DUCKED = 0.3;
+
+export interface Levels {
+  /** 0 to 100. */
+  narration: number;
+  /** 0 to 100. */
+  effects: number;
+  musicOn: boolean;
+}
+
+/** Narration, effects and music, each with its own level. A channel at 0 plays nothing. */
+export class Channels {
+  private levels: Levels = { narration: 0, effects: 0, musicOn: false };
+  private fade = 1;
+  private awake = true;
+  private speech: { clip: Clip; timer: ReturnType<typeof setTimeout> } | null = null;
+  private music: Clip | null = null;
+  private musicPlaying = false;
+
+  constructor(private readonly pool: PlayerPool) {}
+
+  setLevels(levels: Levels): void {
+    this.levels = levels;
+    this.mixMusic();
+  }
+
+  /** Turns everything down together, from 1 to 0. */
+  setFade(fade: number): void {
+    this.fade = fade;
+    this.mixMusic();
+  }
+
+  /** Silence while the app is not in front: an interrupted clip would resume by itself. */
+  setAwake(awake: boolean): void {
+    this.awake = awake;
+    if (!awake) this.pool.stopAll();
+    this.mixMusic();
+  }
+
+  effect(clip: Clip): void {
+    const volume = this.volumeOf(this.levels.effects);
+    if (volume > 0) this.pool.play(clip, volume);
+  }
+
+  stopEffect(clip: Clip): void {
+    this.pool.stop(clip);
+  }
+
+  /** A new word replaces the one being spoken. */
+  speak(clip: Clip): void {
+    this.endSpeech(this.speech?.clip !== clip);
+    const volume = this.volumeOf(this.levels.narration);
+    if (volume > 0) {
+      this.pool.play(clip, volume);
+      const timer = setTimeout(() => {
+        this.endSpeech(false);
+        this.mixMusic();
+      }, clip.ms);
+      this.speech = { clip, timer };
+    }
+    this.mixMusic();
+  }
+
+  hush(): void {
+    this.endSpeech(true);
+    this.mixMusic();
+  }
+
+  playMusic(clip: Clip): void {
+    this.music = clip;
+    this.mixMusic();
+  }
+
+  /** Loads clips ahead of the first touch, leaving a player for the music. */
+  warm(clips: readonly Clip[]): void {
+    clips.slice(0, MAX_PLAYERS - 1).forEach((clip) => this.pool.warm(clip));
+  }
+
+  /** Stops and unloads everything. */
+  release(): void {
+    this.endSpeech(false);
+    this.music = null;
+    this.musicPlaying = false;
+    this.pool.empty();
+  }
+
+  private volumeOf(level: number): number {
+    return this.awake ? (level / 100) * this.fade : 0;
+  }
+
+  private endSpeech(cutShort: boolean): void {
+    if (!this.speech) return;
+    clearTimeout(this.speech.timer);
+    if (cutShort) this.pool.stop(this.speech.clip);
+    this.speech = null;
+  }
+
+  private mixMusic(): void {
+    if (!this.music) return;
+    const level = this.levels.musicOn ? 100 * MUSIC_VOLUME * (this.speech ? DUCKED : 1) : 0;
+    const volume = this.volumeOf(level);
+    if (volume === 0) this.pool.stop(this.music);
+    else if (this.musicPlaying) this.pool.setVolume(this.music, volume);
+    else this.pool.play(this.music, volume, true);
+    this.musicPlaying = volume > 0;
+  }
+}

@@ -1,0 +1,42 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { assistiveButton } from './assistive';
+import type { Rect } from './geometry';
+import { placedAt } from './placement';
+import { useTarget } from './TouchSurface';
+
+interface TapTargetProps {
+  /** In window points. Its parent must fill the window. */
+  box: Rect;
+  label: string;
+  testID: string;
+  onTouch: () => void;
+  children: ReactNode;
+}
+
+/** A child's button. It answers on touch-down, however long or wobbly the tap. */
+export function TapTarget({ box, label, testID, onTouch, children }: TapTargetProps): ReactElement {
+  const [pressed, setPressed] = useState(false);
+  useTarget({
+    box: () => box,
+    press: () => {
+      const release = (): void => setPressed(false);
+      setPressed(true);
+      onTouch();
+      return { lift: release, cancel: release };
+    },
+  });
+
+  return (
+    <View
+      testID={testID}
+      style={[placedAt(box), pressed && styles.pressed]}
+      {...assistiveButton(label, onTouch)}
+    >
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ pressed: { transform: [{ scale: 0.94 }] } });

@@ -1,0 +1,19 @@
+import type { ViewProps } from 'react-native';
+
+const ACTIVATE = [{ name: 'activate' }];
+
+/** Lets a screen reader, switch or keyboard work a target that fingers reach by hit-testing. */
+export function assistiveButton(
+  label: string,
+  activate: () => void,
+): ViewProps & { onClick: () => void } {
+  return {
+    accessible: true,
+    focusable: true,
+    role: 'button',
+    'aria-label': label,
+    accessibilityActions: ACTIVATE,
+    onAccessibilityAction: activate,
+    onClick: activate,
+  };
+}
