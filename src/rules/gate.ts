@@ -1,0 +1,61 @@
+export const GATE_LOCK_MS = 30_000;
+export const GATE_TRIES = 3;
+/** Answers sooner than this after a question appears are stray taps. */
+export const GATE_READING_MS = 500;
+/** A lock that ran out longer ago than this cannot be told from a clock set forward. */
+const BELIEVABLE_LAPSE_MS = 10 * 60_000;
+
+const FACTORS = [2, 3, 4, 5, 6, 7, 8, 9];
+
+export interface GateLock {
+  failedCount: number;
+  lockedUntil: string | null;
+}
+
+export const UNLOCKED: GateLock = { failedCount: 0, lockedUntil: null };
+
+export interface GateQuestion {
+  factors: readonly [number, number];
+  answers: number[];
+}
+
+/** Gives a number from 0 up to but excluding 1. */
+type Chance = () => number;
+
+function shuffled<T>(items: readonly T[], chance: Chance): T[] {
+  return items
+    .map((item) => ({ item, rank: chance() }))
+    .sort((a, b) => a.rank - b.rank)
+    .map(({ item }) => item);
+}
+
+export function rightAnswer({ factors }: GateQuestion): number {
+  return factors[0] * factors[1];
+}
+
+export function makeQuestion(chance: Chance, previous: GateQuestion | null): GateQuestion {
+  const pairs = FACTORS.flatMap((a) => FACTORS.map((b) => [a, b] as const)).filter(
+    ([a, b]) => !previous || a * b !== rightAnswer(previous),
+  );
+  const [a, b] = pairs[Math.floor(chance() * pairs.length)]!;
+  // Wrong answers are neighbours in the times table, so none stands out.
+  const nearby = new Set([-1, 0, 1].flatMap((i) => [-1, 0, 1].map((j) => (a + i) * (b + j))));
+  const wrong = shuffled(
+    [...nearby].filter((n) => n !== a * b),
+    chance,
+  ).slice(0, 3);
+  return { factors: [a, b], answers: shuffled([a * b, ...wrong], chance) };
+}
+
+export function afterWrongAnswer(lock: GateLock, now: Date): GateLock {
+  const failedCount = lock.failedCount + 1;
+  if (failedCount < GATE_TRIES) return { failedCount, lockedUntil: null };
+  return { failedCount, lockedUntil: new Date(now.getTime() + GATE_LOCK_MS).toISOString() };
+}
+
+/** How long a stored lock has still to run. If the clock looks moved, it runs once more in full. */
+export function lockMsLeft({ lockedUntil }: GateLock, now: Date): number {
+  if (lockedUntil === null) return 0;
+  const left = Date.parse(lockedUntil) - now.getTime();
+  return left > GATE_LOCK_MS || left < -BELIEVABLE_LAPSE_MS ? GATE_LOCK_MS : Math.max(0, left);
+}

@@ -1,0 +1,74 @@
+export const LIMIT_MINUTES = { min: 5, max: 60, step: 5, initial: 20 } as const;
+export const FADE_SECONDS = 10;
+/** A longer gap between two ticks means the app was suspended, not played. */
+const LONGEST_STEP_MS = 2000;
+
+export interface Session {
+  startedAt: string;
+  elapsedPlaySeconds: number;
+  state: 'playing' | 'resting';
+}
+
+/** The limit and the session it governs. */
+export interface PlayTime {
+  timeLimitOn: boolean;
+  timeLimitMinutes: number;
+  session: Session;
+}
+
+function newSession(now: Date): Session {
+  return { startedAt: now.toISOString(), elapsedPlaySeconds: 0, state: 'playing' };
+}
+
+export function defaultPlayTime(now: Date): PlayTime {
+  return { timeLimitOn: false, timeLimitMinutes: LIMIT_MINUTES.initial, session: newSession(now) };
+}
+
+export function restarted(playTime: PlayTime, now: Date): PlayTime {
+  return { ...playTime, session: newSession(now) };
+}
+
+export function withLimitOn(playTime: PlayTime, timeLimitOn: boolean, now: Date): PlayTime {
+  if (timeLimitOn === playTime.timeLimitOn) return playTime;
+  return restarted({ ...playTime, timeLimitOn }, now);
+}
+
+export function withLimitMinutes(playTime: PlayTime, minutes: number): PlayTime {
+  if (Number.isNaN(minutes)) return playTime;
+  const { min, max, step } = LIMIT_MINUTES;
+  const timeLimitMinutes = Math.min(max, Math.max(min, Math.round(minutes / step) * step));
+  return { ...playTime, timeLimitMinutes };
+}
+
+export function secondsLeft({ timeLimitOn, timeLimitMinutes, session }: PlayTime): number {
+  return timeLimitOn ? Math.max(0, timeLimitMinutes * 60 - session.elapsedPlaySeconds) : Infinity;
+}
+
+export function isResting({ timeLimitOn, session }: PlayTime): boolean {
+  return timeLimitOn && session.state === 'resting';
+}
+
+export function afterPlaying(playTime: PlayTime, seconds: number): PlayTime {
+  if (!playTime.timeLimitOn || isResting(playTime)) return playTime;
+  const elapsedPlaySeconds = playTime.session.elapsedPlaySeconds + seconds;
+  const state = seconds >= secondsLeft(playTime) ? 'resting' : 'playing';
+  return { ...playTime, session: { ...playTime.session, elapsedPlaySeconds, state } };
+}
+
+/** Between toys: yesterday's unfinished session starts afresh, and a shortened limit takes hold. */
+export function settled(playTime: PlayTime, now: Date): PlayTime {
+  if (!playTime.timeLimitOn || isResting(playTime)) return playTime;
+  const midnight = new Date(now.getFullYear(), now.getMonth(), now.getDate());
+  const startedEarlier = Date.parse(playTime.session.startedAt) < midnight.getTime();
+  return startedEarlier ? restarted(playTime, now) : afterPlaying(playTime, 0);
+}
+
+/** How much of the gap between two ticks counts as play. */
+export function playedMs(gapMs: number): number {
+  return Math.min(LONGEST_STEP_MS, Math.max(0, gapMs));
+}
+
+/** Light and sound, from 1 down to 0 over the last seconds of the allowance. */
+export function fadeLevel(playTime: PlayTime): number {
+  return Math.min(1, secondsLeft(playTime) / FADE_SECONDS);
+}
