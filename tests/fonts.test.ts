@@ -1,8 +1,12 @@
 /** @jest-environment node */
-import { openSync } from 'fontkit';
+import { TextDecoder } from 'node:util';
 
 import { charactersFor } from '../tools/fonts/characters';
 import { FACES } from '../tools/fonts/faces';
+
+// Expo's decoder knows only UTF-8, and a font's tables need others.
+global.TextDecoder = TextDecoder;
+const { openSync } = jest.requireActual('fontkit');
 
 describe.each(Object.entries(FACES))('the %s font', (name, face) => {
   const font = openSync(`assets/fonts/${name}.ttf`);

@@ -1,0 +1,85 @@
+import { distance, type Point } from '@/touch/geometry';
+
+import { spaceEvenly } from './strokes/curve';
+import { STEP, type Glyph } from './strokes/glyph';
+
+/** For each point of each stroke, whether it is coloured in. */
+export type Colouring = readonly (readonly boolean[])[];
+
+/** Where one finger went since it was last seen. A touch that has not moved goes nowhere. */
+export interface Swipe {
+  from: Point;
+  to: Point;
+}
+
+/** In window points: about 7 mm. */
+export const FINGER_WIDTH = 44;
+const FINE_BRUSH = 13;
+const BRUSH_GROWTH = 1.4;
+/** A gap or a stroke's end this many points long colours itself in. */
+const FORGIVEN_GAP = 4;
+const ENOUGH_OF_THE_LETTER = 0.92;
+const ENOUGH_OF_A_STROKE = 0.65;
+
+export function blank(glyph: Glyph): Colouring {
+  return glyph.strokes.map((stroke) => stroke.map(() => false));
+}
+
+/** The first and last index of each unbroken run of `wanted`. */
+function runsOf(marks: readonly boolean[], wanted: boolean): [number, number][] {
+  const runs: [number, number][] = [];
+  marks.forEach((mark, index) => {
+    if (mark !== wanted) return;
+    const run = runs.at(-1);
+    if (run?.[1] === index - 1) run[1] = index;
+    else runs.push([index, index]);
+  });
+  return runs;
+}
+
+function closeGaps(marks: boolean[]): boolean[] {
+  if (!marks.includes(true)) return marks;
+  for (const [first, last] of runsOf(marks, false)) {
+    if (last - first < FORGIVEN_GAP) marks.fill(true, first, last + 1);
+  }
+  return marks;
+}
+
+/**
+ * Colours the line beside a swipe. The brush widens as the finger strays, so a careful finger
+ * colours only the stroke it is on and a wild one still colours something. `finger` is a finger's
+ * width in board units. Returns the same colouring if nothing changed.
+ */
+export function colourIn(glyph: Glyph, before: Colouring, swipe: Swipe, finger: number): Colouring {
+  const points = glyph.strokes.flat();
+  const dabs = spaceEvenly([swipe.from, swipe.to], STEP).flatMap((centre) => {
+    const astray = points.reduce((gap, point) => Math.min(gap, distance(centre, point)), Infinity);
+    const isNear = astray <= glyph.pen / 2 + finger;
+    return isNear ? [{ centre, radius: FINE_BRUSH + astray * BRUSH_GROWTH }] : [];
+  });
+  const isDabbed = (point: Point): boolean =>
+    dabs.some(({ centre, radius }) => distance(centre, point) <= radius);
+  const after = glyph.strokes.map((stroke, index) =>
+    closeGaps(stroke.map((point, at) => before[index]?.[at] || isDabbed(point))),
+  );
+  return shareOf(after.flat()) > shareOf(before.flat()) ? after : before;
+}
+
+function shareOf(marks: readonly boolean[]): number {
+  return marks.filter(Boolean).length / marks.length;
+}
+
+/** Nearly all is enough, but no stroke may be left out, not even the dot of an i. */
+export function isCovered(colouring: Colouring): boolean {
+  return (
+    shareOf(colouring.flat()) >= ENOUGH_OF_THE_LETTER &&
+    colouring.every((marks) => shareOf(marks) >= ENOUGH_OF_A_STROKE)
+  );
+}
+
+/** The coloured pieces of the line, or the bare ones, in school order and direction. */
+export function piecesOf(glyph: Glyph, colouring: Colouring, coloured: boolean): Point[][] {
+  return glyph.strokes.flatMap((stroke, index) =>
+    runsOf(colouring[index] ?? [], coloured).map(([first, last]) => stroke.slice(first, last + 1)),
+  );
+}
