@@ -7,10 +7,15 @@ export type CreaturesArtName =
   | 'baby'
   | 'bear'
   | 'bee'
+  | 'beetle'
+  | 'big'
   | 'bird'
   | 'butterfly'
+  | 'camel'
   | 'cat'
+  | 'caterpillar'
   | 'chick'
+  | 'clown'
   | 'cow'
   | 'crab'
   | 'crocodile'
@@ -20,11 +25,13 @@ export type CreaturesArtName =
   | 'dog'
   | 'doll'
   | 'dolphin'
+  | 'donkey'
   | 'dragon'
   | 'duck'
   | 'ear'
   | 'elephant'
   | 'eye'
+  | 'finger'
   | 'fish'
   | 'fly'
   | 'foot'
@@ -39,6 +46,7 @@ export type CreaturesArtName =
   | 'hen'
   | 'hippo'
   | 'horse'
+  | 'jellyfish'
   | 'kangaroo'
   | 'king'
   | 'koala'
@@ -50,9 +58,11 @@ export type CreaturesArtName =
   | 'mum'
   | 'nose'
   | 'octopus'
+  | 'ostrich'
   | 'owl'
   | 'panda'
   | 'penguin'
+  | 'person'
   | 'pig'
   | 'queen'
   | 'rabbit'
@@ -68,10 +78,12 @@ export type CreaturesArtName =
   | 'squirrel'
   | 'starfish'
   | 'teddy'
+  | 'thumb'
   | 'tiger'
   | 'tooth'
   | 'turtle'
   | 'unicorn'
+  | 'wash_hands'
   | 'whale'
   | 'wolf'
   | 'worm'
@@ -83,10 +95,15 @@ export const creaturesArt: Record<CreaturesArtName, Art> = {
   baby: { source: require('./baby.webp'), width: 120, height: 120 },
   bear: { source: require('./bear.webp'), width: 120, height: 120 },
   bee: { source: require('./bee.webp'), width: 120, height: 120 },
+  beetle: { source: require('./beetle.webp'), width: 120, height: 120 },
+  big: { source: require('./big.webp'), width: 120, height: 120 },
   bird: { source: require('./bird.webp'), width: 120, height: 120 },
   butterfly: { source: require('./butterfly.webp'), width: 120, height: 120 },
+  camel: { source: require('./camel.webp'), width: 120, height: 120 },
   cat: { source: require('./cat.webp'), width: 120, height: 120 },
+  caterpillar: { source: require('./caterpillar.webp'), width: 120, height: 120 },
   chick: { source: require('./chick.webp'), width: 120, height: 120 },
+  clown: { source: require('./clown.webp'), width: 120, height: 120 },
   cow: { source: require('./cow.webp'), width: 120, height: 120 },
   crab: { source: require('./crab.webp'), width: 120, height: 120 },
   crocodile: { source: require('./crocodile.webp'), width: 120, height: 120 },
@@ -96,11 +113,13 @@ export const creaturesArt: Record<CreaturesArtName, Art> = {
   dog: { source: require('./dog.webp'), width: 120, height: 120 },
   doll: { source: require('./doll.webp'), width: 120, height: 120 },
   dolphin: { source: require('./dolphin.webp'), width: 120, height: 120 },
+  donkey: { source: require('./donkey.webp'), width: 120, height: 120 },
   dragon: { source: require('./dragon.webp'), width: 120, height: 120 },
   duck: { source: require('./duck.webp'), width: 120, height: 120 },
   ear: { source: require('./ear.webp'), width: 120, height: 120 },
   elephant: { source: require('./elephant.webp'), width: 120, height: 120 },
   eye: { source: require('./eye.webp'), width: 120, height: 120 },
+  finger: { source: require('./finger.webp'), width: 120, height: 120 },
   fish: { source: require('./fish.webp'), width: 120, height: 120 },
   fly: { source: require('./fly.webp'), width: 120, height: 120 },
   foot: { source: require('./foot.webp'), width: 120, height: 120 },
@@ -115,6 +134,7 @@ export const creaturesArt: Record<CreaturesArtName, Art> = {
   hen: { source: require('./hen.webp'), width: 120, height: 120 },
   hippo: { source: require('./hippo.webp'), width: 120, height: 120 },
   horse: { source: require('./horse.webp'), width: 120, height: 120 },
+  jellyfish: { source: require('./jellyfish.webp'), width: 120, height: 120 },
   kangaroo: { source: require('./kangaroo.webp'), width: 120, height: 120 },
   king: { source: require('./king.webp'), width: 120, height: 120 },
   koala: { source: require('./koala.webp'), width: 120, height: 120 },
@@ -126,9 +146,11 @@ export const creaturesArt: Record<CreaturesArtName, Art> = {
   mum: { source: require('./mum.webp'), width: 120, height: 120 },
   nose: { source: require('./nose.webp'), width: 120, height: 120 },
   octopus: { source: require('./octopus.webp'), width: 120, height: 120 },
+  ostrich: { source: require('./ostrich.webp'), width: 120, height: 120 },
   owl: { source: require('./owl.webp'), width: 120, height: 120 },
   panda: { source: require('./panda.webp'), width: 120, height: 120 },
   penguin: { source: require('./penguin.webp'), width: 120, height: 120 },
+  person: { source: require('./person.webp'), width: 120, height: 120 },
   pig: { source: require('./pig.webp'), width: 120, height: 120 },
   queen: { source: require('./queen.webp'), width: 120, height: 120 },
   rabbit: { source: require('./rabbit.webp'), width: 120, height: 120 },
@@ -144,10 +166,12 @@ export const creaturesArt: Record<CreaturesArtName, Art> = {
   squirrel: { source: require('./squirrel.webp'), width: 120, height: 120 },
   starfish: { source: require('./starfish.webp'), width: 120, height: 120 },
   teddy: { source: require('./teddy.webp'), width: 120, height: 120 },
+  thumb: { source: require('./thumb.webp'), width: 120, height: 120 },
   tiger: { source: require('./tiger.webp'), width: 120, height: 120 },
   tooth: { source: require('./tooth.webp'), width: 120, height: 120 },
   turtle: { source: require('./turtle.webp'), width: 120, height: 120 },
   unicorn: { source: require('./unicorn.webp'), width: 120, height: 120 },
+  wash_hands: { source: require('./wash_hands.webp'), width: 120, height: 120 },
   whale: { source: require('./whale.webp'), width: 120, height: 120 },
   wolf: { source: require('./wolf.webp'), width: 120, height: 120 },
   worm: { source: require('./worm.webp'), width: 120, height: 120 },
