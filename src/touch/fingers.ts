@@ -16,6 +16,8 @@ export interface Target {
   press: (point: Point) => Grip | void;
   /** The higher layer wins an overlap. Within a layer, the nearer centre does. */
   layer?: number;
+  /** How wide a miss still counts, if not `REACH`. */
+  reach?: number;
   /** A ground gets only the touches that no other target is within reach of. */
   ground?: boolean;
   /** Takes many fingers at once. Otherwise the newest finger takes over, so a palm pins nothing. */
@@ -92,7 +94,8 @@ export class Fingers {
       const box = ref.current.box();
       if (!box) return [];
       const gap = gapTo(box, point);
-      return gap <= REACH ? [{ ref, gap, toCentre: distance(centreOf(box), point) }] : [];
+      if (gap > (ref.current.reach ?? REACH)) return [];
+      return [{ ref, gap, toCentre: distance(centreOf(box), point) }];
     });
     const pieces = near.filter(({ ref }) => !ref.current.ground);
     const candidates = pieces.length > 0 ? pieces : near;

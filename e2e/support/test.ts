@@ -1,0 +1,37 @@
+import { test as base, expect } from '@playwright/test';
+
+import { Ears } from './ears';
+import { storeFamily } from './family';
+import { Hands } from './hands';
+
+export { expect };
+
+export const WINDOWS = [
+  { width: 360, height: 640 },
+  { width: 390, height: 844 },
+  { width: 1180, height: 820 },
+];
+
+export const test = base.extend({
+  // Any uncaught error fails the test that met it.
+  page: async ({ page }, run) => {
+    const errors = [];
+    page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
+    await run(page);
+    expect(errors).toEqual([]);
+  },
+  hands: async ({ page }, run) => run(await Hands.on(page)),
+  ears: async ({ page }, run) => run(await Ears.on(page)),
+  /** Opens a toy from the shelf, as in `openToy('farm', { ageMonths: 40, language: 'ko' })`. */
+  openToy: async ({ page, hands, ears: _listening }, run) =>
+    run(async (id, { language = null, settings, ...family } = {}) => {
+      await storeFamily(page, {
+        toys: [id],
+        settings: { playLanguage: language, ...settings },
+        ...family,
+      });
+      await page.goto('/');
+      await hands.tap(`toy-${id}`);
+      await expect(page.getByTestId('toy-stage')).toBeVisible();
+    }),
+});

@@ -1,0 +1,75 @@
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { music } from '@/assets/music';
+import { sounds } from '@/assets/sounds';
+import { mixer } from '@/audio/mixer';
+import { useViewport } from '@/ui/useViewport';
+
+import { Caption } from './Caption';
+import { SparkLayer } from './SparkLayer';
+import { Sparks } from './sparks';
+import { StageContext, stageFor, useStage } from './stage';
+import { PlayContext, usePlay, type Play } from './toy';
+import { useStageTarget } from './useStageTarget';
+import { Voice } from './voice';
+
+/** No touch goes unanswered. */
+function BareGround(): null {
+  const { voice, sparks } = usePlay();
+  const { bleed } = useStage();
+  useStageTarget({
+    box: () => bleed,
+    ground: true,
+    shared: true,
+    layer: -Infinity,
+    press: (finger) => {
+      voice.sound('tap');
+      sparks.ripple(finger);
+    },
+  });
+  return null;
+}
+
+function useToyAudio({ toy, pack, voice, sparks }: Play): void {
+  useEffect(() => {
+    const words = (toy.words ?? []).flatMap((word) => pack.voices[word] ?? []);
+    mixer.warm([...toy.sounds.map((name) => sounds[name]), ...words]);
+    if (!toy.withoutMusic) mixer.playMusic(music.room);
+    return () => {
+      voice.close();
+      sparks.close();
+    };
+  }, [toy, pack, voice, sparks]);
+}
+
+/** Gives one toy its stage, voice and caption. Its props are read once, as it opens. */
+export function ToyStage(opening: Omit<Play, 'voice' | 'sparks'>): ReactElement {
+  const viewport = useViewport();
+  const stage = useMemo(() => stageFor(viewport), [viewport]);
+  const [play] = useState<Play>(() => ({
+    ...opening,
+    voice: new Voice(mixer, opening.pack),
+    sparks: new Sparks(),
+  }));
+  const scene = useMemo(() => <play.toy.View />, [play]);
+  useToyAudio(play);
+
+  return (
+    <PlayContext value={play}>
+      <StageContext value={stage}>
+        <BareGround />
+        <View testID="toy-stage" style={styles.scene}>
+          {scene}
+        </View>
+        <SparkLayer />
+        <Caption />
+      </StageContext>
+    </PlayContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Its own stacking order, so that no piece covers the caption or the home button.
+  scene: { ...StyleSheet.absoluteFillObject, zIndex: 0, overflow: 'hidden' },
+});

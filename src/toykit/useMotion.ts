@@ -1,0 +1,92 @@
+import { useEffect, useMemo, useRef } from 'react';
+import {
+  Easing,
+  ReduceMotion,
+  useSharedValue,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
+
+import type { Point } from '@/touch/geometry';
+import { useLatest } from '@/touch/useLatest';
+
+import { REACTION_MS, type Reaction } from './reaction';
+import { pointAlong, stayAt, travelTime, type Gait, type Trip } from './trip';
+
+export interface MotionProps {
+  /** The centre, in stage units. When it changes, the sprite travels there. */
+  at: Point;
+  /** Where it first appears, to travel from. */
+  from?: Point;
+  gait?: Gait;
+  travelMs?: number;
+  reaction?: Reaction;
+  /** The reaction plays whenever this changes to something truthy. */
+  cue?: unknown;
+}
+
+export interface Motion {
+  trip: SharedValue<Trip>;
+  tripTime: SharedValue<number>;
+  reaction: SharedValue<Reaction>;
+  reactionTime: SharedValue<number>;
+  where: () => Point;
+  putAt: (point: Point) => void;
+  react: (reaction: Reaction) => void;
+}
+
+// These movements are the answer to a touch, so Reduce Motion leaves them be.
+function restart(time: SharedValue<number>, ms: number): void {
+  time.set(ms > 0 ? 0 : 1);
+  if (ms === 0) return;
+  time.set(
+    withTiming(1, { duration: ms, easing: Easing.linear, reduceMotion: ReduceMotion.Never }),
+  );
+}
+
+/** Moves a sprite without rendering it again. While `held`, a finger decides where it is. */
+export function useMotion(props: MotionProps, held = false): Motion {
+  const { at, cue } = props;
+  const latest = useLatest(props);
+  // Hit-testing works from this copy, so it never waits on the UI thread.
+  const current = useRef({ trip: stayAt(props.from ?? at), startedAt: 0 });
+  const trip = useSharedValue(current.current.trip);
+  const tripTime = useSharedValue(1);
+  const reaction = useSharedValue<Reaction>('none');
+  const reactionTime = useSharedValue(1);
+
+  const motion = useMemo(() => {
+    const setOff = (next: Trip): void => {
+      current.current = { trip: next, startedAt: performance.now() };
+      trip.set(next);
+      restart(tripTime, next.ms);
+    };
+    const where = (): Point => {
+      const { trip: going, startedAt } = current.current;
+      const elapsed = performance.now() - startedAt;
+      return elapsed >= going.ms ? going.to : pointAlong(going, elapsed / going.ms);
+    };
+    const goTo = (to: Point): void => {
+      const { gait = 'glide', travelMs } = latest.current;
+      const from = where();
+      if (from.x === to.x && from.y === to.y && current.current.trip.ms === 0) return;
+      setOff({ from, to, gait, ms: travelMs ?? travelTime(from, to, gait) });
+    };
+    const react = (kind: Reaction): void => {
+      reaction.set(kind);
+      restart(reactionTime, REACTION_MS);
+    };
+    const putAt = (point: Point): void => setOff(stayAt(point));
+    return { trip, tripTime, reaction, reactionTime, where, goTo, putAt, react };
+  }, [latest, trip, tripTime, reaction, reactionTime]);
+
+  useEffect(() => {
+    if (!held) motion.goTo({ x: at.x, y: at.y });
+  }, [motion, at.x, at.y, held]);
+
+  useEffect(() => {
+    if (cue) motion.react(latest.current.reaction ?? 'hop');
+  }, [motion, latest, cue]);
+
+  return motion;
+}

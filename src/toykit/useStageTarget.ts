@@ -1,0 +1,25 @@
+import type { Grip, Target } from '@/touch/fingers';
+import { useTarget } from '@/touch/TouchSurface';
+
+import { useStage } from './stage';
+
+/** A touch target whose box and points are all in stage units. */
+export function useStageTarget({ box, press, ...rules }: Target): void {
+  const { toWindow, fromWindow } = useStage();
+  useTarget({
+    ...rules,
+    box: () => {
+      const rect = box();
+      return rect && toWindow(rect);
+    },
+    press: (start): Grip | undefined => {
+      const grip = press(fromWindow(start));
+      if (!grip) return undefined;
+      return {
+        move: (point) => grip.move?.(fromWindow(point)),
+        lift: (point) => grip.lift?.(fromWindow(point)),
+        cancel: grip.cancel,
+      };
+    },
+  });
+}

@@ -1,0 +1,41 @@
+import { useEffect, useState, type ReactElement } from 'react';
+
+import type { ToyId } from '@/rules/catalogue';
+import type { Language } from '@/rules/language';
+import { loadedPack, loadPack } from '@/toykit/languagePack';
+import type { Keepsake } from '@/toykit/toy';
+import { ToyStage } from '@/toykit/ToyStage';
+
+import { toys } from './toys';
+
+export interface ToyPlayerProps {
+  toyId: ToyId;
+  ageMonths: number;
+  language: Language;
+  keepsake: Keepsake;
+}
+
+/** Does ahead of time what every toy needs, so that the first one opens as fast as the rest. */
+export async function prepareToys(language: Language): Promise<unknown> {
+  return [ToyStage, await loadPack(language)];
+}
+
+export function ToyPlayer({ toyId, language, ...child }: ToyPlayerProps): ReactElement | null {
+  const [pack, setPack] = useState(() => loadedPack(language));
+
+  useEffect(() => {
+    if (pack) return;
+    // Thrown from a state update, a failure reaches the host's error boundary.
+    loadPack(language).then(setPack, (error: unknown) =>
+      setPack(() => {
+        throw error;
+      }),
+    );
+  }, [pack, language]);
+
+  const toy = toys[toyId]?.();
+  if (!toy) throw new Error(`No toy is registered as ${toyId}.`);
+  return pack ? (
+    <ToyStage key={toyId} toy={toy} language={language} pack={pack} {...child} />
+  ) : null;
+}

@@ -1,0 +1,9 @@
+import type { Toy } from '@/toykit/toy';
+
+import { Farm } from './Farm';
+
+export const farm: Toy = {
+  View: Farm,
+  sounds: ['cow', 'pig', 'sheep', 'horse', 'hen', 'duck', 'dog', 'engine', 'tap'],
+  answersSlaps: true,
+};
