@@ -16,7 +16,7 @@ export function usePlaces<Name extends string>(start: (name: Name) => Point): Pl
   const [moved, setMoved] = useState<Partial<Record<Name, [number, number]>>>({});
   return {
     of: (name) => {
-      const fractions = moved[name];
+      const fractions: [number, number] | undefined = moved[name];
       return fractions ? stage.at(...fractions) : start(name);
     },
     move: (name, point, within) => {
