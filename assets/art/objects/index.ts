@@ -2,16 +2,21 @@
 import type { Art } from '@/ui/Picture';
 export type ObjectsArtName =
   | 'apple'
+  | 'bag'
+  | 'ball'
+  | 'balloon'
   | 'banana'
   | 'bath'
   | 'bed'
   | 'bell'
   | 'bicycle'
   | 'blueberry'
+  | 'boat'
   | 'bone'
   | 'book'
   | 'bowl'
   | 'box'
+  | 'bread'
   | 'brush'
   | 'bubble'
   | 'bus'
@@ -19,63 +24,105 @@ export type ObjectsArtName =
   | 'cake'
   | 'car'
   | 'carrot'
+  | 'chair'
   | 'cheese'
   | 'chocolate'
+  | 'clock'
   | 'cloud'
   | 'cookie'
   | 'corn'
   | 'cup'
   | 'door'
+  | 'dress'
   | 'drum'
   | 'earth'
   | 'egg'
+  | 'fire'
   | 'fire_engine'
   | 'flour'
   | 'flower'
+  | 'fork'
   | 'fridge'
+  | 'glove'
+  | 'grapes'
+  | 'guitar'
+  | 'hat'
   | 'heart'
   | 'house'
+  | 'ice_cream'
+  | 'igloo'
+  | 'island'
+  | 'jam'
+  | 'juice'
+  | 'key'
+  | 'kite'
   | 'lamp'
   | 'leaf'
+  | 'lemon'
   | 'maracas'
   | 'milk'
   | 'moon'
+  | 'mountain'
   | 'mushroom'
+  | 'nest'
+  | 'orange'
   | 'pan'
   | 'pancake'
+  | 'peach'
+  | 'pear'
   | 'pillow'
+  | 'pineapple'
   | 'pizza'
+  | 'plane'
   | 'planet'
+  | 'rain'
   | 'rainbow'
+  | 'rice'
   | 'rocket'
   | 'school'
   | 'shell'
+  | 'shoe'
   | 'shop'
+  | 'snow'
+  | 'snowman'
+  | 'sock'
   | 'sofa'
   | 'spoon'
   | 'star'
   | 'stone'
   | 'strawberry'
   | 'sun'
+  | 'table'
   | 'tomato'
   | 'tractor'
+  | 'train'
   | 'tree'
   | 'truck'
+  | 'umbrella'
   | 'volcano'
   | 'water'
+  | 'watermelon'
+  | 'window'
   | 'xylophone'
+  | 'yoyo'
+  | 'zip'
 export const objectsArt: Record<ObjectsArtName, Art> = {
   apple: { source: require('./apple.webp'), width: 120, height: 120 },
+  bag: { source: require('./bag.webp'), width: 120, height: 120 },
+  ball: { source: require('./ball.webp'), width: 120, height: 120 },
+  balloon: { source: require('./balloon.webp'), width: 120, height: 120 },
   banana: { source: require('./banana.webp'), width: 120, height: 120 },
   bath: { source: require('./bath.webp'), width: 120, height: 120 },
   bed: { source: require('./bed.webp'), width: 120, height: 120 },
   bell: { source: require('./bell.webp'), width: 120, height: 120 },
   bicycle: { source: require('./bicycle.webp'), width: 120, height: 120 },
   blueberry: { source: require('./blueberry.webp'), width: 120, height: 120 },
+  boat: { source: require('./boat.webp'), width: 120, height: 120 },
   bone: { source: require('./bone.webp'), width: 120, height: 120 },
   book: { source: require('./book.webp'), width: 120, height: 120 },
   bowl: { source: require('./bowl.webp'), width: 120, height: 120 },
   box: { source: require('./box.webp'), width: 120, height: 120 },
+  bread: { source: require('./bread.webp'), width: 120, height: 120 },
   brush: { source: require('./brush.webp'), width: 120, height: 120 },
   bubble: { source: require('./bubble.webp'), width: 120, height: 120 },
   bus: { source: require('./bus.webp'), width: 120, height: 120 },
@@ -83,49 +130,86 @@ export const objectsArt: Record<ObjectsArtName, Art> = {
   cake: { source: require('./cake.webp'), width: 120, height: 120 },
   car: { source: require('./car.webp'), width: 120, height: 120 },
   carrot: { source: require('./carrot.webp'), width: 120, height: 120 },
+  chair: { source: require('./chair.webp'), width: 120, height: 120 },
   cheese: { source: require('./cheese.webp'), width: 120, height: 120 },
   chocolate: { source: require('./chocolate.webp'), width: 120, height: 120 },
+  clock: { source: require('./clock.webp'), width: 120, height: 120 },
   cloud: { source: require('./cloud.webp'), width: 120, height: 120 },
   cookie: { source: require('./cookie.webp'), width: 120, height: 120 },
   corn: { source: require('./corn.webp'), width: 120, height: 120 },
   cup: { source: require('./cup.webp'), width: 120, height: 120 },
   door: { source: require('./door.webp'), width: 120, height: 120 },
+  dress: { source: require('./dress.webp'), width: 120, height: 120 },
   drum: { source: require('./drum.webp'), width: 120, height: 120 },
   earth: { source: require('./earth.webp'), width: 120, height: 120 },
   egg: { source: require('./egg.webp'), width: 120, height: 120 },
+  fire: { source: require('./fire.webp'), width: 120, height: 120 },
   fire_engine: { source: require('./fire_engine.webp'), width: 120, height: 120 },
   flour: { source: require('./flour.webp'), width: 120, height: 120 },
   flower: { source: require('./flower.webp'), width: 120, height: 120 },
+  fork: { source: require('./fork.webp'), width: 120, height: 120 },
   fridge: { source: require('./fridge.webp'), width: 120, height: 120 },
+  glove: { source: require('./glove.webp'), width: 120, height: 120 },
+  grapes: { source: require('./grapes.webp'), width: 120, height: 120 },
+  guitar: { source: require('./guitar.webp'), width: 120, height: 120 },
+  hat: { source: require('./hat.webp'), width: 120, height: 120 },
   heart: { source: require('./heart.webp'), width: 120, height: 120 },
   house: { source: require('./house.webp'), width: 120, height: 120 },
+  ice_cream: { source: require('./ice_cream.webp'), width: 120, height: 120 },
+  igloo: { source: require('./igloo.webp'), width: 120, height: 120 },
+  island: { source: require('./island.webp'), width: 120, height: 120 },
+  jam: { source: require('./jam.webp'), width: 120, height: 120 },
+  juice: { source: require('./juice.webp'), width: 120, height: 120 },
+  key: { source: require('./key.webp'), width: 120, height: 120 },
+  kite: { source: require('./kite.webp'), width: 120, height: 120 },
   lamp: { source: require('./lamp.webp'), width: 120, height: 120 },
   leaf: { source: require('./leaf.webp'), width: 120, height: 120 },
+  lemon: { source: require('./lemon.webp'), width: 120, height: 120 },
   maracas: { source: require('./maracas.webp'), width: 120, height: 120 },
   milk: { source: require('./milk.webp'), width: 120, height: 120 },
   moon: { source: require('./moon.webp'), width: 120, height: 120 },
+  mountain: { source: require('./mountain.webp'), width: 120, height: 120 },
   mushroom: { source: require('./mushroom.webp'), width: 120, height: 120 },
+  nest: { source: require('./nest.webp'), width: 120, height: 120 },
+  orange: { source: require('./orange.webp'), width: 120, height: 120 },
   pan: { source: require('./pan.webp'), width: 120, height: 120 },
   pancake: { source: require('./pancake.webp'), width: 120, height: 120 },
+  peach: { source: require('./peach.webp'), width: 120, height: 120 },
+  pear: { source: require('./pear.webp'), width: 120, height: 120 },
   pillow: { source: require('./pillow.webp'), width: 120, height: 120 },
+  pineapple: { source: require('./pineapple.webp'), width: 120, height: 120 },
   pizza: { source: require('./pizza.webp'), width: 120, height: 120 },
+  plane: { source: require('./plane.webp'), width: 120, height: 120 },
   planet: { source: require('./planet.webp'), width: 120, height: 120 },
+  rain: { source: require('./rain.webp'), width: 120, height: 120 },
   rainbow: { source: require('./rainbow.webp'), width: 120, height: 120 },
+  rice: { source: require('./rice.webp'), width: 120, height: 120 },
   rocket: { source: require('./rocket.webp'), width: 120, height: 120 },
   school: { source: require('./school.webp'), width: 120, height: 120 },
   shell: { source: require('./shell.webp'), width: 120, height: 120 },
+  shoe: { source: require('./shoe.webp'), width: 120, height: 120 },
   shop: { source: require('./shop.webp'), width: 120, height: 120 },
+  snow: { source: require('./snow.webp'), width: 120, height: 120 },
+  snowman: { source: require('./snowman.webp'), width: 120, height: 120 },
+  sock: { source: require('./sock.webp'), width: 120, height: 120 },
   sofa: { source: require('./sofa.webp'), width: 120, height: 120 },
   spoon: { source: require('./spoon.webp'), width: 120, height: 120 },
   star: { source: require('./star.webp'), width: 120, height: 120 },
   stone: { source: require('./stone.webp'), width: 120, height: 120 },
   strawberry: { source: require('./strawberry.webp'), width: 120, height: 120 },
   sun: { source: require('./sun.webp'), width: 120, height: 120 },
+  table: { source: require('./table.webp'), width: 120, height: 120 },
   tomato: { source: require('./tomato.webp'), width: 120, height: 120 },
   tractor: { source: require('./tractor.webp'), width: 120, height: 120 },
+  train: { source: require('./train.webp'), width: 120, height: 120 },
   tree: { source: require('./tree.webp'), width: 120, height: 120 },
   truck: { source: require('./truck.webp'), width: 120, height: 120 },
+  umbrella: { source: require('./umbrella.webp'), width: 120, height: 120 },
   volcano: { source: require('./volcano.webp'), width: 120, height: 120 },
   water: { source: require('./water.webp'), width: 120, height: 120 },
+  watermelon: { source: require('./watermelon.webp'), width: 120, height: 120 },
+  window: { source: require('./window.webp'), width: 120, height: 120 },
   xylophone: { source: require('./xylophone.webp'), width: 120, height: 120 },
+  yoyo: { source: require('./yoyo.webp'), width: 120, height: 120 },
+  zip: { source: require('./zip.webp'), width: 120, height: 120 },
 };
