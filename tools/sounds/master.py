@@ -4,6 +4,7 @@ import zlib
 
 import numpy as np
 import pyloudnorm
+from scipy import ndimage
 
 from catalogue import Clip
 from synth.waves import RATE, Wave, band, gain, samples
@@ -32,11 +33,20 @@ def trim(wave: Wave, longest_seconds: float) -> Wave:
     return wave * np.minimum(position / samples(0.002), position[::-1] / samples(0.02)).clip(0, 1)
 
 
+def limit(wave: Wave) -> Wave:
+    """Eases the level down round each peak, where clipping it would sound harsh."""
+    reach = samples(0.008)
+    allowed = gain(PEAK_DBFS) / np.maximum(np.abs(wave), gain(PEAK_DBFS))
+    return wave * ndimage.uniform_filter1d(ndimage.minimum_filter1d(allowed, 2 * reach), reach)
+
+
 def render(clip: Clip) -> Wave:
     # Seeding by name keeps every other file the same when one recipe changes.
     wave = clip.recipe(np.random.default_rng(zlib.crc32(clip.name.encode())))
     if not clip.loops:
         # Deep bass only uses up a phone speaker's headroom, and high treble is harsh on it.
         wave = trim(band(wave, 110, 8500), clip.longest_seconds)
-    wave = wave / np.abs(wave).max()
-    return wave * gain(min(clip.lufs - loudness(wave), PEAK_DBFS))
+    # Limiting takes some loudness away, which the second pass gives back.
+    for _ in range(2):
+        wave = limit(wave * gain(clip.lufs - loudness(wave)))
+    return wave

@@ -13,32 +13,38 @@ def hen(rng: Generator) -> Wave:
     """Four low clucks, then the voice breaks upward: "buk buk buk buk ba-gawk"."""
 
     def cluck() -> Wave:
-        formants = [([600, 850, 650], 300, 0), (1150, 250, -6), (2200, 300, -26), (3200, 500, -24)]
-        level = {0: 0, 0.12: 0.8, 0.4: 1, 1: 0}
-        return voice(rng, 0.075, [220, 300, 210], formants, level, breath=0.2, rough=0.03)
+        formants = [([690, 850, 650], 230, 0), (1000, 250, -9), (1980, 200, -24), (2850, 450, -26)]
+        level = {0: 0, 0.12: 0.51, 0.4: 1, 1: 0}
+        return voice(rng, 0.073, [240, 320, 220], formants, level, breath=0.2, rough=0.016)
 
-    formants = [(600, 300, -5), (1080, 300, 0), (2200, 600, -18), (3200, 600, -18)]
-    pitch = {0: 480, 0.08: 590, 0.5: 560, 0.85: 540, 1: 430}
-    gawk = voice(rng, 0.32, pitch, formants, HELD, breath=0.12, rough=0.016, shimmer=0.2)
-    clucks = [(start, 0.6 * cluck()) for start in (0, 0.21, 0.41, 0.62, 1.25)]
-    return echo(rng, mix(*clucks, (0.75, gawk)))
+    formants = [(650, 480, -10), (1080, 260, 0), (2370, 590, -21), (3440, 740, -20)]
+    pitch = {0: 410, 0.08: 600, 0.5: 490, 0.85: 580, 1: 480}
+    gawk = voice(rng, 0.29, pitch, formants, HELD, breath=0.23, rough=0.026, shimmer=0.14)
+    clucks = [(start, 0.61 * cluck()) for start in (0, 0.19, 0.4, 0.6, 1.1)]
+    return echo(rng, mix(*clucks, (0.73, gawk)))
 
 
 def rooster(rng: Generator) -> Wave:
     """Three short syllables and a long one that drops at its end."""
-    formants = [(720, 350, -3), (1450, 450, 0), (2300, 700, -9), (4200, 1200, -22)]
+    formants = [
+        (680, 320, -6),
+        (1380, 330, 0),
+        (2210, 510, -18),
+        (4740, 780, -20),
+        (5250, 500, -21),
+    ]
 
     def crow(seconds: float, pitch: Curve) -> Wave:
-        rough = [0.025, 0.006, 0.004, 0.004, 0.006, 0.025]
-        return voice(rng, seconds, pitch, formants, HELD, breath=0.07, rough=rough, growl=0.12)
+        rough = [0.042, 0.0045, 0.0035, 0.0029, 0.0025, 0.014]
+        return voice(rng, seconds, pitch, formants, HELD, breath=0.053, rough=rough, growl=0.11)
 
     syllables = mix(
-        (0, 0.7 * crow(0.15, [500, 620, 650, 580])),
-        (0.22, crow(0.15, [600, 770, 780, 640])),
-        (0.41, 0.9 * crow(0.2, [580, 700, 715, 650])),
-        (0.61, crow(0.8, {0: 640, 0.1: 735, 0.5: 725, 0.85: 690, 1: 520})),
+        (0, 0.59 * crow(0.15, [570, 640, 730, 570])),
+        (0.26, crow(0.15, [670, 720, 750, 670])),
+        (0.43, 0.89 * crow(0.21, [580, 690, 720, 670])),
+        (0.64, crow(0.77, {0: 680, 0.1: 780, 0.5: 740, 0.88: 710, 1: 570})),
     )
-    return echo(rng, syllables)
+    return echo(rng, syllables, 0.29, 0.2)
 
 
 def duck(rng: Generator) -> Wave:
@@ -46,15 +52,15 @@ def duck(rng: Generator) -> Wave:
 
     def quack(seconds: float, top: float) -> Wave:
         formants = [
-            ([700, 1100, 1150, 950], 300, -4),
-            ([1300, 1800, 1850, 1650], 350, 0),
-            (2350, 400, -2),
-            (4200, 1600, -18),
+            ([810, 1220, 1020, 960], 260, -5),
+            ([1240, 1860, 1980, 1720], 560, 0),
+            (2070, 330, -0),
+            (3380, 930, -20),
         ]
-        pitch = [top * 0.85, top, top * 0.95, top * 0.75]
-        return voice(rng, seconds, pitch, formants, ARCH, breath=0.25, rough=0.03, shimmer=0.2)
+        pitch = [top * 0.76, top, top * 0.98, top * 0.85]
+        return voice(rng, seconds, pitch, formants, ARCH, breath=0.14, rough=0.059, shimmer=0.19)
 
-    quacks = mix((0, quack(0.21, 235)), (0.33, quack(0.19, 225)), (0.63, 0.8 * quack(0.19, 210)))
+    quacks = mix((0, quack(0.17, 260)), (0.3, quack(0.19, 210)), (0.54, 0.72 * quack(0.18, 200)))
     return echo(rng, quacks)
 
 
@@ -62,19 +68,25 @@ def owl(rng: Generator) -> Wave:
     """Nearly pure hoots: one short and two long."""
 
     def hoot(seconds: float) -> Wave:
-        pitch = {0: 340, 0.15: 410, 0.4: 420, 0.8: 400, 1: 350}
-        formants = [(410, 160, 0), (820, 200, -26)]
-        return voice(rng, seconds, pitch, formants, ARCH, breath=0.15, rough=0.003)
+        pitch = {0: 300, 0.15: 410, 0.4: 490, 0.8: 450, 1: 340}
+        formants = [(410, 98, 0), (800, 130, -32)]
+        return voice(rng, seconds, pitch, formants, ARCH, breath=0.13, rough=0.0028)
 
-    return echo(rng, mix((0, 0.7 * hoot(0.13)), (0.25, hoot(0.4)), (0.88, hoot(0.42))), 0.5, 0.3)
+    return echo(
+        rng, mix((0, 0.69 * hoot(0.12)), (0.24, hoot(0.39)), (0.85, hoot(0.42))), 0.35, 0.22
+    )
 
 
 def bird(rng: Generator) -> Wave:
     """Two rising tweets, a trill and a last slur."""
-    tweet = whistle(0.13, [2100, 2500, 3700, 3100])
-    trill = [(0.48 + 0.075 * step, 0.7 * whistle(0.045, [4200, 3300, 2600])) for step in range(6)]
-    slur = whistle(0.18, [2600, 3800, 3400, 2400])
-    return echo(rng, mix((0, tweet), (0.22, tweet), *trill, (1.02, slur)), 0.35)
+
+    def call(seconds: float, pitch: list[float]) -> Wave:
+        return whistle(seconds, [hertz * rng.uniform(0.95, 1.05) for hertz in pitch], overtone=0.02)
+
+    tweets = [(start, call(0.12, [2200, 2700, 3900, 3200])) for start in (0, 0.22)]
+    trill = [(0.5 + 0.095 * step, 0.7 * call(0.06, [3600, 4300, 3400, 2700])) for step in range(4)]
+    slur = call(0.15, [2800, 3900, 3500, 2500])
+    return echo(rng, mix(*tweets, *trill, (1.02, slur)), 0.3, 0.15)
 
 
 def chick(rng: Generator) -> Wave:

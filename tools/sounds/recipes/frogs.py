@@ -12,9 +12,9 @@ def ribbit(rng: Generator, hertz: float, stretch: float = 1) -> Wave:
     sac = [hertz * 0.88, hertz]
     formants = [([value / 2 for value in sac], 120, -9), (sac, 170, 0), (hertz * 1.5, 300, -26)]
     level = {0: 0, 0.03: 0.5, 0.7: 1, 1: 0}
-    rib = voice(rng, 0.13 * stretch, 85 / stretch, formants, level, breath=0.05, rough=0.02)
+    rib = voice(rng, 0.13 * stretch, 80 / stretch**1.5, formants, level, breath=0.05, rough=0.02)
     formants = [(hertz * 0.55, 120, -9), (hertz * 1.1, 170, 0), (hertz * 1.65, 300, -22)]
-    bit = voice(rng, 0.08 * stretch, 110 / stretch, formants, ARCH, breath=0.05, rough=0.02)
+    bit = voice(rng, 0.08 * stretch, 100 / stretch**1.5, formants, ARCH, breath=0.05, rough=0.02)
     return mix((0, rib), (0.16 * stretch, 1.2 * bit))
 
 
@@ -23,8 +23,8 @@ def frog(rng: Generator) -> Wave:
 
 
 def croak(weight: int, rng: Generator) -> Wave:
-    hertz, stretch = {1: (2000, 0.85), 2: (1350, 1.15), 3: (850, 1.55)}[weight]
-    return echo(rng, ribbit(rng, hertz, stretch))
+    hertz, stretch = {1: (2000, 0.85), 2: (1450, 1.15), 3: (1050, 1.5)}[weight]
+    return echo(rng, ribbit(rng, hertz, stretch), 0.4, 0.3)
 
 
 def frog_chord(rng: Generator) -> Wave:

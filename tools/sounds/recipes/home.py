@@ -19,18 +19,20 @@ def plop(rng: Generator) -> Wave:
 
 def splash(rng: Generator) -> Wave:
     slap = whoosh(rng, 0.5, [([900, 2200, 2600], 2000, 0)], BURST)
-    droplets = shape(unit(drips(rng, 0.7, 90, [900, 1900])), [0.6, 1, 0.4, 0.1])
+    droplets = shape(unit(drips(rng, 0.7, 140, [1400, 2400])), [0.6, 1, 0.4, 0.1])
     return echo(rng, mix((0, 0.7 * slap), (0, 2 * drip(350, 0.12)), (0.05, droplets)))
 
 
 def pour(rng: Generator) -> Wave:
     """The note climbs as the cup fills."""
     cup = whoosh(rng, 1.2, [([500, 1100], 120, 0), (2200, 2000, -26)], FLOW)
-    return echo(rng, mix((0, shape(unit(drips(rng, 1.2, 170, [650, 1400])), FLOW)), (0, 0.4 * cup)))
+    return echo(
+        rng, mix((0, shape(unit(drips(rng, 1.2, 170, [1000, 1800])), FLOW)), (0, 0.4 * cup))
+    )
 
 
 def running_water(rng: Generator) -> Wave:
-    stream = mix((0, unit(drips(rng, 1.6, 700, 1500))), (0, 0.35 * noise(rng, 1.6, 700, 4500)))
+    stream = mix((0, unit(drips(rng, 1.6, 400, 1900))), (0, 0.2 * noise(rng, 1.6, 700, 4500)))
     return shape(stream, FLOW)
 
 

@@ -81,5 +81,5 @@ def room(rng: Generator) -> Wave:
     """Ends on a rest, so that the pause some players leave between repeats is not heard."""
     beat = 1.05
     played = perform(rng, ROOM, beat, attack=0.012)
-    length = samples(len(ROOM) * 3 * beat)
-    return mix((0, played[:length]), (0, played[length:]))
+    loop = played[: samples(len(ROOM) * 3 * beat)]
+    return shape(loop, {0.98: 1, 1: 0})

@@ -67,10 +67,12 @@ def giggle(rng: Generator) -> Wave:
 
 
 def snore(rng: Generator) -> Wave:
-    formants = [([380, 520], 250, 0), ([900, 1150], 350, -7), (2400, 600, -22)]
-    breath_in = voice(rng, 0.7, [32, 44, 38], formants, GRAIN, breath=0.35, rough=0.04)
-    breath_out = whoosh(rng, 0.65, [([1700, 1000], 350, 0)], ARCH)
-    return mix((0, breath_in), (0.82, 0.35 * breath_out))
+    """A rattling breath in and a sigh out."""
+    formants = [([380, 480], 250, 0), ([900, 1100], 350, -6), (2400, 700, -18)]
+    level = {0: 0, 0.02: 0.25, 0.6: 1, 0.85: 0.7, 1: 0}
+    breath_in = voice(rng, 0.8, [32, 44, 38], formants, level, breath=1.2, rough=0.08)
+    breath_out = whoosh(rng, 0.6, [([1400, 1000], 600, 0), (2600, 1200, -10)], ARCH)
+    return echo(rng, mix((0, breath_in), (0.9, 0.3 * breath_out)), 0.3, 0.3)
 
 
 def rasp(rng: Generator) -> Wave:

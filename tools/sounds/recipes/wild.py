@@ -6,34 +6,47 @@ from synth.objects import ARCH, whistle
 from synth.throat import Formant, voice
 from synth.waves import Curve, Wave, echo, mix
 
-SWELL: Curve = {0: 0, 0.02: 0.35, 0.3: 1, 0.6: 0.9, 0.85: 0.4, 1: 0}
+SWELL: Curve = {0: 0, 0.02: 0.2, 0.35: 1, 0.6: 0.9, 0.85: 0.4, 1: 0}
 
 
 def jaws(opening: float) -> list[Formant]:
     """A big mouth that opens until its first formant reaches `opening` hertz, then shuts."""
-    arc = [0.65, 1, 0.95, 0.6]
-    series = [(1, 300, 0), (2, 350, -4), (3.2, 500, -11), (5.5, 900, -22)]
+    arc = [0.8, 1, 0.9, 0.65]
+    series = [(1, 230, 0), (2, 300, -6), (3.2, 450, -14), (5.5, 900, -26)]
     return [([opening * ratio * step for step in arc], width, db) for ratio, width, db in series]
 
 
 def lion(rng: Generator) -> Wave:
     """A moan that breaks into a rough, falling roar."""
-    pitch = {0: 170, 0.2: 250, 0.45: 200, 0.75: 150, 1: 90}
-    rough = {0: 0.02, 0.25: 0.11}
-    quaver = ([36, 30, 20], 0.04, [0.1, 0.5, 0.7])
+    formants = [
+        ([320, 350, 340, 220], 130, 0),
+        ([480, 640, 630, 420], 120, -1),
+        ([1150, 1170, 1240, 1100], 280, -17),
+        (2360, 960, -27),
+        (4740, 4420, -45),
+    ]
     roar = voice(
-        rng, 1.35, pitch, jaws(480), SWELL, breath=0.7, rough=rough, growl=0.6, quaver=quaver
+        rng,
+        1.3,
+        {0: 230, 0.18: 300, 0.4: 200, 0.7: 150, 1: 100},
+        formants,
+        {0: 0, 0.02: 0.26, 0.25: 0.47, 0.5: 1, 0.7: 1, 0.85: 0.21, 1: 0},
+        breath={0.1: 0.55, 0.35: 2.3},
+        rough={0.1: 0.022, 0.35: 0.1},
+        shimmer={0.1: 0.23, 0.35: 0.99},
+        growl=0.27,
     )
-    return echo(rng, roar, 0.4, 0.3)
+    return echo(rng, roar, 0.59, 0.22)
 
 
 def elephant(rng: Generator) -> Wave:
     """A brassy blast that scoops up, holds and drops."""
-    formants = [(520, 300, -8), (1050, 450, 0), (1600, 500, -4), (2600, 900, -4), (4500, 1800, -18)]
-    pitch = {0: 340, 0.12: 480, 0.35: 540, 0.7: 530, 0.9: 470, 1: 380}
-    level = {0: 0, 0.02: 0.4, 0.15: 0.9, 0.7: 1, 1: 0}
-    blast = voice(rng, 1.2, pitch, formants, level, breath=0.3, rough=0.025, shimmer=0.25)
-    return echo(rng, blast, 0.5, 0.4)
+    formants = [(520, 300, -8), (1050, 400, 0), (1600, 500, -6), (2600, 800, -4), (4800, 2200, -19)]
+    pitch = {0: 350, 0.12: 470, 0.3: 530, 0.65: 545, 0.88: 470, 1: 380}
+    level = {0: 0, 0.02: 0.3, 0.15: 0.85, 0.6: 1, 0.82: 0.7, 1: 0}
+    rough = [0.035, 0.016, 0.014, 0.03]
+    blast = voice(rng, 1.2, pitch, formants, level, breath=0.2, rough=rough, shimmer=0.25)
+    return echo(rng, blast, 0.6, 0.45)
 
 
 def monkey(rng: Generator) -> Wave:
@@ -54,8 +67,9 @@ def monkey(rng: Generator) -> Wave:
 
 
 def bear(rng: Generator) -> Wave:
-    pitch = [70, 105, 95, 60]
-    return echo(rng, voice(rng, 1, pitch, jaws(450), SWELL, breath=0.4, rough=0.09, growl=0.6))
+    pitch = [130, 190, 160, 110]
+    growl = voice(rng, 1.1, pitch, jaws(380), SWELL, breath=0.9, rough=0.09, growl=0.4)
+    return echo(rng, growl, 0.6, 0.45)
 
 
 def hippo(rng: Generator) -> Wave:
@@ -89,17 +103,20 @@ def mouse(rng: Generator) -> Wave:
 def buzz(rng: Generator) -> Wave:
     formants = [(450, 600, 0), (1300, 1200, -8), (3000, 2000, -17)]
     level = {0: 0, 0.02: 0.5, 0.3: 1, 0.5: 0.6, 0.75: 1, 1: 0}
-    return voice(rng, 1.1, [205, 240, 215, 245, 225, 195], formants, level, breath=0.05)
+    wings = voice(
+        rng, 1.2, [215, 240, 220, 245, 230, 205], formants, level, breath=0.05, shimmer=0.04
+    )
+    return echo(rng, wings, 0.2, 0.3)
 
 
 def dino_roar(rng: Generator) -> Wave:
     pitch = [130, 260, 230, 170, 100]
-    roar = voice(rng, 1.25, pitch, jaws(640), SWELL, breath=0.4, rough=0.05, growl=0.7)
+    roar = voice(rng, 1.25, pitch, jaws(640), SWELL, breath=0.8, rough=0.07, growl=0.5)
     return echo(rng, roar, 0.5, 0.35)
 
 
 def dino_rumble(rng: Generator) -> Wave:
-    rumble = voice(rng, 1.2, [48, 72, 66, 42], jaws(420), SWELL, breath=0.15, rough=0.03)
+    rumble = voice(rng, 1.2, [60, 90, 80, 55], jaws(380), SWELL, breath=0.8, rough=0.08)
     return echo(rng, rumble, 0.5, 0.35)
 
 

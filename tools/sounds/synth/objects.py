@@ -15,7 +15,7 @@ TINE: Material = [(1, 1, 1), (2, 0.1, 0.5), (3, 0.03, 0.3), (6.27, 0.07, 0.1)]
 FELT: Material = [(1, 1, 1), (2, 0.3, 0.6), (3, 0.09, 0.4), (4, 0.04, 0.2)]
 SKIN: Material = [(1, 1, 1), (1.59, 0.8, 0.8), (2.14, 0.7, 0.7), (2.65, 0.5, 0.5), (3.5, 0.3, 0.4)]
 
-ARCH: Curve = {0: 0, 0.12: 0.9, 0.4: 1, 0.8: 0.7, 1: 0}
+ARCH: Curve = {0: 0, 0.15: 0.7, 0.4: 1, 0.75: 0.6, 1: 0}
 BURST: Curve = {0: 0, 0.05: 1, 0.4: 0.3, 1: 0}
 
 # C major pentatonic upward from C5, as MIDI notes: any two sound well together.
@@ -48,10 +48,10 @@ def drip(hertz: float, seconds: float, rise: float = 1.8) -> Wave:
 
 def drips(rng: Generator, seconds: float, count: int, centre: Curve) -> Wave:
     """Moving water is a crowd of bubbles, with sizes spread round `centre` hertz."""
-    centres = trace(centre, count) * np.exp(0.45 * rng.standard_normal(count).clip(-2, 2))
+    centres = trace(centre, count) * np.exp(0.6 * rng.standard_normal(count).clip(-2, 2))
     starts = np.sort(rng.uniform(0, seconds, count))
     bubbles = (
-        drip(hertz, 0.008 + 22 / hertz, rng.uniform(1.1, 1.5)) * rng.uniform(0.3, 1) ** 2
+        drip(hertz, 0.006 + 12 / hertz, rng.uniform(1.05, 1.3)) * rng.uniform(0.3, 1) ** 4
         for hertz in centres
     )
     return mix(*zip(starts - starts[0], bubbles))

@@ -11,17 +11,34 @@ Formant = tuple[Curve, float, Curve]
 HOP = 96
 FRAME = 2048
 HIGHEST_HARMONIC = 10_500
+RIPPLE_DB = 7
+RIPPLE_HERTZ = 160
+TREMOR = 0.012
+FLUTTER = 0.14
+SKIRT = 1.6
+# A voice dulls as it quietens, by up to this many decibels an octave.
+DULLING = 8
 
 
-def resonate(source: Wave, formants: list[Formant]) -> Wave:
+def cavities(formants: list[Formant], hertz: Wave, count: int) -> Wave:
+    """The small peaks and notches that a nose, cheeks and windpipe add. A smooth spectrum sounds
+    like a synthesiser. They are the same for every syllable, and shift a little with the jaw."""
+    steps = np.arange(0, RATE, RIPPLE_HERTZ)
+    ripple = RIPPLE_DB * np.random.default_rng(1).standard_normal(len(steps)).clip(-2, 1.5)
+    jaw = trace(formants[0][0], count)
+    return gain(np.interp(hertz / (jaw[:, None] / jaw.mean()) ** 0.2, steps, ripple))
+
+
+def resonate(source: Wave, formants: list[Formant], effort: Curve, ragged: float) -> Wave:
     """Filters through moving formants. Minimum phase makes each pulse ring after it, not before."""
     count = len(source) // HOP + 2
     hertz = np.fft.rfftfreq(FRAME, 1 / RATE)
     response = np.zeros((count, len(hertz)))
     for centre, width, height in formants:
         distance = (hertz - trace(centre, count)[:, None]) / (width * 0.78)
-        response += gain(trace(height, count))[:, None] / (1 + distance**2) ** 1.25
-    cepstrum = np.fft.irfft(np.log(response))
+        response += gain(trace(height, count))[:, None] / (1 + distance**2) ** SKIRT
+    response *= gain(DULLING * np.outer(trace(effort, count) - 1, np.log2(1 + hertz / 1000)))
+    cepstrum = np.fft.irfft(np.log(response * cavities(formants, hertz, count) ** ragged))
     cepstrum[:, 1 : FRAME // 2] *= 2
     cepstrum[:, FRAME // 2 + 1 :] = 0
 
@@ -68,7 +85,7 @@ def voice(
     per_cycle = min(hertz.mean(), 400)
     hertz *= np.exp(
         pitch_depth * swing
-        + 0.005 * wander(rng, count, 18)
+        + TREMOR * wander(rng, count, 30)
         + trace(rough, count) * wander(rng, count, per_cycle)
     )
     phase = cycles(hertz) - 0.5
@@ -76,10 +93,14 @@ def voice(
     # Air escapes mostly while the folds are open, which fuses the breath with the voice.
     air = shape(rng.standard_normal(count), breath) * (1 + 0.7 * np.cos(phase))
     source = (folds + air) * np.exp(trace(shimmer, count) * wander(rng, count, per_cycle))
-    strength = (1 + level_depth * swing) * np.exp(0.07 * wander(rng, count, 22))
-    return unit(shape(resonate(source, formants) * strength, level))
+    strength = (1 + level_depth * swing) * np.exp(FLUTTER * wander(rng, count, 30))
+    return unit(shape(resonate(source, formants, level, ragged=1) * strength, level))
 
 
 def whoosh(rng: Generator, seconds: float, formants: list[Formant], level: Curve) -> Wave:
     """Air alone through the formants."""
-    return unit(shape(resonate(rng.standard_normal(samples(seconds)), formants), level))
+    return unit(
+        shape(
+            resonate(rng.standard_normal(samples(seconds)), formants, effort=1, ragged=0.4), level
+        )
+    )
