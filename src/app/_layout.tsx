@@ -1,13 +1,28 @@
 import { Slot } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { useAppLifecycle } from '@/screens/useAppLifecycle';
+import { useBackButton } from '@/screens/useBackButton';
+import { useDocumentLabels } from '@/screens/useDocumentLabels';
+import { useSoundLevels } from '@/screens/useSoundLevels';
+import { colours } from '@/ui/tokens';
+
 export default function RootLayout(): ReactElement {
+  useAppLifecycle();
+  useBackButton();
+  useDocumentLabels();
+  useSoundLevels();
   return (
     <SafeAreaProvider>
       <StatusBar style="dark" />
-      <Slot />
+      <View style={styles.paper}>
+        <Slot />
+      </View>
     </SafeAreaProvider>
   );
 }
+
+const styles = StyleSheet.create({ paper: { flex: 1, backgroundColor: colours.paper } });

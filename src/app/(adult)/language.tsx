@@ -1,0 +1,4 @@
+import { adultScreen } from '@/screens/adultScreen';
+import { guarded } from '@/screens/guarded';
+
+export default guarded('language', adultScreen('LanguageScreen'));

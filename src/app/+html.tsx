@@ -1,0 +1,22 @@
+import { ScrollViewStyleReset } from 'expo-router/html';
+import type { PropsWithChildren, ReactElement } from 'react';
+
+import { colours } from '@/ui/tokens';
+
+// Without overscroll, a child's swipe can neither reload the page nor go back.
+const PAGE_STYLE = `html, body { background: ${colours.paper}; overscroll-behavior: none; }`;
+
+export default function Html({ children }: PropsWithChildren): ReactElement {
+  return (
+    <html lang="en">
+      <head>
+        <meta charSet="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+        <meta name="theme-color" content={colours.paper} />
+        <ScrollViewStyleReset />
+        <style>{PAGE_STYLE}</style>
+      </head>
+      <body>{children}</body>
+    </html>
+  );
+}

@@ -1,0 +1,3 @@
+import { guarded } from '@/screens/guarded';
+
+export default guarded(null, () => null);

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { sounds } from '@/assets/sounds';
+import { mixer } from '@/audio/mixer';
+import { useMenuText } from '@/i18n/menus/useMenuText';
+import type { ToyId } from '@/rules/catalogue';
+import { activeChild } from '@/state/appState';
+import { useApp } from '@/state/store';
+import { Grain } from '@/ui/Grain';
+import { useViewport } from '@/ui/useViewport';
+
+import { EmptyShelf } from './EmptyShelf';
+import { GrownupsHold } from './GrownupsHold';
+import { roomLayout } from './shelfLayout';
+import { ShelfOwner } from './ShelfOwner';
+import { type ShelfItem, Shelves } from './Shelves';
+import { ToyCard } from './ToyCard';
+import { useWarmUp } from './useWarmUp';
+
+export function ShelfScreen(): ReactElement | null {
+  const t = useMenuText();
+  const room = roomLayout(useViewport());
+  const child = useApp(activeChild);
+  const unlocked = useApp((state) => state.unlocked);
+  const openToy = useApp((state) => state.openToy);
+  useWarmUp(unlocked);
+  if (!child) return null;
+
+  function itemFor(toyId: ToyId): ShelfItem {
+    const name = t(`toys.${toyId}`);
+    return {
+      testID: `toy-${toyId}`,
+      name,
+      label: unlocked ? name : t('shelf.locked', { toy: name }),
+      onTouch: () => openToy(toyId) || mixer.effect(sounds.lock_chime),
+      draw: ({ height }) => <ToyCard toyId={toyId} height={height} locked={!unlocked} />,
+    };
+  }
+
+  const items = child.rotation.lastShownIds.map(itemFor);
+  return (
+    <View testID="screen-home" role="main" style={StyleSheet.absoluteFill}>
+      <Grain />
+      <ShelfOwner profile={child.profile} room={room} />
+      <GrownupsHold errand="grownups" />
+      {items.length > 0 ? (
+        <Shelves area={room.shelves} items={items} />
+      ) : (
+        <EmptyShelf room={room} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,26 @@
+import { useEffect } from 'react';
+
+import { sounds } from '@/assets/sounds';
+import { mixer } from '@/audio/mixer';
+import { toyChunk } from '@/screens/toy/toyChunk';
+import { usePlayLanguage } from '@/screens/usePlayLanguage';
+
+/** Long enough for the shelf to be drawn, and shorter than a child takes to choose. */
+const WARM_AFTER_MS = 250;
+
+/** Loads whatever the first touch on a tile will need. */
+export function useWarmUp(unlocked: boolean): void {
+  const language = usePlayLanguage();
+  useEffect(() => {
+    const timer = setTimeout(() => {
+      // What fails here is tried again when a toy is opened.
+      if (unlocked)
+        toyChunk
+          .warm()
+          .then((toys) => toys?.prepareToys(language))
+          .catch(() => undefined);
+      else mixer.warm([sounds.lock_chime]);
+    }, WARM_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [unlocked, language]);
+}

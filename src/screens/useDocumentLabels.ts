@@ -1,0 +1,2 @@
+/** Only a browser has a document to label. */
+export function useDocumentLabels(): void {}
