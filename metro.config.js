@@ -1,5 +1,8 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
+// Worklets 0.5 takes a browser for a phone unless this module of its own runs first.
+const WORKLETS_FIRST = ['../runtimeKind', '../runtimeKind.js'];
+
 const config = getDefaultConfig(__dirname);
 
 // A module runs when it is first used, so the shelf never pays for a toy or an adult screen.
@@ -7,8 +10,7 @@ config.transformer.getTransformOptions = async () => ({
   transform: {
     experimentalImportSupport: true,
     inlineRequires: true,
-    // Worklets 0.5 takes a browser for a phone unless its runtimeKind module runs first.
-    nonInlinedRequires: ['react', 'react/jsx-runtime', 'react-native', '../runtimeKind'],
+    nonInlinedRequires: ['react', 'react/jsx-runtime', 'react-native', ...WORKLETS_FIRST],
   },
 });
 

@@ -17,6 +17,10 @@ export const test = base.extend({
   page: async ({ page }, run) => {
     const errors = [];
     page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
+    // So does one that a toy's error boundary caught.
+    page.on('console', (entry) => {
+      if (entry.type() === 'error' && /^\w*Error\b/.test(entry.text())) errors.push(entry.text());
+    });
     await run(page);
     expect(errors).toEqual([]);
   },
