@@ -1,0 +1,124 @@
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  Easing,
+  ReduceMotion,
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { wordsArt } from '@/assets/art/words';
+import { placedAt } from '@/touch/placement';
+import { Figure } from '@/toykit/Figure';
+import { flourishAt } from '@/toykit/reaction';
+import { useStage } from '@/toykit/stage';
+import { things, type Thing } from '@/toykit/things';
+import { useMotion } from '@/toykit/useMotion';
+import { Picture } from '@/ui/Picture';
+
+import { ACT_MS, poseAt } from './acts';
+import { roleOf } from './cast';
+
+export const CURTAIN_MS = 380;
+
+// In the units of the theatre's drawing.
+const OPENING = { x: 20, y: 32, width: 300, height: 220 };
+const ACTOR = { x: 70, y: 44, width: 160 };
+
+interface ActorProps {
+  word: string;
+  /** The act plays each time this grows. At 0 the picture is still. */
+  shows: number;
+  /** It gives a little start each time this grows. */
+  nudges: number;
+  /** Points to a unit of the drawing. */
+  zoom: number;
+}
+
+function Actor({ word, shows, nudges, zoom }: ActorProps): ReactElement {
+  const { unit } = useStage();
+  const act = useReducedMotion() ? 'shine' : roleOf(word).act;
+  const time = useSharedValue(1);
+  const { reactionTime } = useMotion({ at: ACTOR, cue: nudges });
+
+  useEffect(() => {
+    if (shows === 0) return;
+    const pace = { duration: ACT_MS, easing: Easing.linear, reduceMotion: ReduceMotion.Never };
+    time.set(0);
+    time.set(withTiming(1, pace));
+  }, [shows, time]);
+
+  const posed = useAnimatedStyle(() => {
+    const { x, y, turn, widen, heighten } = poseAt(act, time.get());
+    const start = flourishAt('squash', reactionTime.get());
+    return {
+      transform: [
+        { translateX: (ACTOR.x + x) * zoom },
+        { translateY: (ACTOR.y + y) * zoom },
+        { rotate: `${turn}deg` },
+        { scaleX: widen * start.widen },
+        { scaleY: heighten * start.heighten },
+      ],
+    };
+  });
+
+  return (
+    <Animated.View testID="actor" style={[styles.corner, posed]}>
+      <Figure
+        art={things[word as Thing]}
+        size={(ACTOR.width * zoom) / unit}
+        idle={shows > 0 ? 'breathe' : undefined}
+      />
+    </Animated.View>
+  );
+}
+
+interface TheatreProps extends Omit<ActorProps, 'zoom'> {
+  /** In stage units. */
+  width: number;
+  curtained: boolean;
+}
+
+/** A puppet theatre, with the word's picture in a scene that suits it. */
+export function Theatre({ word, shows, nudges, width, curtained }: TheatreProps): ReactElement {
+  const zoom = (width * useStage().unit) / wordsArt.theatre.width;
+  const opening = {
+    x: OPENING.x * zoom,
+    y: OPENING.y * zoom,
+    width: OPENING.width * zoom,
+    height: OPENING.height * zoom,
+  };
+  const curtainWidth = wordsArt.curtain.width * zoom;
+
+  return (
+    <View>
+      <View style={[placedAt(opening), styles.opening]}>
+        <Picture art={wordsArt[roleOf(word).scene]} width={opening.width} />
+        <Actor key={word} {...{ word, shows, nudges, zoom }} />
+        {[-1, 1].map((side) => (
+          <Animated.View
+            key={side}
+            style={{
+              ...styles.corner,
+              left: side < 0 ? 0 : opening.width - curtainWidth,
+              transform: [{ translateX: curtained ? 0 : side * curtainWidth }, { scaleX: -side }],
+              transitionProperty: 'transform',
+              transitionDuration: CURTAIN_MS,
+              transitionTimingFunction: 'ease-in-out',
+            }}
+          >
+            <Picture art={wordsArt.curtain} width={curtainWidth} />
+          </Animated.View>
+        ))}
+      </View>
+      <Picture art={wordsArt.theatre} width={wordsArt.theatre.width * zoom} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  opening: { overflow: 'hidden' },
+  corner: { position: 'absolute', left: 0, top: 0 },
+});
