@@ -3,6 +3,7 @@ import { objectsArt } from '@/assets/art/objects';
 
 import { alphabets } from '.';
 
+const table = (kind, language) => jest.requireActual(`../${kind}/${language}.json`);
 const art = { ...creaturesArt, ...objectsArt };
 const A_TO_Z = [...'abcdefghijklmnopqrstuvwxyz'];
 const CARDS = {
@@ -21,8 +22,8 @@ const CARDS = {
 const SILENT_CARDS = { pt: ['h'], es: ['h'], fr: ['h'] };
 
 describe.each(Object.entries(alphabets))('%s', (language, { cards, words }) => {
-  const written = require(`../play/${language}.json`);
-  const phonics = require(`../phonics/${language}.json`);
+  const written = table('play', language);
+  const phonics = table('phonics', language);
   const pictures = cards.flatMap((card) => card.pictures);
   const tiles = words.flatMap((word) => word.tiles);
 
@@ -76,8 +77,7 @@ describe.each(Object.entries(alphabets))('%s', (language, { cards, words }) => {
   });
 
   it('has no play word that neither it nor all the other languages use', () => {
-    const shared = (word) =>
-      Object.keys(alphabets).every((other) => word in require(`../play/${other}.json`));
+    const shared = (word) => Object.keys(alphabets).every((other) => word in table('play', other));
     const own = new Set([...pictures, ...words].map(({ word }) => word));
     expect(Object.keys(written).filter((word) => !own.has(word) && !shared(word))).toEqual([]);
   });
@@ -88,7 +88,7 @@ it('keeps Japanese to hiragana on cards and tiles, and to kana everywhere', () =
   const captions = cards.flatMap((card) => card.pictures.flatMap(({ caption }) => caption));
   const tiles = words.flatMap((word) => word.tiles.map(({ text }) => text));
   expect([...captions, ...tiles].join('')).toMatch(/^\p{Script=Hiragana}+$/u);
-  expect(Object.values(require('../play/ja.json')).join('')).not.toMatch(/\p{Script=Han}/u);
+  expect(Object.values(table('play', 'ja')).join('')).not.toMatch(/\p{Script=Han}/u);
 });
 
 it('starts every German word with a capital', () => {

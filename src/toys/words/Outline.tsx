@@ -9,7 +9,7 @@ import { Scenery } from '@/toykit/Sprite';
 import type { Row } from './layout';
 import { Lettering } from './Lettering';
 
-const PENCIL = '#BBA37C';
+const PENCIL = '#A68D66';
 const FADE_MS = 900;
 
 interface OutlineProps {

@@ -1,14 +1,31 @@
 import type { ReactElement } from 'react';
 
-import { inset, type Rect } from '@/touch/geometry';
+import { inset, offset, rectAround, type Point, type Rect } from '@/touch/geometry';
 import { Backdrop } from '@/toykit/Backdrop';
-import { band, card, cutOut, oval, type Sheet } from '@/toykit/sheets';
-import type { Stage } from '@/toykit/stage';
+import { band, card, cutOut, type Sheet } from '@/toykit/sheets';
+import { TOP_BAR, type Stage } from '@/toykit/stage';
 import { colours } from '@/ui/tokens';
 
 import { roomFor } from './layout';
 
 const STRIPES = 9;
+const FLAGS = [colours.yellow, colours.water, colours.pink, colours.grass, colours.purple];
+const FLAG_WIDTH = 36;
+
+/** Flags right across the wall, sagging in the middle. */
+function bunting({ bleed }: Stage, top: number): Sheet[] {
+  const count = Math.ceil(bleed.width / FLAG_WIDTH);
+  const hung = (flag: number): Point => ({
+    x: bleed.x + (flag / count) * bleed.width,
+    y: top + 14 * Math.sin((Math.PI * flag) / count),
+  });
+  return Array.from({ length: count }, (_, flag) =>
+    cutOut(
+      [hung(flag), hung(flag + 1), offset(hung(flag + 0.5), 0, 28)],
+      FLAGS[flag % FLAGS.length] ?? colours.yellow,
+    ),
+  );
+}
 
 function legs({ x, y, width }: Rect, bottom: number): Sheet[] {
   return [x + 44, x + width - 62].map((left) =>
@@ -35,15 +52,16 @@ function skirt({ x, y, width, height }: Rect): Sheet[] {
 
 function furniture(stage: Stage): Sheet[] {
   const { theatre, board, floorTop, rug } = roomFor(stage);
-  const rugHeight = Math.min(190, 2 * (rug.y - floorTop) - 30);
+  const mat = rectAround(rug, 348, Math.min(190, 2 * (rug.y - floorTop) - 34));
   return [
+    ...bunting(stage, Math.max(TOP_BAR, theatre.y - 16) - stage.pick(0, 6)),
     band(stage, floorTop, colours.sand),
-    oval(rug, 352, rugHeight, colours.grass),
-    oval(rug, 328, rugHeight - 20, colours.mint),
+    card(mat, colours.grass, 34),
+    card(inset(mat, 8), colours.mint, 27),
     ...legs(board, floorTop + 14),
-    ...(stage.wide ? skirt(theatre) : []),
+    ...(stage.wide ? [...legs(theatre, theatre.y + theatre.height + 74), ...skirt(theatre)] : []),
     card(board, colours.wood, 20),
-    card(inset(board, 7, 9), colours.card, 14),
+    card(inset(board, 7, 9), colours.sky, 14),
   ];
 }
 

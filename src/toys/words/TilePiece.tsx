@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 
+import { wordsArt } from '@/assets/art/words';
 import type { Tile } from '@/i18n/alphabets/alphabet';
 import { centreOf, type Point } from '@/touch/geometry';
 import { Piece } from '@/toykit/Piece';
@@ -57,7 +58,7 @@ export function TilePiece(props: TilePieceProps): ReactElement {
     const timer = setTimeout(() => {
       setSettled(true);
       voice.sound('click');
-      sparks.ripple({ x, y });
+      sparks.burst({ x, y }, { art: wordsArt.spark, size: 16, count: 4, spread: 70 });
     }, ARRIVAL_MS[came]);
     return () => clearTimeout(timer);
   }, [came, settled, voice, sparks, x, y]);

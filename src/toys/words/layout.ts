@@ -30,9 +30,9 @@ export function roomFor({ width, height, wide }: Shape): Room {
     const top = TOP_BAR + spare / 2;
     return {
       theatre: { x: middle - apart - 168, y: top + 4, ...THEATRE },
-      board: rectAround({ x: middle + apart - 6, y: top + 104 }, BOARD_WIDTH, 144),
-      floorTop: top + 216,
-      rug: { x: middle + apart - 6, y: top + 296 },
+      board: rectAround({ x: middle + apart - 6, y: top + 116 }, BOARD_WIDTH, 144),
+      floorTop: top + 206,
+      rug: { x: middle + apart - 6, y: top + 298 },
     };
   }
   const theatreHeight = Math.min(THEATRE.height, height - 398);
@@ -82,8 +82,10 @@ export function rowFor({ board, rug }: Room, tiles: readonly Tile[]): Row {
   const height = tileWidth * TILE_TALLNESS;
   const ems = tiles.map(({ text }) => emsOf(text));
   const squareScript = tiles.some(({ text }) => !LATIN.test(text));
-  const fontSize = tileWidth * (squareScript ? 0.6 : Math.min(0.72, 0.78 / Math.max(...ems)));
-  const trimmed = ems.map((em) => clamp(em * fontSize + 16, tileWidth * 0.62, tileWidth * 0.92));
+  const fontSize =
+    tileWidth *
+    (squareScript ? (tiles[0]?.pinyin ? 0.6 : 0.7) : Math.min(0.72, 0.86 / Math.max(...ems)));
+  const trimmed = ems.map((em) => clamp(em * fontSize + 12, tileWidth * 0.62, tileWidth * 0.92));
   const widthOf = (count: number): number =>
     trimmed.slice(0, count).reduce((sum, width) => sum + width, 0);
   const { x, y } = centreOf(board);

@@ -37,7 +37,7 @@ export function useShow(word: string, alive: boolean, theatre: Rect): Show {
     BURSTS_ACROSS.forEach((across, turn) =>
       timers.after(turn * 700, () => {
         const at = offset(centreOf(place.current), across * place.current.width, 0);
-        sparks.burst(at, { art, size: 30, count: 5, spread: 96 });
+        sparks.burst(at, { art, size: 40, count: 5, spread: 96 });
       }),
     );
     timers.after(ACT_MS, () => (performing.current = false));
