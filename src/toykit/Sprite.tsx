@@ -50,12 +50,12 @@ interface MovingProps {
 export function Moving({ look, motion, box, zIndex, lifted, view }: MovingProps): ReactElement {
   const stage = useStage();
   const { unit } = stage;
-  const { trip, tripTime, reaction, reactionTime } = motion;
+  const { trip, tripTime, sway, reaction, reactionTime } = motion;
   const height = heightOf(look);
   const scale = lifted ? 1.1 : 1;
 
   const moved = useAnimatedStyle(() => {
-    const { x, y } = pointAlong(trip.get(), tripTime.get());
+    const { x, y } = pointAlong(trip.get(), tripTime.get(), sway?.get());
     const { rise, turn, widen, heighten } = flourishAt(reaction.get(), reactionTime.get());
     return {
       transform: [

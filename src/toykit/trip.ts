@@ -8,6 +8,8 @@ export interface Trip {
   to: Point;
   gait: Gait;
   ms: number;
+  /** How much of a swaying thing's movement it takes on by the time it arrives. */
+  swayShare: number;
 }
 
 const STRIDE = 34;
@@ -25,13 +27,14 @@ export function travelTime(from: Point, to: Point, gait: Gait): number {
   return times[gait];
 }
 
-export function stayAt(point: Point): Trip {
-  return { from: point, to: point, gait: 'instant', ms: 0 };
+export function stayAt(point: Point, swayShare = 0): Trip {
+  return { from: point, to: point, gait: 'instant', ms: 0, swayShare };
 }
 
 /** Where a trip is when `time`, from 0 to 1, of it has passed. Drawing and hit-testing share it. */
-export function pointAlong({ from, to, gait }: Trip, time: number): Point {
+export function pointAlong(trip: Trip, time: number, sway?: Point): Point {
   'worklet';
+  const { from, to, gait, swayShare } = trip;
   const across = to.x - from.x;
   const down = to.y - from.y;
   const length = Math.hypot(across, down);
@@ -42,5 +45,9 @@ export function pointAlong({ from, to, gait }: Trip, time: number): Point {
   if (gait === 'fall') along = time * time;
   if (gait === 'leap') rise = 4 * time * (1 - time) * Math.min(110, length * 0.45);
   if (gait === 'walk') rise = 6 * Math.abs(Math.sin(time * Math.PI * Math.ceil(length / STRIDE)));
-  return { x: from.x + across * along, y: from.y + down * along - rise };
+  const carried = swayShare * along;
+  return {
+    x: from.x + across * along + carried * (sway?.x ?? 0),
+    y: from.y + down * along + carried * (sway?.y ?? 0) - rise,
+  };
 }

@@ -11,6 +11,7 @@ import type { Point } from '@/touch/geometry';
 import { useLatest } from '@/touch/useLatest';
 
 import { REACTION_MS, type Reaction } from './reaction';
+import { useStage } from './stage';
 import { pointAlong, stayAt, travelTime, type Gait, type Trip } from './trip';
 
 export interface MotionProps {
@@ -20,6 +21,9 @@ export interface MotionProps {
   from?: Point;
   gait?: Gait;
   travelMs?: number;
+  /** For riding on something that moves by itself: `sway` times `swayShare` is added to `at`. */
+  sway?: SharedValue<Point>;
+  swayShare?: number;
   reaction?: Reaction;
   /** The reaction plays whenever this changes to something truthy. */
   cue?: unknown;
@@ -28,6 +32,7 @@ export interface MotionProps {
 export interface Motion {
   trip: SharedValue<Trip>;
   tripTime: SharedValue<number>;
+  sway?: SharedValue<Point>;
   reaction: SharedValue<Reaction>;
   reactionTime: SharedValue<number>;
   where: () => Point;
@@ -46,10 +51,12 @@ function restart(time: SharedValue<number>, ms: number): void {
 
 /** Moves a sprite without rendering it again. While `held`, a finger decides where it is. */
 export function useMotion(props: MotionProps, held = false): Motion {
-  const { at, cue } = props;
+  const { at, cue, sway, swayShare = 0 } = props;
+  const stage = useStage();
+  const lastStage = useRef(stage);
   const latest = useLatest(props);
   // Hit-testing works from this copy, so it never waits on the UI thread.
-  const current = useRef({ trip: stayAt(props.from ?? at), startedAt: 0 });
+  const current = useRef({ trip: stayAt(props.from ?? at, swayShare), startedAt: 0 });
   const trip = useSharedValue(current.current.trip);
   const tripTime = useSharedValue(1);
   const reaction = useSharedValue<Reaction>('none');
@@ -64,25 +71,29 @@ export function useMotion(props: MotionProps, held = false): Motion {
     const where = (): Point => {
       const { trip: going, startedAt } = current.current;
       const elapsed = performance.now() - startedAt;
-      return elapsed >= going.ms ? going.to : pointAlong(going, elapsed / going.ms);
+      return pointAlong(going, elapsed >= going.ms ? 1 : elapsed / going.ms, sway?.get());
     };
-    const goTo = (to: Point): void => {
+    const goTo = (to: Point, share: number): void => {
       const { gait = 'glide', travelMs } = latest.current;
+      const going = current.current.trip;
+      if (going.to.x === to.x && going.to.y === to.y && going.swayShare === share) return;
       const from = where();
-      if (from.x === to.x && from.y === to.y && current.current.trip.ms === 0) return;
-      setOff({ from, to, gait, ms: travelMs ?? travelTime(from, to, gait) });
+      setOff({ from, to, gait, ms: travelMs ?? travelTime(from, to, gait), swayShare: share });
     };
     const react = (kind: Reaction): void => {
       reaction.set(kind);
       restart(reactionTime, REACTION_MS);
     };
-    const putAt = (point: Point): void => setOff(stayAt(point));
-    return { trip, tripTime, reaction, reactionTime, where, goTo, putAt, react };
-  }, [latest, trip, tripTime, reaction, reactionTime]);
+    const putAt = (point: Point, share = 0): void => setOff(stayAt(point, share));
+    return { trip, tripTime, sway, reaction, reactionTime, where, goTo, putAt, react };
+  }, [latest, trip, tripTime, sway, reaction, reactionTime]);
 
   useEffect(() => {
-    if (!held) motion.goTo({ x: at.x, y: at.y });
-  }, [motion, at.x, at.y, held]);
+    // After a resize everything is in its place at once, as the backdrop is.
+    const move = lastStage.current === stage ? motion.goTo : motion.putAt;
+    lastStage.current = stage;
+    if (!held) move({ x: at.x, y: at.y }, swayShare);
+  }, [motion, stage, at.x, at.y, swayShare, held]);
 
   useEffect(() => {
     if (cue) motion.react(latest.current.reaction ?? 'hop');
