@@ -3,9 +3,11 @@ import type { Toy } from '@/toykit/toy';
 
 import { farm } from './farm/toy';
 import { words } from './words/toy';
+import { frogBalance } from './frog-balance/toy';
 
 /** Each is behind a function, so that its code first runs when a child opens it. */
 export const toys: Partial<Record<ToyId, () => Toy>> = {
+  'frog-balance': () => frogBalance,
   farm: () => farm,
   words: () => words,
 };

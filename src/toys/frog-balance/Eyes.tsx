@@ -1,0 +1,96 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  css,
+  useAnimatedStyle,
+  useReducedMotion,
+  type SharedValue,
+} from 'react-native-reanimated';
+
+import { rectAround, type Point } from '@/touch/geometry';
+import { placedAt } from '@/touch/placement';
+import { colours } from '@/ui/tokens';
+
+// In the drawing's units: a frog is 100 wide.
+const EYES = [33, 67];
+const EYE_LEVEL = 20;
+const PUPIL_ROAM = 3.8;
+
+interface EyesProps {
+  /** Points to one of the drawing's units. */
+  scale: number;
+  skin: string;
+  closed: boolean;
+  /** Where the frog is, in stage units. */
+  x: number;
+  y: number;
+  gaze: SharedValue<Point | null>;
+}
+
+const BLINK = css.keyframes({
+  '0%': { opacity: 0 },
+  '95%': { opacity: 0 },
+  '96%': { opacity: 1 },
+  '99%': { opacity: 1 },
+  '100%': { opacity: 0 },
+});
+
+/** Pupils that follow the finger, and lids that blink or stay shut. */
+export function Eyes({ scale, skin, closed, x, y, gaze }: EyesProps): ReactElement {
+  const [blinkEvery] = useState(() => Math.round(3500 + Math.random() * 3500));
+  const blinks = !useReducedMotion() && !closed;
+  const roam = PUPIL_ROAM * scale;
+
+  const looking = useAnimatedStyle(() => {
+    const target = gaze.get() ?? { x, y };
+    const away = Math.max(Math.hypot(target.x - x, target.y - y), 40);
+    return {
+      transform: [
+        { translateX: (roam * (target.x - x)) / away },
+        { translateY: (roam * (target.y - y)) / away },
+      ],
+    };
+  });
+
+  const disc = (across: number, down: number, size: number, colour: string): object[] => [
+    placedAt(rectAround({ x: across * scale, y: down * scale }, size * scale)),
+    { borderRadius: size * scale, backgroundColor: colour },
+  ];
+  const lash = { width: 13 * scale, height: 8 * scale, borderBottomWidth: 2.4 * scale };
+  const face = { width: 100 * scale, height: 36 * scale };
+  return (
+    <>
+      <Animated.View testID="pupils" style={[styles.face, face, looking]}>
+        {EYES.map((eye) => (
+          <View key={eye} style={disc(eye, EYE_LEVEL, 10.4, colours.ink)}>
+            <View style={disc(7, 3.2, 3.2, colours.card)} />
+          </View>
+        ))}
+      </Animated.View>
+      <Animated.View
+        testID={closed ? 'closed-eyes' : undefined}
+        style={[
+          styles.face,
+          face,
+          { opacity: closed ? 1 : 0 },
+          blinks && {
+            animationName: BLINK,
+            animationDuration: blinkEvery,
+            animationIterationCount: 'infinite',
+          },
+        ]}
+      >
+        {EYES.map((eye) => (
+          <View key={eye} style={disc(eye, EYE_LEVEL + 0.6, 23, skin)}>
+            <View style={[styles.lash, lash]} />
+          </View>
+        ))}
+      </Animated.View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  face: { position: 'absolute', left: 0, top: 0 },
+  lash: { borderColor: colours.ink, borderBottomLeftRadius: 99, borderBottomRightRadius: 99 },
+});

@@ -1,0 +1,120 @@
+import { useState, type ReactElement } from 'react';
+import Animated, { css } from 'react-native-reanimated';
+
+import { distance, least, rectAround, type Point } from '@/touch/geometry';
+import { placedAt } from '@/touch/placement';
+import { Piece } from '@/toykit/Piece';
+import { stackingOf } from '@/toykit/Sprite';
+import { useStage } from '@/toykit/stage';
+import { things } from '@/toykit/things';
+import { useTimers } from '@/toykit/timers';
+import { usePlay } from '@/toykit/toy';
+import { colours } from '@/ui/tokens';
+
+import type { Gaze } from './useGaze';
+
+const BUZZ_MS = 900;
+const LICK_MS = 200;
+const AWAY_MS = 2600;
+
+const FLICK = css.keyframes({
+  from: { transform: [{ scaleX: 0 }] },
+  '50%': { transform: [{ scaleX: 1 }] },
+  to: { transform: [{ scaleX: 0 }] },
+});
+
+function Tongue({ mouth, fly }: { mouth: Point; fly: Point }): ReactElement {
+  const length = distance(mouth, fly);
+  const box = useStage().toWindow(rectAround(mouth, 2 * length, 8));
+  const rotate = `${Math.atan2(fly.y - mouth.y, fly.x - mouth.x)}rad`;
+  const zIndex = stackingOf({ at: mouth, size: 0, layer: 3 });
+  return (
+    <Animated.View
+      testID="tongue"
+      style={[placedAt(box), { zIndex, alignItems: 'flex-end', transform: [{ rotate }] }]}
+    >
+      <Animated.View
+        style={{
+          width: '50%',
+          height: '100%',
+          borderRadius: box.height,
+          backgroundColor: colours.coral,
+          transformOrigin: 'left',
+          animationName: FLICK,
+          animationDuration: 2 * LICK_MS,
+          animationFillMode: 'both',
+        }}
+      />
+    </Animated.View>
+  );
+}
+
+interface FlyProps {
+  perch: Point;
+  /** Of the frogs that are sitting still and awake. */
+  mouths: Point[];
+  gaze: Gaze;
+}
+
+type Flight = 'hovering' | 'buzzing' | 'licked' | 'caught' | 'away';
+
+const NEXT: Record<Flight, [next: Flight, afterMs: number] | null> = {
+  hovering: null,
+  buzzing: ['licked', BUZZ_MS],
+  licked: ['caught', LICK_MS],
+  caught: ['away', LICK_MS],
+  away: ['hovering', AWAY_MS],
+};
+
+/** Touched, it buzzes down to a frog, who catches it. Another soon comes. */
+export function Fly({ perch, mouths, gaze }: FlyProps): ReactElement {
+  const { voice } = usePlay();
+  const timers = useTimers();
+  const [flight, setFlight] = useState<Flight>('hovering');
+  const mouth = least(mouths, (point) => distance(point, perch));
+  const within = mouth ? { x: (mouth.x * 2 + perch.x) / 3, y: mouth.y - 96 } : perch;
+
+  const goOn = (to: Flight): void => {
+    setFlight(to);
+    if (to === 'licked') voice.sound('slurp');
+    const next = NEXT[to];
+    if (next) timers.after(next[1], () => goOn(next[0]), 'fly');
+  };
+
+  const places: Record<Flight, Point> = {
+    hovering: perch,
+    buzzing: within,
+    licked: within,
+    caught: mouth ?? perch,
+    away: perch,
+  };
+  const gone = flight === 'caught' || flight === 'away';
+  return (
+    <>
+      {mouth && (flight === 'licked' || flight === 'caught') && (
+        <Tongue mouth={mouth} fly={within} />
+      )}
+      <Piece
+        name="fly"
+        word="fly"
+        sound="buzz"
+        art={things.fly}
+        at={places[flight]}
+        size={42}
+        layer={flight === 'hovering' ? 0 : 4}
+        gait="drift"
+        travelMs={flight === 'caught' ? LICK_MS : BUZZ_MS}
+        scale={gone ? 0 : 1}
+        easeMs={LICK_MS}
+        idle="float"
+        reaction="wiggle"
+        disabled={flight !== 'hovering'}
+        onTouch={() => {
+          if (!mouth) return;
+          gaze.watch(within);
+          goOn('buzzing');
+        }}
+      />
+    </>
+  );
+}

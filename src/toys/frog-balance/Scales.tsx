@@ -1,0 +1,119 @@
+import { Fragment, type ReactElement } from 'react';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import { frogBalanceArt } from '@/assets/art/frog_balance';
+import { offset, rectAround } from '@/touch/geometry';
+import { placedAt } from '@/touch/placement';
+import { Piece } from '@/toykit/Piece';
+import { Spot } from '@/toykit/Spot';
+import { Scenery, Sprite, stackingOf } from '@/toykit/Sprite';
+import { useStage } from '@/toykit/stage';
+import { usePlay } from '@/toykit/toy';
+import { Writing } from '@/toykit/Writing';
+import { Picture } from '@/ui/Picture';
+
+import { beamEnd, padCentre, SWAY_SHARE, type PondLayout } from './layout';
+import { difference, shownTotal, SIDES, type Pond } from './pond';
+import { restingAngle, swayAt } from './tilt';
+import type { Beam } from './useBeam';
+import type { Commentary } from './useCommentary';
+import type { Gaze } from './useGaze';
+
+/** The beam's drawing is this much longer than the span between its pins. */
+const BEAM_OVERHANG = 220 / 194;
+
+interface ScalesProps {
+  pond: Pond;
+  layout: PondLayout;
+  beam: Beam;
+  gaze: Gaze;
+  commentary: Commentary;
+}
+
+function Plank({
+  layout: { pivot, arm },
+  beam: { angle },
+}: Pick<ScalesProps, 'layout' | 'beam'>): ReactElement {
+  const length = 2 * arm * BEAM_OVERHANG;
+  const box = useStage().toWindow(rectAround(pivot, length, (length * 64) / 220));
+  const tipped = useAnimatedStyle(() => ({ transform: [{ rotate: `${angle.get()}deg` }] }));
+  const zIndex = stackingOf({ at: pivot, size: length, layer: -2 });
+  return (
+    <Animated.View testID="beam" style={[placedAt(box), { zIndex }, tipped]}>
+      <Picture art={frogBalanceArt.beam} width={box.width} />
+    </Animated.View>
+  );
+}
+
+/** The beam on its trunk, with a level pad and a total at each end. */
+export function Scales({ pond, layout, beam, gaze, commentary }: ScalesProps): ReactElement {
+  const { pack, sparks } = usePlay();
+  const { pivot, arm, padWidth } = layout;
+  const lean = difference(pond);
+  const padHeight = (padWidth * 78) / 180;
+
+  return (
+    <>
+      <Scenery art={frogBalanceArt.trunk} at={offset(pivot, 0, 50)} size={104} layer={-3} />
+      <Plank layout={layout} beam={beam} />
+      <Piece
+        name="beam"
+        label={pack.text(lean === 0 ? 'the_same' : 'heavier_side')}
+        sound="knock"
+        art={frogBalanceArt.hub}
+        at={pivot}
+        size={2 * arm}
+        height={32}
+        layer={-1}
+        reaction="swell"
+        onTouch={(finger) => {
+          const sway = swayAt(restingAngle(lean), arm);
+          const heavier = offset(
+            padCentre(layout, lean > 0 ? 'right' : 'left'),
+            0,
+            Math.abs(sway.y),
+          );
+          commentary.compare();
+          beam.nudge(Math.sign(lean) || 1);
+          gaze.watch(lean === 0 ? finger : heavier);
+          if (lean !== 0) sparks.ripple(heavier);
+        }}
+      />
+      {SIDES.map((side) => {
+        const total = shownTotal(pond, side);
+        const riding = { sway: beam.sway, swayShare: SWAY_SHARE[side] };
+        const called = commentary.heavier?.side === side && commentary.heavier;
+        return (
+          <Fragment key={side}>
+            <Spot name={side} box={rectAround(padCentre(layout, side), padWidth - 16, 100)} />
+            <Sprite
+              art={frogBalanceArt.pad}
+              at={offset(padCentre(layout, side), 0, padHeight * 0.2)}
+              size={padWidth - 12}
+              layer={-1}
+              reaction="swell"
+              cue={called}
+              {...riding}
+            />
+            <Piece
+              name={`total-${side}`}
+              label={total === null ? '?' : pack.text(`number_${total}`)}
+              sound="click"
+              art={frogBalanceArt.tag}
+              at={offset(beamEnd(layout, side), 0, 42)}
+              size={64}
+              reaction="swell"
+              cue={called || (total ?? -1)}
+              onTouch={() => commentary.count(side)}
+              {...riding}
+            >
+              <Writing testID={`total-${side}`} size={30} script="latin">
+                {total ?? '?'}
+              </Writing>
+            </Piece>
+          </Fragment>
+        );
+      })}
+    </>
+  );
+}

@@ -1,0 +1,157 @@
+import { memo, useState, type ReactElement } from 'react';
+
+import { frogBalanceArt } from '@/assets/art/frog_balance';
+import { clamp, offset, type Point } from '@/touch/geometry';
+import { Ground } from '@/toykit/Ground';
+import { Piece } from '@/toykit/Piece';
+import { Scenery, Sprite } from '@/toykit/Sprite';
+import { useStage } from '@/toykit/stage';
+import { things } from '@/toykit/things';
+import { useTimers } from '@/toykit/timers';
+import { usePlay } from '@/toykit/toy';
+import { colours } from '@/ui/tokens';
+
+import type { PondLayout } from './layout';
+import type { Gaze } from './useGaze';
+
+const GROWING = [frogBalanceArt.tadpole, frogBalanceArt.tadpole_legs, things.frog];
+const RIPPLES_TO_A_FISH = 3;
+const FISH_LEAP_MS = 700;
+
+/** Each touch grows it a step. The froglet hops off and a new tadpole swims up. */
+function Tadpole({ at }: { at: Point }): ReactElement {
+  const { voice, sparks, pack } = usePlay();
+  const [age, setAge] = useState(0);
+  const words = ['tadpole', 'tadpole', 'frog'] as const;
+  const next = (age + 1) % GROWING.length;
+  return (
+    <Piece
+      name={words[age] === 'frog' ? 'froglet' : 'tadpole'}
+      label={pack.text(words[age] ?? '')}
+      art={GROWING[age]}
+      at={at}
+      size={[50, 58, 44][age] ?? 0}
+      idle="float"
+      reaction="wiggle"
+      onTouch={() => {
+        setAge(next);
+        voice.call(words[next] === 'frog' ? 'croak_1' : 'bubble', words[next] ?? '');
+        sparks.ripple(at);
+      }}
+    />
+  );
+}
+
+function Lily({ at }: { at: Point }): ReactElement {
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      {open && (
+        <Sprite
+          testID="butterfly"
+          art={things.butterfly}
+          from={at}
+          at={offset(at, -4, -52)}
+          size={34}
+          gait="drift"
+          idle="float"
+          layer={-1}
+        />
+      )}
+      <Piece
+        name="lily"
+        word="flower"
+        sound="sparkle"
+        art={open ? frogBalanceArt.lily_open : frogBalanceArt.lily_closed}
+        at={at}
+        size={58}
+        reaction="swell"
+        onTouch={() => setOpen(!open)}
+      />
+    </>
+  );
+}
+
+/** Every touch makes a ripple, and now and then a fish jumps out of one. */
+function Water({ waterline, gaze }: { waterline: number; gaze: Gaze }): ReactElement {
+  const { voice, sparks, pack } = usePlay();
+  const { bleed, width } = useStage();
+  const timers = useTimers();
+  const [ripples, setRipples] = useState(0);
+  const [fish, setFish] = useState<{ from: Point; at: Point } | null>(null);
+
+  const jumpFrom = (from: Point): void => {
+    const at = { x: clamp(from.x + (from.x > width / 2 ? -130 : 130), 0, width), y: from.y };
+    setFish({ from, at });
+    voice.say('fish');
+    timers.after(FISH_LEAP_MS, () => {
+      setFish(null);
+      voice.sound('splash');
+      sparks.burst(at, { colour: colours.sky, size: 10 });
+    });
+  };
+
+  return (
+    <>
+      <Ground
+        name="water"
+        label={pack.text('water')}
+        box={{ ...bleed, y: waterline, height: bleed.y + bleed.height - waterline }}
+        onPress={(finger) => {
+          voice.sound('plop');
+          sparks.ripple(finger);
+          gaze.watch(finger);
+          setRipples(ripples + 1);
+          if (!fish && (ripples + 1) % RIPPLES_TO_A_FISH === 0) jumpFrom(finger);
+          return { move: gaze.watch };
+        }}
+      />
+      {fish && (
+        <Sprite
+          testID="fish"
+          art={things.fish}
+          {...fish}
+          size={48}
+          gait="leap"
+          travelMs={FISH_LEAP_MS}
+          flipped={fish.at.x > fish.from.x}
+          layer={3}
+        />
+      )}
+    </>
+  );
+}
+
+export const WaterLife = memo(function WaterLife({
+  layout,
+  gaze,
+}: {
+  layout: PondLayout;
+  gaze: Gaze;
+}): ReactElement {
+  const stage = useStage();
+  const { waterline } = layout;
+  const edge = stage.pick(33, stage.width / 2 - 290);
+  return (
+    <>
+      <Water waterline={waterline} gaze={gaze} />
+      <Scenery
+        art={frogBalanceArt.reeds}
+        at={{ x: stage.pick(14, 30), y: waterline - 50 }}
+        size={56}
+        idle="sway"
+        layer={-4}
+      />
+      <Scenery
+        art={frogBalanceArt.reeds}
+        at={{ x: stage.width - stage.pick(16, 30), y: waterline - 56 }}
+        size={60}
+        idle="sway"
+        flipped
+        layer={-4}
+      />
+      <Lily at={{ x: edge, y: waterline - 10 }} />
+      <Tadpole at={{ x: stage.width - edge, y: waterline }} />
+    </>
+  );
+});

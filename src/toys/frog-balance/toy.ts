@@ -1,0 +1,9 @@
+import type { Toy } from '@/toykit/toy';
+
+import { FrogBalance } from './FrogBalance';
+
+export const frogBalance: Toy = {
+  View: FrogBalance,
+  sounds: ['croak_1', 'croak_2', 'croak_3', 'drop', 'splash', 'frog_chord', 'plop'],
+  words: ['number_1', 'number_2', 'the_same'],
+};
