@@ -27,9 +27,10 @@ function bunting({ bleed }: Stage, top: number): Sheet[] {
   );
 }
 
-function legs({ x, y, width }: Rect, bottom: number): Sheet[] {
+function legs({ x, y, width, height }: Rect, bottom: number): Sheet[] {
+  const top = y + height - 20;
   return [x + 44, x + width - 62].map((left) =>
-    card({ x: left, y, width: 18, height: bottom - y }, colours.bark, 6),
+    card({ x: left, y: top, width: 18, height: bottom - top }, colours.bark, 6),
   );
 }
 
