@@ -17,12 +17,18 @@ type ActionProps = Pick<TapProps, 'label' | 'onPress' | 'disabled' | 'testID'>;
 
 interface ButtonProps extends ActionProps {
   look?: keyof typeof LOOKS;
+  /** Spoken after the label, where several buttons read alike. */
+  context?: string;
 }
 
-export function Button({ look = 'primary', ...action }: ButtonProps): ReactElement {
+export function Button({ look = 'primary', context, ...action }: ButtonProps): ReactElement {
   const { fill, edge, text } = LOOKS[look];
   return (
-    <Tap {...action} style={[styles.pill, { backgroundColor: fill, borderColor: edge }]}>
+    <Tap
+      {...action}
+      label={context ? `${action.label}, ${context}` : action.label}
+      style={[styles.pill, { backgroundColor: fill, borderColor: edge }]}
+    >
       <Copy kind="strong" colour={text} centred>
         {action.label}
       </Copy>

@@ -23,10 +23,19 @@ export function RowCard({ children, ...rest }: ViewProps): ReactElement {
   );
 }
 
-export function Section({ title, children }: { title: string; children: ReactNode }): ReactElement {
+interface SectionProps {
+  title: string;
+  hint?: string;
+  children: ReactNode;
+}
+
+export function Section({ title, hint, children }: SectionProps): ReactElement {
   return (
     <View style={styles.section}>
-      <Copy kind="heading">{title}</Copy>
+      <View>
+        <Copy kind="heading">{title}</Copy>
+        {hint ? <Copy kind="note">{hint}</Copy> : null}
+      </View>
       {children}
     </View>
   );

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Copy } from './Copy';
+import { Picture, type Art } from './Picture';
 import { Tap, type TapProps } from './Tap';
 import { colours, radius, space, tints } from './tokens';
 
@@ -15,21 +16,22 @@ export function Chips({ label, children }: { label: string; children: ReactNode 
 }
 
 interface ChipProps extends Pick<TapProps, 'label' | 'onPress' | 'checked' | 'testID'> {
-  /** The least share of the line it takes. Large text widens it. */
+  /** The least share of the line it takes, to line chips up in columns. Large text widens it. */
   share?: `${number}%`;
-  children: ReactNode;
+  art?: Art;
 }
 
-export function Chip({ children, share = '21%', ...tap }: ChipProps): ReactElement {
+export function Chip({ share, art, ...tap }: ChipProps): ReactElement {
   return (
-    <Tap {...tap} role="radio" style={[styles.chip, { minWidth: share }, tap.checked && styles.on]}>
-      {typeof children === 'string' ? (
-        <Copy kind="strong" colour={tap.checked ? colours.card : colours.ink}>
-          {children}
-        </Copy>
-      ) : (
-        children
-      )}
+    <Tap
+      {...tap}
+      role="radio"
+      style={[styles.chip, share && { minWidth: share }, tap.checked && styles.on]}
+    >
+      {art && <Picture art={art} width={34} />}
+      <Copy kind="strong" colour={tap.checked ? colours.card : colours.ink} style={styles.words}>
+        {tap.label}
+      </Copy>
     </Tap>
   );
 }
@@ -37,14 +39,15 @@ export function Chip({ children, share = '21%', ...tap }: ChipProps): ReactEleme
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: space.small },
   chip: {
-    flexGrow: 1,
+    flexDirection: 'row',
     maxWidth: '100%',
     alignItems: 'center',
-    padding: 5,
+    paddingHorizontal: 4,
     borderRadius: radius.row,
     borderWidth: 1,
     borderColor: tints.line,
     backgroundColor: colours.card,
   },
+  words: { flexShrink: 1, padding: 4 },
   on: { backgroundColor: colours.pine, borderColor: colours.pine },
 });

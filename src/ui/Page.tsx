@@ -48,7 +48,7 @@ export function Page({
         </ScrollView>
         {footer && (
           <View style={styles.footer}>
-            <View style={styles.column}>{footer}</View>
+            <View style={[styles.column, styles.stack]}>{footer}</View>
           </View>
         )}
       </KeyboardAvoidingView>
@@ -72,7 +72,8 @@ const styles = StyleSheet.create({
     minHeight: 68,
     paddingVertical: 10,
   },
+  stack: { gap: space.small },
   counterweight: { width: size.target },
-  content: { gap: space.large, paddingTop: 4, paddingBottom: 32 },
+  content: { flexGrow: 1, gap: space.large, paddingTop: 4, paddingBottom: space.gutter },
   footer: { paddingVertical: 10, borderTopWidth: 1, borderTopColor: tints.line },
 });

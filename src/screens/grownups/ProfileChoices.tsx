@@ -1,0 +1,99 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { avatarsArt } from '@/assets/art/avatars';
+import { useAdultText } from '@/i18n/menus/useAdultText';
+import { useDates } from '@/i18n/menus/useDates';
+import { birthYears } from '@/rules/age';
+import { AVATAR_IDS, type ProfileDraft } from '@/rules/profile';
+import { Section } from '@/ui/Card';
+import { Chip, Chips } from '@/ui/Chips';
+import { Picture } from '@/ui/Picture';
+import { Tap } from '@/ui/Tap';
+import { colours } from '@/ui/tokens';
+
+const MONTHS = Array.from({ length: 12 }, (_, index) => index + 1);
+
+interface ChoicesProps {
+  draft: ProfileDraft;
+  onChoose: (change: Partial<ProfileDraft>) => void;
+}
+
+export function BirthChoices({
+  draft,
+  onChoose,
+  message,
+}: ChoicesProps & { message: ReactNode }): ReactElement {
+  const t = useAdultText();
+  const dates = useDates();
+  // A child who has grown past the oldest year on offer keeps their own.
+  const years = [...new Set([...birthYears(new Date()), draft.birthYear])].filter(
+    (year) => year !== null,
+  );
+
+  return (
+    <>
+      <Section title={t('form.year')} hint={t('form.birthHint')}>
+        {message}
+        <Chips label={t('form.year')}>
+          {years.map((birthYear) => (
+            <Chip
+              key={birthYear}
+              testID={`birth-year-${birthYear}`}
+              label={String(birthYear)}
+              share="17%"
+              checked={draft.birthYear === birthYear}
+              onPress={() => onChoose({ birthYear })}
+            />
+          ))}
+        </Chips>
+      </Section>
+      <Section title={t('form.month')}>
+        <Chips label={t('form.month')}>
+          {MONTHS.map((birthMonth) => (
+            <Chip
+              key={birthMonth}
+              testID={`birth-month-${birthMonth}`}
+              label={dates.month(new Date(2000, birthMonth - 1, 15))}
+              share="22.5%"
+              checked={draft.birthMonth === birthMonth}
+              onPress={() => onChoose({ birthMonth })}
+            />
+          ))}
+        </Chips>
+      </Section>
+    </>
+  );
+}
+
+export function AvatarChoices({ draft, onChoose }: ChoicesProps): ReactElement {
+  const t = useAdultText();
+  return (
+    <Section title={t('form.avatar')}>
+      <View accessibilityRole="radiogroup" aria-label={t('form.avatar')} style={styles.avatars}>
+        {AVATAR_IDS.map((avatarId, place) => (
+          <Tap
+            key={avatarId}
+            testID={`avatar-${place}`}
+            role="radio"
+            label={t(`avatars.${avatarId}`)}
+            checked={draft.avatarId === avatarId}
+            onPress={() => onChoose({ avatarId })}
+            style={styles.avatar}
+          >
+            <View style={[styles.ring, draft.avatarId === avatarId && styles.chosen]}>
+              <Picture art={avatarsArt[avatarId]} width={66} />
+            </View>
+          </Tap>
+        ))}
+      </View>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  avatars: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 4 },
+  avatar: { width: '25%', alignItems: 'center' },
+  ring: { borderRadius: 40, borderWidth: 4, borderColor: 'transparent' },
+  chosen: { borderColor: colours.pine },
+});

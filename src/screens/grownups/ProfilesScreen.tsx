@@ -1,0 +1,100 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { avatarsArt } from '@/assets/art/avatars';
+import { useAdultText } from '@/i18n/menus/useAdultText';
+import { useDates } from '@/i18n/menus/useDates';
+import { MAX_PROFILES, type Profile } from '@/rules/profile';
+import { activeChild } from '@/state/appState';
+import { useApp } from '@/state/store';
+import { Button, RoundButton } from '@/ui/Button';
+import { RowCard } from '@/ui/Card';
+import { Copy } from '@/ui/Copy';
+import { Notice } from '@/ui/Notice';
+import { Question } from '@/ui/Question';
+import { Row } from '@/ui/Row';
+import { space } from '@/ui/tokens';
+
+import { AdultPage } from './AdultPage';
+import { beginEdit, ProfileEditor, useOpenEdit } from './ProfileEditor';
+import { blankDraft } from './ProfileForm';
+
+export function ProfilesScreen(): ReactElement {
+  const edit = useOpenEdit((state) => state.edit);
+  return edit ? <ProfileEditor edit={edit} /> : <ProfileList />;
+}
+
+function ProfileList(): ReactElement {
+  const t = useAdultText();
+  const dates = useDates();
+  const children = useApp((state) => state.children);
+  const activeId = useApp((state) => activeChild(state)?.profile.id);
+  const [deleting, setDeleting] = useState<Profile | null>(null);
+  const several = children.length > 1;
+
+  const footer =
+    children.length < MAX_PROFILES ? (
+      <Button
+        testID="profile-add"
+        label={t('profiles.add')}
+        onPress={() => beginEdit(null, blankDraft(children))}
+      />
+    ) : (
+      <Notice testID="profiles-full" text={t('profiles.full', { most: MAX_PROFILES })} />
+    );
+
+  return (
+    <AdultPage testID="screen-profiles" title={t('profiles.title')} footer={footer}>
+      <RowCard>
+        {children.map(({ profile }, place) => (
+          <View key={profile.id} style={styles.entry}>
+            <View style={styles.details}>
+              <Row
+                testID={`profile-edit-${place}`}
+                art={avatarsArt[profile.avatarId]}
+                title={profile.name}
+                detail={t('profiles.born', {
+                  date: dates.monthAndYear(new Date(profile.birthYear, profile.birthMonth - 1, 15)),
+                })}
+                badge={
+                  several && profile.id === activeId ? { text: t('profiles.playing') } : undefined
+                }
+                onPress={() => beginEdit(profile.id, profile)}
+              />
+            </View>
+            {several && (
+              <View style={styles.bin}>
+                <RoundButton
+                  testID={`profile-delete-${place}`}
+                  glyph="bin"
+                  label={t('profiles.deleteNamed', { name: profile.name })}
+                  onPress={() => setDeleting(profile)}
+                />
+              </View>
+            )}
+          </View>
+        ))}
+      </RowCard>
+      <Copy kind="note">{several ? t('profiles.switchHint') : t('profiles.lastHint')}</Copy>
+      {deleting && (
+        <Question
+          title={t('profiles.deleteNamed', { name: deleting.name })}
+          detail={t('profiles.deleteDetail')}
+          confirmLabel={t('profiles.delete')}
+          cancelLabel={t('common.cancel')}
+          onConfirm={() => {
+            useApp.getState().deleteProfile(deleting.id);
+            setDeleting(null);
+          }}
+          onCancel={() => setDeleting(null)}
+        />
+      )}
+    </AdultPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  entry: { flexDirection: 'row', alignItems: 'center' },
+  details: { flex: 1 },
+  bin: { paddingRight: space.medium },
+});

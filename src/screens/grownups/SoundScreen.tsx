@@ -1,0 +1,107 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { music } from '@/assets/music';
+import { sounds } from '@/assets/sounds';
+import type { Clip } from '@/audio/clip';
+import { mixer } from '@/audio/mixer';
+import { loadVoices } from '@/audio/voices';
+import { useAdultText } from '@/i18n/menus/useAdultText';
+import { usePlayLanguage } from '@/screens/usePlayLanguage';
+import { useApp } from '@/state/store';
+import { Card, RowCard } from '@/ui/Card';
+import { Copy } from '@/ui/Copy';
+import { Row } from '@/ui/Row';
+import { Slider } from '@/ui/Slider';
+import { colours, space } from '@/ui/tokens';
+
+import { AdultPage } from './AdultPage';
+import { useSample } from './useSample';
+
+interface VolumeProps {
+  channel: 'narration' | 'effects';
+  value: number;
+  onChange: (value: number) => void;
+  playSample: () => void;
+}
+
+function Volume({ channel, value, onChange, playSample }: VolumeProps): ReactElement {
+  const t = useAdultText();
+  const sample = useSample(playSample);
+  return (
+    <Card style={styles.volume}>
+      <View style={styles.heading}>
+        <View style={styles.words}>
+          <Copy kind="strong">{t(`sound.${channel}`)}</Copy>
+          <Copy kind="note">{t(`sound.${channel}Detail`)}</Copy>
+        </View>
+        <Copy kind="figure" colour={colours.pine} aria-hidden>
+          {value}
+        </Copy>
+      </View>
+      <Slider
+        testID={`volume-${channel}`}
+        label={t(`sound.${channel}`)}
+        value={value}
+        onChange={(volume) => {
+          onChange(volume);
+          sample();
+        }}
+      />
+    </Card>
+  );
+}
+
+export function SoundScreen(): ReactElement {
+  const t = useAdultText();
+  const { narrationVolume, effectsVolume, musicOn } = useApp((state) => state.settings);
+  const { setNarrationVolume, setEffectsVolume, setMusicOn } = useApp.getState();
+  const language = usePlayLanguage();
+  const [hello, setHello] = useState<Clip>();
+
+  useEffect(() => {
+    // The slider still works if its sample cannot be loaded.
+    loadVoices(language).then(
+      (voices) => setHello(voices.hello),
+      () => undefined,
+    );
+    return () => mixer.release();
+  }, [language]);
+
+  return (
+    <AdultPage testID="screen-sound" title={t('sound.title')}>
+      <Volume
+        channel="narration"
+        value={narrationVolume}
+        onChange={setNarrationVolume}
+        playSample={() => hello && mixer.speak(hello)}
+      />
+      <Volume
+        channel="effects"
+        value={effectsVolume}
+        onChange={setEffectsVolume}
+        playSample={() => mixer.effect(sounds.croak_2)}
+      />
+      <RowCard>
+        <Row
+          testID="music-switch"
+          role="switch"
+          title={t('sound.music')}
+          detail={t('sound.musicDetail')}
+          checked={musicOn}
+          onPress={() => {
+            setMusicOn(!musicOn);
+            mixer.playMusic(music.room);
+          }}
+        />
+      </RowCard>
+      <Copy kind="note">{t('sound.hint')}</Copy>
+    </AdultPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  volume: { gap: 0, paddingBottom: space.small },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: space.medium },
+  words: { flex: 1 },
+});

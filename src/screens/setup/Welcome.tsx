@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { iconsArt } from '@/assets/art/icons';
+import { useAdultText } from '@/i18n/menus/useAdultText';
+import { HoldButton } from '@/touch/HoldButton';
+import { TouchSurface } from '@/touch/TouchSurface';
+import { Card } from '@/ui/Card';
+import { Copy } from '@/ui/Copy';
+import { Glyph } from '@/ui/Glyph';
+import { Page } from '@/ui/Page';
+import { Picture } from '@/ui/Picture';
+import { Points } from '@/ui/Points';
+import { colours, space } from '@/ui/tokens';
+
+const SETUP_HOLD_MS = 1000;
+
+export function Welcome({ onHeld }: { onHeld: () => void }): ReactElement {
+  const t = useAdultText();
+  const { width, height } = useWindowDimensions();
+  const label = t('setup.hold');
+
+  const hold = (
+    <View style={styles.hold}>
+      <Copy kind="strong" style={styles.instruction}>
+        {label}
+      </Copy>
+      <TouchSurface style={styles.surface}>
+        <HoldButton ms={SETUP_HOLD_MS} label={label} testID="setup-hold" onHeld={onHeld}>
+          <View style={styles.disc}>
+            <Glyph name="forward" size={32} colour={colours.card} />
+          </View>
+        </HoldButton>
+      </TouchSurface>
+    </View>
+  );
+
+  return (
+    <Page testID="screen-setup" title={t('setup.welcome')} footer={hold}>
+      <View style={styles.middle}>
+        <View style={styles.hero}>
+          <Picture art={iconsArt.welcome} width={Math.min(400, width - 48, height * 0.36)} />
+          <Copy kind="hero" centred maxFontSizeMultiplier={1.5}>
+            {t('setup.pitch')}
+          </Copy>
+        </View>
+        <Card>
+          <Points points={[t('setup.calm'), t('setup.offline'), t('setup.private')]} />
+        </Card>
+      </View>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  middle: { flexGrow: 1, justifyContent: 'center', gap: space.gutter },
+  hero: { alignItems: 'center', gap: space.small },
+  hold: { flexDirection: 'row', alignItems: 'center', gap: space.medium },
+  instruction: { flex: 1 },
+  surface: { width: 84, height: 84 },
+  disc: {
+    width: 66,
+    height: 66,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 33,
+    backgroundColor: colours.pine,
+  },
+});
