@@ -1,4 +1,24 @@
-export function profileRecord({ index = 0, name = 'Mia', ageMonths = 30, toys } = {}) {
+import type { Page } from '@playwright/test';
+
+interface Child {
+  index?: number;
+  name?: string;
+  ageMonths?: number;
+  toys?: string[];
+}
+
+export interface Family extends Child {
+  plan?: object | null;
+  settings?: object;
+  records?: Record<string, unknown>;
+}
+
+export function profileRecord({
+  index = 0,
+  name = 'Mia',
+  ageMonths = 30,
+  toys,
+}: Child = {}): object {
   const now = new Date();
   const born = new Date(now.getFullYear(), now.getMonth() - ageMonths, 1);
   return {
@@ -28,7 +48,8 @@ export const LIFETIME = {
  * Stores a family that has been through setup. It is written once, so a reload is a true restart.
  * `records` adds or replaces stored records by name, and `plan: null` leaves the toys locked.
  */
-export async function storeFamily(page, { plan = LIFETIME, settings, records, ...child } = {}) {
+export async function storeFamily(page: Page, family: Family = {}): Promise<void> {
+  const { plan = LIFETIME, settings, records, ...child } = family;
   const stored = {
     'profile/p0': profileRecord(child),
     entitlement: plan,

@@ -11,7 +11,7 @@ export interface Face {
 }
 
 const DIGITS = ' 0123456789';
-const LATIN = "abcdefghijklmnopqrstuvwxyzáàâãäçéèêëíîïñóôõöœúùûü-'’";
+const LATIN = "abcdefghijklmnopqrstuvwxyzáàâãäçéèêëíîïñóôõöœúùûü-'’?";
 const PINYIN = 'āáǎàēéěèīíǐìōóǒòūúǔùǖǘǚǜ';
 
 export const FACES: Record<FontName, Face> = {

@@ -30,7 +30,7 @@ export function Spots({ count, lit, centre, radius }: SpotsProps): ReactElement[
         testID={isLit ? 'counted-spot' : undefined}
         style={[
           placedAt(rectAround(at, isLit ? size * 1.7 : size)),
-          { borderRadius: radius, backgroundColor: isLit ? colours.coral : colours.ink },
+          { borderRadius: radius, backgroundColor: isLit ? colours.coral : colours.pine },
         ]}
       />
     );

@@ -80,7 +80,7 @@ export function SwimmerPiece(props: SwimmerPieceProps): ReactElement {
       at={seat}
       size={size}
       height={size * 0.96}
-      layer={inTheAir ? 2 : 1}
+      layer={inTheAir || litSpot !== undefined ? 2 : 1}
       gait={doing === 'leaping' ? 'leap' : 'glide'}
       travelMs={FLIGHT_MS[doing]}
       sway={sway}

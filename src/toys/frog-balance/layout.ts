@@ -7,7 +7,6 @@ import { stackOn, type Place, type Pond, type Side, type Swimmer } from './pond'
 const PAD_RISE = 44;
 /** Neighbours on a pad snuggle up to this share of their width. */
 const SNUG = 0.8;
-const ROW_RISE = 0.7;
 const FEET = 0.44;
 
 export const SWAY_SHARE: Record<Place, number> = { left: -1, right: 1, water: 0 };
@@ -17,6 +16,8 @@ export interface PondLayout {
   pivot: Point;
   arm: number;
   padWidth: number;
+  /** From one row of a stack to the next, as a share of a frog's size. */
+  rowRise: number;
   waterline: number;
   /** Of the smallest frog. */
   frogSize: number;
@@ -70,7 +71,16 @@ export function layOut(stage: Stage, cast: Pond): PondLayout {
     });
   });
   const padWidth = stage.pick(184, 260);
-  return { pivot, arm, padWidth, waterline: pivot.y + stage.pick(86, 76), frogSize, homes };
+  const rowRise = Math.min(0.82, 0.7 + spare / 1000);
+  return {
+    pivot,
+    arm,
+    padWidth,
+    rowRise,
+    waterline: pivot.y + stage.pick(86, 76),
+    frogSize,
+    homes,
+  };
 }
 
 export function beamEnd({ pivot, arm }: PondLayout, side: Side): Point {
@@ -86,7 +96,7 @@ function rowWidth(sizes: number[]): number {
 }
 
 /** Packs a pad from the bottom row up, each row a little narrower than the pad. */
-function stackedAt(sizes: number[], pad: Point, padWidth: number): Point[] {
+function stackedAt(sizes: number[], pad: Point, { padWidth, rowRise }: PondLayout): Point[] {
   const rows: number[][] = [];
   for (const size of sizes) {
     const row = rows.at(-1);
@@ -102,7 +112,7 @@ function stackedAt(sizes: number[], pad: Point, padWidth: number): Point[] {
       left += size * SNUG;
       return { x: left - (size * SNUG) / 2, y: feet - size * FEET };
     });
-    feet -= Math.max(...row) * ROW_RISE;
+    feet -= Math.max(...row) * rowRise;
     return centres;
   });
 }
@@ -113,7 +123,7 @@ export function seatOf(pond: Pond, swimmer: Swimmer, layout: PondLayout): Point 
   if (swimmer.place === 'water') return home;
   const stack = stackOn(pond, swimmer.place);
   const sizes = stack.map((other) => sizeOf(other, layout));
-  const seats = stackedAt(sizes, padCentre(layout, swimmer.place), layout.padWidth);
+  const seats = stackedAt(sizes, padCentre(layout, swimmer.place), layout);
   return seats[stack.indexOf(swimmer)] ?? home;
 }
 

@@ -49,11 +49,16 @@ export function pondFor(ageMonths: number): Pond {
   return ageMonths < 48 ? frogs : [...frogs, visitor(0)];
 }
 
-/** Those with a place in the stack, landed or not. The heaviest come first, for the bottom row. */
+// A visitor always counts as middling, so that its place in the stack gives nothing away.
+function bulkOf({ species, weight }: Swimmer): number {
+  return species === 'frog' ? weight : 1.5;
+}
+
+/** Those with a place in the stack, landed or not. The biggest come first, for the bottom row. */
 export function stackOn(pond: Pond, side: Side): Swimmer[] {
   return pond
     .filter(({ place, doing }) => place === side && doing !== 'held')
-    .sort((one, other) => other.weight - one.weight || one.turn - other.turn);
+    .sort((one, other) => bulkOf(other) - bulkOf(one) || one.turn - other.turn);
 }
 
 export function sittingOn(pond: Pond, side: Side): Swimmer[] {

@@ -1,0 +1,64 @@
+import { CATALOGUE } from '../src/rules/catalogue';
+import { storeFamily } from './support/family';
+import { Monkey, watchForEscapes } from './support/monkey';
+import { expect, test } from './support/test';
+import { piecesOn } from './support/toyRoom';
+
+const SCREENS = CATALOGUE.length + 2;
+const TOUCHES = Math.ceil(Number(process.env.MONKEY_TOUCHES ?? 1100) / SCREENS);
+const SEED = Number(process.env.MONKEY_SEED ?? 1);
+const RESTING = {
+  timeLimitOn: true,
+  timeLimitMinutes: 5,
+  session: { startedAt: new Date().toISOString(), elapsedPlaySeconds: 300, state: 'resting' },
+};
+
+// What only a grown-up may change. Rotation moves by itself, and a drawing is the child's own.
+const grownUpsChoices = () =>
+  ['settings', 'play-time', 'entitlement', 'profile/p0'].map((name) => {
+    const { rotation, checkedAt, ...data } =
+      JSON.parse(localStorage.getItem(`toyroom/${name}`))?.data ?? {};
+    return name === 'entitlement' ? !!data.active : data;
+  });
+
+async function hammer({ page, hands, ears }, screen, seed, open) {
+  test.setTimeout(90_000 + TOUCHES * 400);
+  const monkey = new Monkey(page, hands, SEED * 1000 + seed);
+  const inFront = page.getByTestId(screen);
+
+  while (monkey.touches < TOUCHES) {
+    await open();
+    await expect(inFront).toBeVisible();
+    const before = await page.evaluate(grownUpsChoices);
+    await page.evaluate(watchForEscapes);
+    do await monkey.act();
+    while (monkey.touches < TOUCHES && (await inFront.isVisible()));
+    await monkey.letGo();
+    expect(await page.evaluate(() => window.escapes), 'left without a full hold').toEqual([]);
+    expect(await page.evaluate(grownUpsChoices)).toEqual(before);
+  }
+
+  await expect(page.getByTestId('hold-ring')).toHaveCount(0);
+  await expect(
+    page.locator('[data-testid^="piece-"][style*="z-index: 900000"]'),
+    'still in hand',
+  ).toHaveCount(0);
+  await expect.poll(ears.sounding, { message: 'still sounding', timeout: 30_000 }).toEqual([]);
+  expect((await piecesOn(page)).filter(({ x, y }) => !Number.isFinite(x + y))).toEqual([]);
+}
+
+test('a monkey on the shelf', async ({ page, hands, ears }) => {
+  await storeFamily(page, { plan: null });
+  await hammer({ page, hands, ears }, 'screen-home', 98, () => page.goto('/'));
+});
+
+test('a monkey on Rest', async ({ page, hands, ears }) => {
+  await storeFamily(page, { records: { 'play-time': RESTING } });
+  await hammer({ page, hands, ears }, 'screen-rest', 99, () => page.goto('/'));
+});
+
+CATALOGUE.forEach(({ id }, index) => {
+  test(`a monkey in ${id}`, async ({ page, hands, ears, openToy }) => {
+    await hammer({ page, hands, ears }, 'screen-toy', index, () => openToy(id, { ageMonths: 50 }));
+  });
+});
