@@ -10,6 +10,6 @@ const USUAL_PLACES = [
 /** An installed Chrome or Chromium. With none, Playwright uses its own. */
 export function installedBrowser(): string | undefined {
   const folders = (process.env.PATH ?? '').split(path.delimiter);
-  const onPath = NAMES.flatMap((name) => folders.map((folder) => path.join(folder, name)));
+  const onPath = NAMES.flatMap((name) => folders.map((folder: string) => path.join(folder, name)));
   return process.env.CHROME_PATH ?? [...onPath, ...USUAL_PLACES].find(existsSync);
 }
