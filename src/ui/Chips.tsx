@@ -26,7 +26,7 @@ export function Chip({ share, art, ...tap }: ChipProps): ReactElement {
     <Tap
       {...tap}
       role="radio"
-      style={[styles.chip, share && { minWidth: share }, tap.checked && styles.on]}
+      style={[styles.chip, share && { minWidth: share, flexGrow: 1 }, tap.checked && styles.on]}
     >
       {art && <Picture art={art} width={34} />}
       <Copy kind="strong" colour={tap.checked ? colours.card : colours.ink} style={styles.words}>

@@ -15,11 +15,12 @@ const HEADING_LEVELS: Partial<Record<keyof typeof kinds, number>> = {
   heading: 2,
 };
 
-/** Text on the grown-ups' screens. It follows the system's text size and always wraps. */
+/** Text on the grown-ups' screens. It follows the system's text size up to 200%, and always wraps. */
 export function Copy({ kind = 'body', colour, centred, style, ...rest }: CopyProps): ReactElement {
   const level = HEADING_LEVELS[kind];
   return (
     <Text
+      maxFontSizeMultiplier={2}
       {...(level ? { accessibilityRole: 'header', 'aria-level': level } : null)}
       style={[
         styles.base,
@@ -34,7 +35,7 @@ export function Copy({ kind = 'body', colour, centred, style, ...rest }: CopyPro
 }
 
 const kinds = StyleSheet.create({
-  hero: { fontSize: 28, lineHeight: 34, fontWeight: '800' },
+  hero: { fontSize: 25, lineHeight: 31, fontWeight: '800' },
   title: { fontSize: 20, lineHeight: 26, fontWeight: '800' },
   heading: { fontSize: 17, lineHeight: 23, fontWeight: '800' },
   figure: { fontSize: 26, lineHeight: 32, fontWeight: '800' },

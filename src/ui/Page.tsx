@@ -41,6 +41,7 @@ export function Page({
         </View>
         <ScrollView
           ref={scrollRef}
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.column, styles.content]}
         >

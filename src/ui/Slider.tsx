@@ -1,6 +1,8 @@
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 
+import { claimTouches } from '@/touch/claimTouches';
+
 import { onKeys } from './keys';
 import { colours, size, tints } from './tokens';
 
@@ -30,6 +32,7 @@ export function Slider({ label, value, onChange, testID }: SliderProps): ReactEl
 
   return (
     <View
+      ref={claimTouches}
       testID={testID}
       accessible
       focusable

@@ -9,6 +9,7 @@ import { useApp } from '@/state/store';
 import { TouchSurface, useTarget } from '@/touch/TouchSurface';
 import { Button } from '@/ui/Button';
 import { Copy } from '@/ui/Copy';
+import { Grain } from '@/ui/Grain';
 import { Picture } from '@/ui/Picture';
 import { colours, space, tints } from '@/ui/tokens';
 
@@ -42,7 +43,11 @@ export function GateScreen(): ReactElement {
     >
       <TouchSurface style={StyleSheet.absoluteFill}>
         <Backdrop onTouch={closeGate} />
+        <Grain />
       </TouchSurface>
+      <View style={styles.picture}>
+        <Picture art={iconsArt.welcome} width={170} />
+      </View>
       <View ref={card} testID="gate-card" style={styles.card}>
         <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
           <Copy kind="title" centred>
@@ -75,6 +80,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.gutter,
     backgroundColor: colours.sand,
   },
+  picture: { pointerEvents: 'none', marginBottom: -10 },
   card: {
     flexShrink: 1,
     width: '100%',

@@ -42,7 +42,8 @@ export function PlansScreen(): ReactElement {
 
   const busy = outcome === 'waiting' || plansStatus === 'loading';
   const held = unlocked ? entitlement : null;
-  const offers = products.filter(({ kind }) => held?.kind !== 'lifetime' && held?.kind !== kind);
+  // The plan held takes its own offer's place, so a second tap never lands on another offer.
+  const offers = held?.kind === 'lifetime' ? [] : products;
 
   function status(): ReactElement | null {
     if (outcome === 'waiting' || plansStatus === 'loading') return <Waiting />;
@@ -74,26 +75,27 @@ export function PlansScreen(): ReactElement {
   return (
     <AdultPage testID="screen-plans" title={t('plans.title')} footer={status()}>
       <LinkFailure />
-      {held ? (
-        <CurrentPlan {...held} />
-      ) : (
-        <View style={styles.line}>
-          <Picture art={iconsArt.plans} width={60} />
-          <Copy kind="heading" style={styles.pitch}>
-            {t('plans.pitch')}
-          </Copy>
-        </View>
-      )}
+      <View style={styles.line}>
+        <Picture art={iconsArt.plans} width={60} />
+        <Copy kind="heading" style={styles.pitch}>
+          {t('plans.pitch')}
+        </Copy>
+      </View>
       <Notice testID="plans-local" text={t('plans.local')} />
-      {offers.map((product) => (
-        <Offer
-          key={product.id}
-          product={product}
-          firstPlan={!entitlement || entitlement.kind === 'none'}
-          busy={busy}
-          onBuy={() => ask(() => buy(product.id))}
-        />
-      ))}
+      {held && !offers.some(({ kind }) => kind === held.kind) && <CurrentPlan {...held} />}
+      {offers.map((product) =>
+        product.kind === held?.kind ? (
+          <CurrentPlan key={product.id} {...held} />
+        ) : (
+          <Offer
+            key={product.id}
+            product={product}
+            firstPlan={!entitlement || entitlement.kind === 'none'}
+            busy={busy}
+            onBuy={() => ask(() => buy(product.id))}
+          />
+        ),
+      )}
       <Copy kind="note">{t('plans.howToCancel')}</Copy>
       {Platform.OS === 'ios' && <Copy kind="note">{t('plans.family')}</Copy>}
       <Button

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { avatarsArt } from '@/assets/art/avatars';
 import { useAdultText } from '@/i18n/menus/useAdultText';
@@ -10,7 +10,7 @@ import { Section } from '@/ui/Card';
 import { Chip, Chips } from '@/ui/Chips';
 import { Picture } from '@/ui/Picture';
 import { Tap } from '@/ui/Tap';
-import { colours } from '@/ui/tokens';
+import { colours, size } from '@/ui/tokens';
 
 const MONTHS = Array.from({ length: 12 }, (_, index) => index + 1);
 
@@ -55,7 +55,7 @@ export function BirthChoices({
               key={birthMonth}
               testID={`birth-month-${birthMonth}`}
               label={dates.month(new Date(2000, birthMonth - 1, 15))}
-              share="22.5%"
+              share="21%"
               checked={draft.birthMonth === birthMonth}
               onPress={() => onChoose({ birthMonth })}
             />
@@ -68,6 +68,7 @@ export function BirthChoices({
 
 export function AvatarChoices({ draft, onChoose }: ChoicesProps): ReactElement {
   const t = useAdultText();
+  const columns = useWindowDimensions().width < size.column ? 4 : 6;
   return (
     <Section title={t('form.avatar')}>
       <View accessibilityRole="radiogroup" aria-label={t('form.avatar')} style={styles.avatars}>
@@ -79,7 +80,7 @@ export function AvatarChoices({ draft, onChoose }: ChoicesProps): ReactElement {
             label={t(`avatars.${avatarId}`)}
             checked={draft.avatarId === avatarId}
             onPress={() => onChoose({ avatarId })}
-            style={styles.avatar}
+            style={[styles.avatar, { width: `${Math.floor(1000 / columns) / 10}%` }]}
           >
             <View style={[styles.ring, draft.avatarId === avatarId && styles.chosen]}>
               <Picture art={avatarsArt[avatarId]} width={66} />
@@ -93,7 +94,7 @@ export function AvatarChoices({ draft, onChoose }: ChoicesProps): ReactElement {
 
 const styles = StyleSheet.create({
   avatars: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 4 },
-  avatar: { width: '25%', alignItems: 'center' },
+  avatar: { alignItems: 'center' },
   ring: { borderRadius: 40, borderWidth: 4, borderColor: 'transparent' },
   chosen: { borderColor: colours.pine },
 });

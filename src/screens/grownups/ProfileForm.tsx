@@ -65,7 +65,7 @@ export function ProfileForm(props: ProfileFormProps): ReactElement {
     setProblems(found);
     Keyboard.dismiss();
     // Both messages sit near the top: one under the name, one over the years.
-    if (found.length > 0) scroll.current?.scrollTo({ y: 0 });
+    if (found.length > 0) scroll.current?.scrollTo({ y: 0, animated: false });
     else next();
   };
 

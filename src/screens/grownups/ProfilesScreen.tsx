@@ -78,7 +78,7 @@ function ProfileList(): ReactElement {
       <Copy kind="note">{several ? t('profiles.switchHint') : t('profiles.lastHint')}</Copy>
       {deleting && (
         <Question
-          title={t('profiles.deleteNamed', { name: deleting.name })}
+          title={t('profiles.deleteTitle', { name: deleting.name })}
           detail={t('profiles.deleteDetail')}
           confirmLabel={t('profiles.delete')}
           cancelLabel={t('common.cancel')}

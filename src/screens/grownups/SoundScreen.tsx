@@ -1,6 +1,8 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { iconsArt } from '@/assets/art/icons';
+import { tilesArt } from '@/assets/art/tiles';
 import { music } from '@/assets/music';
 import { sounds } from '@/assets/sounds';
 import type { Clip } from '@/audio/clip';
@@ -11,6 +13,7 @@ import { usePlayLanguage } from '@/screens/usePlayLanguage';
 import { useApp } from '@/state/store';
 import { Card, RowCard } from '@/ui/Card';
 import { Copy } from '@/ui/Copy';
+import { Picture } from '@/ui/Picture';
 import { Row } from '@/ui/Row';
 import { Slider } from '@/ui/Slider';
 import { colours, space } from '@/ui/tokens';
@@ -31,11 +34,12 @@ function Volume({ channel, value, onChange, playSample }: VolumeProps): ReactEle
   return (
     <Card style={styles.volume}>
       <View style={styles.heading}>
+        <Picture art={channel === 'narration' ? iconsArt.language : iconsArt.sound} width={48} />
         <View style={styles.words}>
           <Copy kind="strong">{t(`sound.${channel}`)}</Copy>
           <Copy kind="note">{t(`sound.${channel}Detail`)}</Copy>
         </View>
-        <Copy kind="figure" colour={colours.pine} aria-hidden>
+        <Copy kind="strong" colour={colours.pine} aria-hidden style={styles.level}>
           {value}
         </Copy>
       </View>
@@ -86,6 +90,7 @@ export function SoundScreen(): ReactElement {
         <Row
           testID="music-switch"
           role="switch"
+          art={tilesArt.music}
           title={t('sound.music')}
           detail={t('sound.musicDetail')}
           checked={musicOn}
@@ -101,7 +106,8 @@ export function SoundScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  volume: { gap: 0, paddingBottom: space.small },
+  volume: { gap: 0, padding: 14, paddingBottom: space.small },
   heading: { flexDirection: 'row', alignItems: 'center', gap: space.medium },
+  level: { minWidth: 30, textAlign: 'right' },
   words: { flex: 1 },
 });

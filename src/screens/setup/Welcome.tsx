@@ -40,7 +40,7 @@ export function Welcome({ onHeld }: { onHeld: () => void }): ReactElement {
       <View style={styles.middle}>
         <View style={styles.hero}>
           <Picture art={iconsArt.welcome} width={Math.min(400, width - 48, height * 0.36)} />
-          <Copy kind="hero" centred maxFontSizeMultiplier={1.5}>
+          <Copy kind="hero" centred maxFontSizeMultiplier={1.5} style={styles.pitch}>
             {t('setup.pitch')}
           </Copy>
         </View>
@@ -55,6 +55,7 @@ export function Welcome({ onHeld }: { onHeld: () => void }): ReactElement {
 const styles = StyleSheet.create({
   middle: { flexGrow: 1, justifyContent: 'center', gap: space.gutter },
   hero: { alignItems: 'center', gap: space.small },
+  pitch: { maxWidth: 310 },
   hold: { flexDirection: 'row', alignItems: 'center', gap: space.medium },
   instruction: { flex: 1 },
   surface: { width: 84, height: 84 },

@@ -1,0 +1,45 @@
+import { expect, test } from './grownup';
+
+test('a new family goes from setup to the frogs, and it is all there after a restart', async ({
+  page,
+  hands,
+  grownup,
+}) => {
+  await page.goto('/');
+  await hands.hold('setup-hold', 300);
+  await page.waitForTimeout(1000);
+  await expect(page.getByTestId('profile-name')).toBeHidden();
+  await grownup.holdUntil('setup-hold', 'profile-name');
+
+  await grownup.fillProfile('Mia', 30);
+  await grownup.tap('avatar-5', 'setup-plans');
+  await expect(page.getByTestId('buy-yearly')).toBeHidden();
+  await grownup.passGate();
+  await grownup.reads('plans-local', 'Nothing is charged');
+  await grownup.tap('buy-yearly');
+  await grownup.reads('current-plan', 'Free trial until');
+  await grownup.tap('back');
+
+  await hands.tap('toy-frog-balance');
+  await grownup.sees('beam');
+  await grownup.holdUntil('hold-home', 'screen-home');
+
+  await page.reload();
+  await grownup.reads('screen-home', 'Mia');
+  await expect(page.getByTestId(/^lock-/)).toHaveCount(0);
+  await hands.tap('toy-frog-balance');
+  await grownup.sees('beam');
+});
+
+test('check 1: offline, a child of 14 months gets no letter or balance toy', async ({
+  page,
+  grownup,
+}) => {
+  await page.addInitScript(() => localStorage.setItem('local-store', '{"offline":true}'));
+  await page.goto('/');
+  await grownup.holdUntil('setup-hold', 'profile-name');
+  await grownup.fillProfile('Leo', 14);
+  await grownup.tap('profile-save');
+  await grownup.sees('toy-farm');
+  await expect(page.getByTestId(/^toy-(letter-sounds|words|frog-balance)$/)).toHaveCount(0);
+});
