@@ -12,15 +12,30 @@ export async function loadPlayer(source: number, loops: boolean): Promise<Player
   // Otherwise the iOS silent switch mutes every voice.
   await Audio.setAudioModeAsync({ playsInSilentModeIOS: true });
   const { sound } = await Audio.Sound.createAsync(source, { shouldPlay: false, isLooping: loops });
+  let atStart = true;
+
+  const stop = async (): Promise<unknown> => {
+    if (atStart) return undefined;
+    atStart = true;
+    return sound.stopAsync();
+  };
   sound.setOnPlaybackStatusUpdate((status) => {
     // A finished clip keeps Android's audio focus until it is stopped.
-    if (status.isLoaded && status.didJustFinish && !loops) sound.stopAsync().catch(() => undefined);
+    if (status.isLoaded && status.didJustFinish && !loops) stop().catch(() => undefined);
   });
 
   return {
-    // The volume goes first, in its own call: a browser would apply it only after starting.
-    play: (volume) => Promise.all([sound.setVolumeAsync(volume), sound.replayAsync()]),
-    stop: () => sound.stopAsync(),
+    play(volume) {
+      // Rewinding delays the sound, so it is done only when needed.
+      const rewinds = !atStart;
+      atStart = false;
+      // The volume goes first, in its own call: a browser would apply it only after starting.
+      return Promise.all([
+        sound.setVolumeAsync(volume),
+        rewinds ? sound.replayAsync() : sound.playAsync(),
+      ]);
+    },
+    stop,
     setVolume: (volume) => sound.setVolumeAsync(volume),
     unload: () => sound.unloadAsync(),
   };

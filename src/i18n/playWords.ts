@@ -22,5 +22,10 @@ export type PlayText = (word: string) => string;
 export async function loadPlayText(language: Language): Promise<PlayText> {
   const { default: words } = await LOADERS[language]();
   const i18n = new I18n({ [language]: words }, { locale: language });
-  return (word) => i18n.t(word, { defaultValue: '' });
+  // Toys ask on every render, and a look-up is slow enough to cost a frame.
+  const known = new Map<string, string>();
+  return (word) => {
+    if (!known.has(word)) known.set(word, i18n.t(word, { defaultValue: '' }));
+    return known.get(word) ?? '';
+  };
 }

@@ -28,6 +28,11 @@ export function heightOf({ art, size, height }: Look): number {
   return height ?? (art ? (size * art.height) / art.width : size);
 }
 
+export function lookOf(props: Look): Look {
+  const { art, children, size, height, idle, flipped, turn, scale, opacity, easeMs } = props;
+  return { art, children, size, height, idle, flipped, turn, scale, opacity, easeMs };
+}
+
 /** How a sprite looks, wherever it is. */
 export const Figure = memo(function Figure(look: Look): ReactElement {
   const { art, children, size, idle, flipped, turn, scale, opacity, easeMs = 300 } = look;

@@ -1,15 +1,15 @@
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 
 import type { SoundName } from '@/assets/sounds';
 import type { ToyWord } from '@/i18n/playWords';
-import { assistiveButton } from '@/touch/assistive';
 import { REACH, type Grip } from '@/touch/fingers';
 import { gapTo, rectAround, type Point, type Rect } from '@/touch/geometry';
 import { useLatest } from '@/touch/useLatest';
 
 import { dragFrom } from './drag';
-import { heightOf } from './Figure';
-import { Moving, stackingOf, type SpriteProps } from './Sprite';
+import { heightOf, lookOf } from './Figure';
+import { Moving } from './Moving';
+import { stackingOf, type SpriteProps } from './Sprite';
 import { useStage } from './stage';
 import { usePlay } from './toy';
 import { useMotion } from './useMotion';
@@ -99,19 +99,21 @@ export function Piece(props: PieceProps): ReactElement {
     },
   });
 
-  const activate = (): void => {
-    answer(motion.where());
-    props.onTap?.();
-  };
+  const latestAnswer = useLatest(answer);
+  const activate = useCallback(() => {
+    latestAnswer.current(motion.where());
+    latest.current.onTap?.();
+  }, [latestAnswer, latest, motion]);
   const label = props.label ?? pack.text(word ?? '');
+
   return (
     <Moving
-      look={props}
+      {...lookOf(props)}
       motion={motion}
-      box={{ width, height }}
       zIndex={held ? IN_HAND : stackingOf(props)}
+      smallest={SMALLEST_TARGET}
       lifted={held}
-      view={disabled ? {} : { testID: `piece-${name}`, ...assistiveButton(label, activate) }}
+      {...(!disabled && { testID: `piece-${name}`, label, onActivate: activate })}
     />
   );
 }

@@ -40,12 +40,19 @@ export interface Motion {
   react: (reaction: Reaction) => void;
 }
 
+const FRAME_MS = 16;
+
 // These movements are the answer to a touch, so Reduce Motion leaves them be.
 function restart(time: SharedValue<number>, ms: number): void {
-  time.set(ms > 0 ? 0 : 1);
-  if (ms === 0) return;
+  // Starting one frame in makes the very first frame show movement.
+  time.set(Math.min(1, FRAME_MS / ms));
+  if (ms <= FRAME_MS) return;
   time.set(
-    withTiming(1, { duration: ms, easing: Easing.linear, reduceMotion: ReduceMotion.Never }),
+    withTiming(1, {
+      duration: ms - FRAME_MS,
+      easing: Easing.linear,
+      reduceMotion: ReduceMotion.Never,
+    }),
   );
 }
 

@@ -5,6 +5,7 @@ import type { Language } from '@/rules/language';
 import { loadedPack, loadPack } from '@/toykit/languagePack';
 import type { Keepsake } from '@/toykit/toy';
 import { ToyStage } from '@/toykit/ToyStage';
+import { warmUp } from '@/toykit/warmUp';
 
 import { toys } from './toys';
 
@@ -16,8 +17,9 @@ export interface ToyPlayerProps {
 }
 
 /** Does ahead of time what every toy needs, so that the first one opens as fast as the rest. */
-export async function prepareToys(language: Language): Promise<unknown> {
-  return [ToyStage, await loadPack(language)];
+export async function prepareToys(language: Language): Promise<void> {
+  warmUp();
+  await loadPack(language);
 }
 
 export function ToyPlayer({ toyId, language, ...child }: ToyPlayerProps): ReactElement | null {

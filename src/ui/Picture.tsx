@@ -1,5 +1,6 @@
-import { Image } from 'expo-image';
 import { memo, type ReactElement } from 'react';
+
+import { Bitmap } from './Bitmap';
 
 /** A baked drawing, with the size of its view box. */
 export interface Art {
@@ -17,13 +18,6 @@ interface PictureProps {
 
 export const Picture = memo(function Picture({ art, width, height }: PictureProps): ReactElement {
   return (
-    <Image
-      source={art.source}
-      contentFit="contain"
-      accessible={false}
-      accessibilityLabel=""
-      pointerEvents="none"
-      style={{ width, height: height ?? (width * art.height) / art.width }}
-    />
+    <Bitmap source={art.source} width={width} height={height ?? (width * art.height) / art.width} />
   );
 });

@@ -69,7 +69,7 @@ export function FrogBalance(): ReactElement {
       {pond.map((swimmer, index) => (
         <SwimmerPiece
           key={swimmer.id}
-          seat={seatOf(pond, swimmer, layout)}
+          {...seatOf(pond, swimmer, layout)}
           mood={moodOf(swimmer)}
           litSpot={commentary.counted?.id === swimmer.id ? commentary.counted.spot : undefined}
           sway={beam.sway}

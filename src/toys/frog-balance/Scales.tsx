@@ -1,9 +1,10 @@
-import { Fragment, type ReactElement } from 'react';
+import { Fragment, memo, type ReactElement } from 'react';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { frogBalanceArt } from '@/assets/art/frog_balance';
 import { offset, rectAround } from '@/touch/geometry';
 import { placedAt } from '@/touch/placement';
+import { OWN_LAYER } from '@/toykit/ownLayer';
 import { Piece } from '@/toykit/Piece';
 import { Spot } from '@/toykit/Spot';
 import { Scenery, Sprite, stackingOf } from '@/toykit/Sprite';
@@ -30,7 +31,7 @@ interface ScalesProps {
   commentary: Commentary;
 }
 
-function Plank({
+const Plank = memo(function Plank({
   layout: { pivot, arm },
   beam: { angle },
 }: Pick<ScalesProps, 'layout' | 'beam'>): ReactElement {
@@ -39,11 +40,11 @@ function Plank({
   const tipped = useAnimatedStyle(() => ({ transform: [{ rotate: `${angle.get()}deg` }] }));
   const zIndex = stackingOf({ at: pivot, size: length, layer: -2 });
   return (
-    <Animated.View testID="beam" style={[placedAt(box), { zIndex }, tipped]}>
+    <Animated.View testID="beam" style={[placedAt(box), { zIndex }, OWN_LAYER, tipped]}>
       <Picture art={frogBalanceArt.beam} width={box.width} />
     </Animated.View>
   );
-}
+});
 
 /** The beam on its trunk, with a level pad and a total at each end. */
 export function Scales({ pond, layout, beam, gaze, commentary }: ScalesProps): ReactElement {

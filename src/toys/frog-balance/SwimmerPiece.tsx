@@ -1,4 +1,4 @@
-import { useEffect, useState, type Dispatch, type ReactElement } from 'react';
+import { memo, useEffect, useState, type Dispatch, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
@@ -37,7 +37,9 @@ function WeightBadge({ weight, lit }: { weight: number; lit?: number }): ReactEl
 interface SwimmerPieceProps {
   swimmer: Swimmer;
   index: number;
-  seat: Point;
+  /** Its seat, as two numbers so that an unmoved swimmer is not rendered again. */
+  x: number;
+  y: number;
   mood: Mood;
   litSpot?: number;
   layout: PondLayout;
@@ -47,11 +49,12 @@ interface SwimmerPieceProps {
 }
 
 /** A frog or the visitor: it is dragged or leaps, and its weight counts once it has landed. */
-export function SwimmerPiece(props: SwimmerPieceProps): ReactElement {
-  const { swimmer, index, seat, mood, litSpot, layout, sway, gaze, dispatch } = props;
+export const SwimmerPiece = memo(function SwimmerPiece(props: SwimmerPieceProps): ReactElement {
+  const { swimmer, index, x, y, mood, litSpot, layout, sway, gaze, dispatch } = props;
   const { id, species, weight, weightShows, place, doing, turn } = swimmer;
   const { voice, sparks, pack } = usePlay();
   const [landings, setLandings] = useState(0);
+  const seat = { x, y };
   const size = sizeOf(swimmer, layout);
   const feet = useLatest(offset(seat, 0, size * 0.3));
   const inTheAir = doing === 'leaping' || doing === 'dropping';
@@ -105,7 +108,7 @@ export function SwimmerPiece(props: SwimmerPieceProps): ReactElement {
       )}
     </Piece>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: { marginTop: '14%', marginLeft: '20%', backgroundColor: colours.card },

@@ -1,0 +1,59 @@
+import { memo, type ReactElement } from 'react';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import { assistiveButton } from '@/touch/assistive';
+import { rectAround } from '@/touch/geometry';
+import { placedAt } from '@/touch/placement';
+
+import { Figure, heightOf, type Look } from './Figure';
+import { OWN_LAYER } from './ownLayer';
+import { flourishAt } from './reaction';
+import { useStage } from './stage';
+import { pointAlong } from './trip';
+import type { Motion } from './useMotion';
+
+interface MovingProps extends Look {
+  motion: Motion;
+  zIndex: number;
+  /** The view is at least this wide and high, whatever the figure's size. */
+  smallest?: number;
+  lifted?: boolean;
+  testID?: string;
+  label?: string;
+  onActivate?: () => void;
+}
+
+/** The view that follows a motion. Its props are plain values, so a toy's render skips it. */
+export const Moving = memo(function Moving(props: MovingProps): ReactElement {
+  const { motion, zIndex, smallest = 0, lifted, testID, label = '', onActivate, ...look } = props;
+  const stage = useStage();
+  const { unit } = stage;
+  const { trip, tripTime, sway, reaction, reactionTime } = motion;
+  const height = heightOf(look);
+  const scale = lifted ? 1.1 : 1;
+
+  const moved = useAnimatedStyle(() => {
+    const { x, y } = pointAlong(trip.get(), tripTime.get(), sway?.get());
+    const { rise, turn, widen, heighten } = flourishAt(reaction.get(), reactionTime.get());
+    return {
+      transform: [
+        { translateX: x * unit },
+        { translateY: (y - rise * height) * unit },
+        { rotate: `${turn}deg` },
+        { scaleX: widen * scale },
+        { scaleY: heighten * scale },
+      ],
+    };
+  });
+
+  const box = rectAround({ x: 0, y: 0 }, Math.max(look.size, smallest), Math.max(height, smallest));
+  return (
+    <Animated.View
+      testID={testID}
+      style={[placedAt(stage.toWindow(box)), { zIndex }, OWN_LAYER, moved]}
+      {...(onActivate && assistiveButton(label, onActivate))}
+    >
+      <Figure {...look} />
+    </Animated.View>
+  );
+});
