@@ -4,6 +4,10 @@ import type { ComponentType, ReactElement } from 'react';
 import type { Screen } from '@/state/screens';
 import { useApp } from '@/state/store';
 
+export function pathOf(screen: Screen): '/' | `/${Exclude<Screen, 'home'>}` {
+  return screen === 'home' ? '/' : `/${screen}`;
+}
+
 /**
  * The one guard. A route shows only while the store says it is the screen in front, so an address
  * from a link, a reload or the history opens nothing.
@@ -13,6 +17,6 @@ export function guarded(screen: Screen | null, Content: ComponentType): Componen
     const inFront = useApp((state) => state.screen);
     if (inFront === null) return null;
     if (inFront === screen) return <Content />;
-    return <Redirect href={inFront === 'home' ? '/' : `/${inFront}`} />;
+    return <Redirect href={pathOf(inFront)} />;
   };
 }

@@ -99,12 +99,18 @@ export function openVault(disk: Disk, report: (health: Partial<StorageHealth>) =
     return null;
   }
 
+  async function newest(key: string): Promise<string | null> {
+    const unsaved = waiting.get(key);
+    if (unsaved !== undefined) return unsaved;
+    const stored = await insist(() => disk.getItem(key));
+    sealed.delete(key);
+    return stored;
+  }
+
   async function read<T>(key: string, shape: Shape<T>): Promise<T | null> {
     let stored: string | null;
     try {
-      stored = waiting.has(key)
-        ? (waiting.get(key) ?? null)
-        : await insist(() => disk.getItem(key));
+      stored = await newest(key);
     } catch {
       return seal(key);
     }

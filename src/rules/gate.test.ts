@@ -1,0 +1,46 @@
+import fc from 'fast-check';
+
+import { afterWrongAnswer, lockMsLeft, makeQuestion, rightAnswer, UNLOCKED } from './gate';
+
+const NOW = new Date(2027, 0, 15, 12);
+const LOCKED = [1, 2, 3].reduce((lock) => afterWrongAnswer(lock, NOW), UNLOCKED);
+const after = (ms) => new Date(NOW.getTime() + ms);
+const chanceFrom = (numbers) => () => numbers.next().value / 1000;
+const chances = fc.infiniteStream(fc.noBias(fc.nat(999))).map(chanceFrom);
+
+it('asks a times-table question with four different answers, never the same twice running', () => {
+  fc.assert(
+    fc.property(chances, (chance) => {
+      const first = makeQuestion(chance, null);
+      const { factors, answers } = makeQuestion(chance, first);
+      expect(factors.every((factor) => factor >= 2 && factor <= 9)).toBe(true);
+      expect(factors[0] * factors[1]).not.toBe(rightAnswer(first));
+      expect(answers).toContain(factors[0] * factors[1]);
+      expect(new Set(answers.filter((answer) => answer > 0 && answer <= 100)).size).toBe(4);
+    }),
+  );
+});
+
+it('favours no place for the right answer', () => {
+  const [chance] = fc.sample(chances, 1);
+  const questions = Array.from({ length: 2000 }, () => makeQuestion(chance, null));
+  for (const place of [0, 1, 2, 3]) {
+    const right = questions.filter((question) => question.answers[place] === rightAnswer(question));
+    expect(right.length / questions.length).toBeCloseTo(0.25, 1);
+  }
+});
+
+it('locks for 30 s at the third wrong answer', () => {
+  expect(afterWrongAnswer(afterWrongAnswer(UNLOCKED, NOW), NOW).lockedUntil).toBeNull();
+  expect([0, 12_000, 30_000, 90_000].map((ms) => lockMsLeft(LOCKED, after(ms)))).toEqual([
+    30_000, 18_000, 0, 0,
+  ]);
+});
+
+it('neither lengthens nor ends a lock when the clock is moved by an hour or more', () => {
+  fc.assert(
+    fc.property(fc.integer({ min: 1, max: 100_000 }), fc.constantFrom(-1, 1), (hours, way) => {
+      expect(lockMsLeft(LOCKED, after(way * hours * 3_600_000))).toBe(30_000);
+    }),
+  );
+});
