@@ -31,6 +31,8 @@ interface Handling {
   /** A draggable piece was let go without being moved. It should do the job of a drag. */
   onTap?: () => void;
   onDrag?: (centre: Point) => void;
+  /** Where it is shown while a finger pulls it to `centre`, for a piece that keeps to a track. */
+  keepTo?: (centre: Point) => Point;
   /** It was picked up, or let go for any reason, a cancelled touch included. */
   onHeld?: (held: boolean) => void;
   disabled?: boolean;
@@ -72,7 +74,7 @@ export function Piece(props: PieceProps): ReactElement {
     hold(true);
     return dragFrom(finger, centre, {
       move: (point) => {
-        motion.putAt(point);
+        motion.putAt(latest.current.keepTo?.(point) ?? point);
         latest.current.onDrag?.(point);
       },
       drop: (point) => {
