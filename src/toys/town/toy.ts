@@ -1,0 +1,8 @@
+import type { Toy } from '@/toykit/toy';
+
+import { Town } from './Town';
+
+export const town: Toy = {
+  View: Town,
+  sounds: ['horn', 'engine', 'siren', 'door', 'pick', 'bike_bell', 'tap'],
+};
