@@ -1,0 +1,9 @@
+import type { Toy } from '@/toykit/toy';
+
+import { Bedtime } from './Bedtime';
+
+export const bedtime: Toy = {
+  View: Bedtime,
+  sounds: ['giggle', 'pick', 'swish', 'click', 'lullaby', 'paper', 'owl', 'tap'],
+  withoutMusic: true,
+};
