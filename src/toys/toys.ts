@@ -2,6 +2,10 @@ import type { ToyId } from '@/rules/catalogue';
 import type { Toy } from '@/toykit/toy';
 
 import { farm } from './farm/toy';
+import { bedtime } from './bedtime/toy';
+import { familyHome } from './family-home/toy';
+import { rocket } from './rocket/toy';
+import { town } from './town/toy';
 import { words } from './words/toy';
 import { frogBalance } from './frog-balance/toy';
 
@@ -9,5 +13,9 @@ import { frogBalance } from './frog-balance/toy';
 export const toys: Partial<Record<ToyId, () => Toy>> = {
   'frog-balance': () => frogBalance,
   farm: () => farm,
+  bedtime: () => bedtime,
+  'family-home': () => familyHome,
+  rocket: () => rocket,
+  town: () => town,
   words: () => words,
 };

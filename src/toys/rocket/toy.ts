@@ -1,0 +1,9 @@
+import type { Toy } from '@/toykit/toy';
+
+import { Rocket } from './Rocket';
+
+export const rocket: Toy = {
+  View: Rocket,
+  sounds: ['click', 'pick', 'launch', 'dog', 'sparkle', 'swish', 'tap'],
+  words: ['number_3', 'number_2', 'number_1'],
+};
