@@ -4,26 +4,34 @@ from numpy.random import Generator
 
 from synth.objects import ARCH, hertz_of
 from synth.throat import voice
-from synth.waves import Wave, echo, mix
+from synth.waves import Curve, Wave, echo, mix
 
 
 def ribbit(rng: Generator, hertz: float, stretch: float = 1) -> Wave:
     """A rising rattle and a short blip, both ringing in a throat sac tuned to `hertz`."""
-    sac = [hertz * 0.88, hertz]
-    formants = [([value / 2 for value in sac], 120, -9), (sac, 170, 0), (hertz * 1.5, 300, -26)]
-    level = {0: 0, 0.03: 0.5, 0.7: 1, 1: 0}
-    rib = voice(rng, 0.13 * stretch, 80 / stretch**1.5, formants, level, breath=0.05, rough=0.02)
-    formants = [(hertz * 0.55, 120, -9), (hertz * 1.1, 170, 0), (hertz * 1.65, 300, -22)]
-    bit = voice(rng, 0.08 * stretch, 100 / stretch**1.5, formants, ARCH, breath=0.05, rough=0.02)
+
+    def rattle(seconds: float, rate: float, sac: list[float], level: Curve) -> Wave:
+        formants = [
+            ([hertz * step / 2.1 for step in sac], 120, -14),
+            ([hertz * step for step in sac], 210, 0),
+            (hertz * 1.7, 600, -25),
+            (4020, 920, -39),
+        ]
+        return voice(
+            rng, seconds * stretch, rate / stretch, formants, level, breath=0.038, rough=0.023
+        )
+
+    rib = rattle(0.15, 74, [0.97, 1], {0: 0, 0.05: 0.54, 0.6: 1, 1: 0})
+    bit = rattle(0.091, 63, [1.1, 1.2], {0: 0, 0.05: 1, 0.6: 0.6, 1: 0})
     return mix((0, rib), (0.16 * stretch, 1.2 * bit))
 
 
 def frog(rng: Generator) -> Wave:
-    return echo(rng, mix((0, ribbit(rng, 1850)), (0.58, ribbit(rng, 1800))), 0.35)
+    return echo(rng, mix((0, ribbit(rng, 1890)), (0.61, ribbit(rng, 1680))), 0.49, 0.26)
 
 
 def croak(weight: int, rng: Generator) -> Wave:
-    hertz, stretch = {1: (2000, 0.85), 2: (1450, 1.15), 3: (1050, 1.5)}[weight]
+    hertz, stretch = {1: (2000, 0.85), 2: (1500, 1.2), 3: (1100, 1.6)}[weight]
     return echo(rng, ribbit(rng, hertz, stretch), 0.4, 0.3)
 
 
@@ -34,7 +42,9 @@ def frog_chord(rng: Generator) -> Wave:
         hertz = hertz_of(note)
         formants = [(hertz * 2, 400, 0), (hertz * 4, 400, -9)]
         pitch = {0: hertz * 0.9, 0.08: hertz}
-        return voice(rng, seconds, pitch, formants, ARCH, quaver=(28, 0, 0.7))
+        return voice(
+            rng, seconds, pitch, formants, ARCH, rough=0, tremor=0.003, quaver=(28, 0, 0.7)
+        )
 
     entries = zip((0, 0.15, 0.3, 0.45), (60, 64, 67, 72))
     return echo(rng, mix(*((start, sing(note, 1.15 - start)) for start, note in entries)))

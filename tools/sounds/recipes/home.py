@@ -18,16 +18,16 @@ def plop(rng: Generator) -> Wave:
 
 
 def splash(rng: Generator) -> Wave:
-    slap = whoosh(rng, 0.5, [([900, 2200, 2600], 2000, 0)], BURST)
-    droplets = shape(unit(drips(rng, 0.7, 140, [1400, 2400])), [0.6, 1, 0.4, 0.1])
-    return echo(rng, mix((0, 0.7 * slap), (0, 2 * drip(350, 0.12)), (0.05, droplets)))
+    slap = whoosh(rng, 0.51, [([1020, 2060, 2330], 2760, 0)], BURST)
+    droplets = shape(unit(drips(rng, 0.77, 140, [1310, 2340])), [0.57, 1, 0.43, 0.11])
+    return echo(rng, mix((0, 0.7 * slap), (0, 2 * drip(340, 0.11)), (0.053, droplets)))
 
 
 def pour(rng: Generator) -> Wave:
     """The note climbs as the cup fills."""
-    cup = whoosh(rng, 1.2, [([500, 1100], 120, 0), (2200, 2000, -26)], FLOW)
+    cup = whoosh(rng, 1.2, [([460, 1110], 170, 0), (1900, 1420, -20)], FLOW)
     return echo(
-        rng, mix((0, shape(unit(drips(rng, 1.2, 170, [1000, 1800])), FLOW)), (0, 0.4 * cup))
+        rng, mix((0, shape(unit(drips(rng, 1.2, 170, [1060, 1800])), FLOW)), (0, 0.44 * cup))
     )
 
 

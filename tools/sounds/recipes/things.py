@@ -32,7 +32,8 @@ def horn(rng: Generator) -> Wave:
     def toot(seconds: float) -> Wave:
         formants = [(750, 700, 0), (1900, 800, -12)]
         return sum(
-            voice(rng, seconds, hz, formants, STEADY, breath=0, rough=0) for hz in (392, 494)
+            voice(rng, seconds, hz, formants, STEADY, breath=0, rough=0, tremor=0)
+            for hz in (392, 494)
         )
 
     return echo(rng, mix((0, toot(0.15)), (0.22, toot(0.28))))
@@ -49,10 +50,10 @@ def bike_bell(rng: Generator) -> Wave:
 
 
 def engine(rng: Generator) -> Wave:
-    formants = [([350, 520, 420], 260, 0), (950, 500, -8), (1900, 800, -22)]
-    pitch = [26, 34, 68, 74, 50, 32]
-    level = {0: 0, 0.01: 0.7, 0.5: 1, 0.85: 0.6, 1: 0}
-    return voice(rng, 1.3, pitch, formants, level, breath=0.25, rough=0.03, growl=0.3)
+    formants = [([350, 590, 400], 310, 0), (960, 710, -11), (1950, 900, -18)]
+    pitch = [28, 36, 59, 86, 48, 30]
+    level = {0: 0, 0.01: 0.76, 0.5: 1, 0.85: 0.69, 1: 0}
+    return voice(rng, 1.3, pitch, formants, level, breath=0.48, rough=0.024, growl=0.22)
 
 
 def launch(rng: Generator) -> Wave:

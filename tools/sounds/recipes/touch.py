@@ -58,21 +58,21 @@ def lock_chime(rng: Generator) -> Wave:
 
 def giggle(rng: Generator) -> Wave:
     def hee(top: float) -> Wave:
-        formants = [(700, 400, 0), (2400, 500, -9), (3600, 700, -17)]
-        pitch = [top * 0.95, top, top * 0.8]
-        return voice(rng, 0.1, pitch, formants, ARCH, breath=[1.2, 0.15, 0.3], rough=0.012)
+        formants = [(620, 290, 0), (2700, 530, -8), (3240, 410, -16)]
+        pitch = [top * 0.85, top, top * 0.73]
+        return voice(rng, 0.11, pitch, formants, ARCH, breath=[1.2, 0.16, 0.38], rough=0.019)
 
-    tops = enumerate((560, 640, 600, 550, 500))
-    return echo(rng, mix(*((0.14 * step, hee(top) * 0.88**step) for step, top in tops)))
+    tops = enumerate((550, 700, 670, 590, 490))
+    return echo(rng, mix(*((0.13 * step, hee(top) * 0.79**step) for step, top in tops)))
 
 
 def snore(rng: Generator) -> Wave:
     """A rattling breath in and a sigh out."""
-    formants = [([380, 480], 250, 0), ([900, 1100], 350, -6), (2400, 700, -18)]
-    level = {0: 0, 0.02: 0.25, 0.6: 1, 0.85: 0.7, 1: 0}
-    breath_in = voice(rng, 0.8, [32, 44, 38], formants, level, breath=1.2, rough=0.08)
-    breath_out = whoosh(rng, 0.6, [([1400, 1000], 600, 0), (2600, 1200, -10)], ARCH)
-    return echo(rng, mix((0, breath_in), (0.9, 0.3 * breath_out)), 0.3, 0.3)
+    formants = [([370, 450], 150, 0), ([860, 1080], 220, -6), (2760, 1010, -15)]
+    level = {0: 0, 0.02: 0.22, 0.6: 1, 0.85: 0.59, 1: 0}
+    breath_in = voice(rng, 0.86, [31, 42, 34], formants, level, breath=0.66, rough=0.056)
+    breath_out = whoosh(rng, 0.61, [([1210, 960], 360, 0), (2440, 760, -7)], ARCH)
+    return echo(rng, mix((0, breath_in), (0.86, 0.3 * breath_out)), 0.31, 0.28)
 
 
 def rasp(rng: Generator) -> Wave:

@@ -13,16 +13,19 @@ FRAME = 2048
 HIGHEST_HARMONIC = 10_500
 RIPPLE_DB = 7
 RIPPLE_HERTZ = 160
-TREMOR = 0.012
+# How unsteady a voice is in strength.
 FLUTTER = 0.14
+# How steeply a formant falls away on each side.
 SKIRT = 1.6
 # A voice dulls as it quietens, by up to this many decibels an octave.
 DULLING = 8
 
 
 def cavities(formants: list[Formant], hertz: Wave, count: int) -> Wave:
-    """The small peaks and notches that a nose, cheeks and windpipe add. A smooth spectrum sounds
-    like a synthesiser. They are the same for every syllable, and shift a little with the jaw."""
+    """The small peaks and notches of a nose and windpipe, which shift a little with the jaw.
+
+    Without them a voice sounds like a synthesiser.
+    """
     steps = np.arange(0, RATE, RIPPLE_HERTZ)
     ripple = RIPPLE_DB * np.random.default_rng(1).standard_normal(len(steps)).clip(-2, 1.5)
     jaw = trace(formants[0][0], count)
@@ -70,13 +73,14 @@ def voice(
     rough: Curve = 0.005,
     shimmer: Curve = 0.08,
     growl: Curve = 0,
+    tremor: float = 0.012,
     quaver: tuple[Curve, Curve, Curve] = (0, 0, 0),
 ) -> Wave:
     """One syllable.
 
     `breath` is noise against the pulses, `rough` and `shimmer` are cycle-to-cycle changes of pitch
-    and strength, `growl` weakens every other pulse, and `quaver` is a bleat or trill: its rate in
-    hertz, then its depth in pitch and in strength.
+    and strength, `growl` weakens every other pulse, `tremor` is a slower drift of pitch, and
+    `quaver` is a bleat or trill: its rate in hertz, then its depth in pitch and in strength.
     """
     count = samples(seconds)
     rate, pitch_depth, level_depth = (trace(curve, count) for curve in quaver)
@@ -85,7 +89,7 @@ def voice(
     per_cycle = min(hertz.mean(), 400)
     hertz *= np.exp(
         pitch_depth * swing
-        + TREMOR * wander(rng, count, 30)
+        + tremor * wander(rng, count, 30)
         + trace(rough, count) * wander(rng, count, per_cycle)
     )
     phase = cycles(hertz) - 0.5
