@@ -16,7 +16,7 @@ const STARS = [
   { name: 'star2', sound: 'note_3', size: 50 },
 ] as const;
 
-/** The dark, and the stars that drift out of the lamp to fill it. */
+/** The dark, and the stars that drift down into it. */
 export function Night({ dark, lamp }: { dark: boolean; lamp: Point }): ReactElement {
   const stage = useStage();
   return (
@@ -48,7 +48,7 @@ export function Night({ dark, lamp }: { dark: boolean; lamp: Point }): ReactElem
             {...star}
             word="star"
             art={things.star}
-            from={lamp}
+            from={offset(positionOf(stage, star.name), 0, -90)}
             at={positionOf(stage, star.name)}
             layer={4}
             gait="drift"

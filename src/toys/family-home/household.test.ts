@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { MORNING, moveTo, nextPlace, PEOPLE, PLACES, ROOMS, whoIsAt } from './household';
 
