@@ -2,6 +2,7 @@ import type { ToyId } from '@/rules/catalogue';
 import type { Toy } from '@/toykit/toy';
 
 import { farm } from './farm/toy';
+import { letterSounds } from './letter-sounds/toy';
 import { bedtime } from './bedtime/toy';
 import { familyHome } from './family-home/toy';
 import { rocket } from './rocket/toy';
@@ -13,6 +14,7 @@ import { frogBalance } from './frog-balance/toy';
 export const toys: Partial<Record<ToyId, () => Toy>> = {
   'frog-balance': () => frogBalance,
   farm: () => farm,
+  'letter-sounds': () => letterSounds,
   bedtime: () => bedtime,
   'family-home': () => familyHome,
   rocket: () => rocket,

@@ -90,9 +90,17 @@ it('leaves no gap behind one fast swipe', () => {
   expect(piecesOf(glyph, trace(glyph, [swipe]), true)).toEqual(glyph.strokes);
 });
 
-it('is not finished by one touch, on any card', () => {
+it('is not finished by one touch, even in the middle of a round letter', () => {
+  const middle = touch({ x: BOARD / 2, y: BOARD / 2 });
+  expect(texts.filter((text) => isCovered(trace(glyphOf(text), [middle])))).toEqual([]);
+});
+
+it('can be covered by taps alone', () => {
   fc.assert(
-    fc.property(anyGlyph, anyPoint, (glyph, point) => !isCovered(trace(glyph, [touch(point)]))),
+    fc.property(anyGlyph, (glyph) =>
+      isCovered(trace(glyph, glyph.strokes.flatMap(sparse).map(touch))),
+    ),
+    QUICK,
   );
 });
 

@@ -1,4 +1,4 @@
-import { distance, type Point } from '@/touch/geometry';
+import { distance, least, type Point } from '@/touch/geometry';
 
 import { spaceEvenly } from './strokes/curve';
 import { STEP, type Glyph } from './strokes/glyph';
@@ -15,7 +15,8 @@ export interface Swipe {
 /** In window points: about 7 mm. */
 export const FINGER_WIDTH = 44;
 const FINE_BRUSH = 13;
-const BRUSH_GROWTH = 1.4;
+const BRUSH_GROWTH = 1.3;
+const WIDEST_BRUSH = 48;
 /** A gap or a stroke's end this many points long colours itself in. */
 const FORGIVEN_GAP = 4;
 const ENOUGH_OF_THE_LETTER = 0.92;
@@ -52,10 +53,12 @@ function closeGaps(marks: boolean[]): boolean[] {
  */
 export function colourIn(glyph: Glyph, before: Colouring, swipe: Swipe, finger: number): Colouring {
   const points = glyph.strokes.flat();
-  const dabs = spaceEvenly([swipe.from, swipe.to], STEP).flatMap((centre) => {
-    const astray = points.reduce((gap, point) => Math.min(gap, distance(centre, point)), Infinity);
+  const dabs = spaceEvenly([swipe.from, swipe.to], STEP).flatMap((tip) => {
+    const centre = least(points, (point) => distance(tip, point)) ?? tip;
+    const astray = distance(tip, centre);
     const isNear = astray <= glyph.pen / 2 + finger;
-    return isNear ? [{ centre, radius: FINE_BRUSH + astray * BRUSH_GROWTH }] : [];
+    const radius = Math.min(FINE_BRUSH + astray * BRUSH_GROWTH, WIDEST_BRUSH);
+    return isNear ? [{ centre, radius }] : [];
   });
   const isDabbed = (point: Point): boolean =>
     dabs.some(({ centre, radius }) => distance(centre, point) <= radius);

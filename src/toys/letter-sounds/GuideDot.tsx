@@ -1,0 +1,68 @@
+import { useEffect, type ReactElement } from 'react';
+import Animated, {
+  Easing,
+  ReduceMotion,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { lettersArt } from '@/assets/art/letters';
+import { clamp, rectAround } from '@/touch/geometry';
+import { placedAt } from '@/touch/placement';
+import { Picture } from '@/ui/Picture';
+
+import type { Pose } from './route';
+import type { Tracer } from './Tracer';
+
+const MOMENT_MS = 24;
+
+interface GuideDotProps {
+  tracer: Tracer;
+  /** Points to a board unit. */
+  zoom: number;
+}
+
+/** Shows the strokes in order, and rides under a finger. It moves without rendering. */
+export function GuideDot({ tracer, zoom }: GuideDotProps): ReactElement {
+  const route = useSharedValue<readonly Pose[]>([]);
+  const moment = useSharedValue(0);
+
+  useEffect(
+    () =>
+      tracer.state.subscribe((state, before) => {
+        if (state.route === before.route) return;
+        const last = state.route.length - 1;
+        route.set(state.route);
+        moment.set(0);
+        if (last < 1) return;
+        // The way it goes is the lesson, so Reduce Motion leaves it be.
+        const steady = { easing: Easing.linear, reduceMotion: ReduceMotion.Never };
+        moment.set(withTiming(last, { duration: last * MOMENT_MS, ...steady }));
+      }),
+    [tracer, route, moment],
+  );
+
+  const moved = useAnimatedStyle(() => {
+    const [poses, now] = [route.get(), moment.get()];
+    const from = poses[Math.floor(now)] ?? poses[0];
+    const to = poses[Math.ceil(now)] ?? from;
+    if (!from || !to) return { opacity: 0 };
+    return {
+      opacity: 1 - 0.55 * from.lift,
+      transform: [
+        { translateX: (from.x + (to.x - from.x) * (now % 1)) * zoom },
+        { translateY: (from.y + (to.y - from.y) * (now % 1)) * zoom },
+        { rotate: `${from.heading}rad` },
+        { scale: 1 + 0.3 * from.lift },
+      ],
+    };
+  });
+
+  const size = clamp(tracer.glyph.pen * 1.15, 38, 50) * zoom;
+  return (
+    <Animated.View testID="guide-dot" style={[placedAt(rectAround({ x: 0, y: 0 }, size)), moved]}>
+      <Picture art={lettersArt.dot} width={size} />
+    </Animated.View>
+  );
+}

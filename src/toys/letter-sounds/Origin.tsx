@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+
+import { centreOf, offset, type Point } from '@/touch/geometry';
+import { Scenery, Sprite } from '@/toykit/Sprite';
+import { things, type Thing } from '@/toykit/things';
+import { Writing } from '@/toykit/Writing';
+
+import type { Layout } from './layout';
+
+const LARGE = 250;
+const SMALL = 50;
+const FOOT = 140;
+
+interface OriginProps {
+  picture: string;
+  pinyin?: string;
+  layout: Layout;
+  /** The middle of the character. */
+  middle: Point;
+  isLarge: boolean;
+  /** It wiggles whenever this changes. */
+  cue: number;
+}
+
+/** The picture that a character came from. It fills the card, then steps down beside the pinyin. */
+export function Origin({
+  picture,
+  pinyin,
+  layout,
+  middle,
+  isLarge,
+  cue,
+}: OriginProps): ReactElement {
+  const { board, scale } = layout;
+  const foot = offset(centreOf(board), 0, FOOT * scale);
+  return (
+    <>
+      <Sprite
+        testID={isLarge ? 'origin-large' : 'origin-small'}
+        art={things[picture as Thing]}
+        at={isLarge ? middle : offset(foot, -118 * scale, 0)}
+        size={LARGE * scale}
+        scale={isLarge ? 1 : SMALL / LARGE}
+        reaction="wiggle"
+        cue={cue}
+        travelMs={600}
+        easeMs={500}
+        layer={3}
+      />
+      <Scenery at={foot} size={120} height={32} layer={3} testID="pinyin">
+        <Writing size={22 * scale} script="latin">
+          {pinyin}
+        </Writing>
+      </Scenery>
+    </>
+  );
+}

@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import Animated, { css } from 'react-native-reanimated';
+
+import type { Card, CardPicture } from '@/i18n/alphabets/alphabet';
+import { offset, rectAround } from '@/touch/geometry';
+import { placedAt } from '@/touch/placement';
+import { Piece } from '@/toykit/Piece';
+import type { Reaction } from '@/toykit/reaction';
+import { useStage } from '@/toykit/stage';
+import { things, type Thing } from '@/toykit/things';
+import { usePlay } from '@/toykit/toy';
+import { Writing } from '@/toykit/Writing';
+
+import { CAPTION_HEIGHT, picturePlaces, type Layout } from './layout';
+import { MarkedWord } from './MarkedWord';
+
+const REACTIONS: Reaction[] = ['hop', 'wiggle', 'squash'];
+const LARGEST_TEXT = 26;
+const LATIN_LETTER_WIDTH = 0.58;
+
+interface PicturesProps {
+  card: Card;
+  layout: Layout;
+  /** They all move whenever this changes. */
+  cheers: number;
+}
+
+/** The things that begin with a card's sound. They come out from behind the board. */
+export function Pictures({ card, layout, cheers }: PicturesProps): ReactElement[] {
+  const stage = useStage();
+  const { voice, pack } = usePlay();
+  const longest = Math.max(...card.pictures.map(({ caption }) => caption.join('').length));
+  const widthInEms = longest * (pack.script === 'latin' ? LATIN_LETTER_WIDTH : 1.05);
+
+  const say = ({ sound, word, caption }: CardPicture): void => {
+    const marked = <MarkedWord caption={caption} />;
+    // Where the word is only the sound, as 水 is, saying both would be a stammer.
+    const lead = sound && (caption[0] || caption[2]) ? [sound] : [];
+    voice.say(...[...lead, word].map((clip) => ({ word: clip, caption: marked })));
+  };
+
+  return picturePlaces(layout, card.pictures.length, stage.wide).flatMap((place, index) => {
+    const picture = card.pictures[index];
+    if (!picture) return [];
+    const { at, from, size, width } = place;
+    const below = rectAround(offset(at, 0, (size + CAPTION_HEIGHT) / 2), 2 * width, CAPTION_HEIGHT);
+    return [
+      <Piece
+        key={index}
+        name={`picture-${index}`}
+        label={picture.caption.join('')}
+        art={things[picture.word as Thing]}
+        {...{ at, from, size }}
+        travelMs={420 + index * 140}
+        reaction={REACTIONS[index]}
+        cue={cheers}
+        idle="breathe"
+        onTouch={() => say(picture)}
+      />,
+      <Animated.View
+        key={picture.word}
+        testID={`word-${index}`}
+        style={[placedAt(stage.toWindow(below)), animations.appear]}
+        aria-hidden
+      >
+        <Writing size={Math.min(LARGEST_TEXT, width / widthInEms)}>
+          <MarkedWord caption={picture.caption} />
+        </Writing>
+      </Animated.View>,
+    ];
+  });
+}
+
+const animations = css.create({
+  appear: {
+    animationName: css.keyframes({ from: { opacity: 0 }, '50%': { opacity: 0 } }),
+    animationDuration: 600,
+  },
+});

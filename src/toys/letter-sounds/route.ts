@@ -1,0 +1,68 @@
+import { distance, least, type Point } from '@/touch/geometry';
+
+import { between, spans } from './strokes/curve';
+import { BOARD, type Glyph } from './strokes/glyph';
+
+/** One moment of the guiding dot's way. Moments are equally long. */
+export interface Pose extends Point {
+  /** In radians, clockwise from pointing right. */
+  heading: number;
+  /** From 0 on the paper to 1 at the top of a hop between strokes. */
+  lift: number;
+}
+
+const PAUSE = 9;
+const HOP = 16;
+const DOT_SPACING = 15;
+const PULL_TO_MIDDLE = 0.2;
+
+function posesAlong(line: readonly Point[]): Pose[] {
+  return line.map((point, at) => {
+    const [behind, ahead] = [line[at - 1] ?? point, line[at + 1] ?? point];
+    const heading =
+      line.length > 1 ? Math.atan2(ahead.y - behind.y, ahead.x - behind.x) : Math.PI / 2;
+    return { ...point, heading, lift: 0 };
+  });
+}
+
+function hop(from: Pose, to: Pose): Pose[] {
+  return Array.from({ length: HOP }, (_, moment) => ({
+    ...between(from, to, moment / HOP),
+    heading: to.heading,
+    lift: Math.sin((Math.PI * moment) / HOP),
+  }));
+}
+
+/** Follows each line in turn, hopping between them, and hops back to wait at the start. */
+export function routeAlong(lines: readonly (readonly Point[])[]): Pose[] {
+  const walks = lines.map(posesAlong);
+  return spans([...walks, ...walks.slice(0, 1)])
+    .flatMap(([walk, [next]]) => {
+      const [start, end] = [walk[0], walk.at(-1)];
+      if (!start || !end || !next) return [];
+      return [...Array<Pose>(PAUSE).fill(start), ...walk, ...hop(end, next)];
+    })
+    .concat(walks[0]?.slice(0, 1) ?? []);
+}
+
+/** Where on the line the dot rides under a finger, if that is within its own width of the line. */
+export function poseNear(glyph: Glyph, finger: Point, fingerWidth: number): Pose | undefined {
+  const nearest = least(glyph.strokes.flatMap(posesAlong), (pose) => distance(pose, finger));
+  return nearest && distance(nearest, finger) <= glyph.pen / 2 + fingerWidth ? nearest : undefined;
+}
+
+/** The dotted line, with no dot crowding another where strokes cross or go back on themselves. */
+export function dotsOf(glyph: Glyph): Point[] {
+  const dots: Point[] = [];
+  for (const point of glyph.strokes.flat()) {
+    if (dots.every((dot) => distance(dot, point) >= DOT_SPACING)) dots.push(point);
+  }
+  return dots;
+}
+
+/** Where a letter wears its face: at the top, and never on a dot or off to one side of a curve. */
+export function crownOf(glyph: Glyph): Point {
+  const points = glyph.strokes.filter((stroke) => stroke.length > 1).flat();
+  const middle = { x: BOARD / 2, y: BOARD / 2 };
+  return least(points, ({ x, y }) => y + Math.abs(x - middle.x) * PULL_TO_MIDDLE) ?? middle;
+}

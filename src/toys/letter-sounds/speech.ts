@@ -1,0 +1,8 @@
+import type { Card } from '@/i18n/alphabets/alphabet';
+import type { Line } from '@/toykit/voice';
+
+/** A card's sound, never its name. A silent letter keeps quiet, then a word shows that it is. */
+export function linesFor({ text, sound, pictures }: Card): Line[] {
+  if (sound) return [{ word: sound, caption: text }];
+  return [{ caption: text }, ...pictures.slice(0, 1).map(({ word }) => ({ word }))];
+}
