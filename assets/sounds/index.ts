@@ -80,6 +80,7 @@ export type SoundName =
   | 'sparkle'
   | 'splash'
   | 'spray'
+  | 'sprinkle'
   | 'stir'
   | 'stomp'
   | 'swish'
@@ -166,6 +167,7 @@ export const sounds: Record<SoundName, Clip> = {
   sparkle: { source: require('./sparkle.mp3'), ms: 824 },
   splash: { source: require('./splash.mp3'), ms: 888 },
   spray: { source: require('./spray.mp3'), ms: 548 },
+  sprinkle: { source: require('./sprinkle.mp3'), ms: 578 },
   stir: { source: require('./stir.mp3'), ms: 699 },
   stomp: { source: require('./stomp.mp3'), ms: 301 },
   swish: { source: require('./swish.mp3'), ms: 318 },

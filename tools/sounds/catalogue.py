@@ -49,7 +49,7 @@ CLIPS: list[Clip] = [
     *quiet(touch.rasp, touch.brush, touch.scribble, touch.paper),
     *clips(touch.boing, touch.sparkle, touch.lock_chime, touch.giggle, touch.snore),
     *clips(home.bubble, home.plop, home.splash, home.pour, home.slurp, home.stir, home.ding),
-    *quiet(home.running_water, home.spray, home.munch, home.sizzle, home.crack),
+    *quiet(home.running_water, home.spray, home.munch, home.sizzle, home.sprinkle, home.crack),
     *clips(things.door, things.stomp, things.tumble, things.horn, things.siren),
     *clips(things.bike_bell, things.engine, things.launch, things.alien),
     *(Clip(f"note_{step}", partial(music.note, note)) for step, note in enumerate(SCALE)),

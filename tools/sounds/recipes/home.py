@@ -65,6 +65,13 @@ def stir(rng: Generator) -> Wave:
     return mix((0, swirl), (0.05, 0.5 * shape(unit(drips(rng, 0.55, 25, 650)), ARCH)), *spoon)
 
 
+def sprinkle(rng: Generator) -> Wave:
+    """Small grains patter onto a plate."""
+    starts = [0, *rng.uniform(0, 0.5, 28)]
+    grains = [(at, strike(WOOD, rng.uniform(1500, 3000), 0.035) * (1 - at)) for at in starts]
+    return echo(rng, mix(*grains))
+
+
 def crack(rng: Generator) -> Wave:
     shell = shape(unit(crackle(rng, 0.13, 170, 1000, 4000)), [1, 0.7, 0.2])
     return echo(rng, mix((0, strike(WOOD, 1150, 0.06)), (0.08, 0.3 * shell)))
