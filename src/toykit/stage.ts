@@ -17,6 +17,8 @@ export interface Stage {
   bleed: Rect;
   /** The point at these fractions of the width and height. */
   at: (across: number, down: number) => Point;
+  /** The rectangle between these fractions of the width and height. */
+  area: (left: number, top: number, right: number, bottom: number) => Rect;
   /** Keep a moved piece's place as fractions, so that it survives a resize. */
   fractionsOf: (point: Point) => [across: number, down: number];
   pick: <Choice>(tall: Choice, wide: Choice) => Choice;
@@ -42,6 +44,12 @@ export function stageFor({ safe, unit, wide, ...window }: Viewport): Stage {
       height: window.height / unit,
     },
     at: (across, down) => ({ x: across * width, y: down * height }),
+    area: (left, top, right, bottom) => ({
+      x: left * width,
+      y: top * height,
+      width: (right - left) * width,
+      height: (bottom - top) * height,
+    }),
     fractionsOf: ({ x, y }) => [x / width, y / height],
     pick: (tall, whenWide) => (wide ? whenWide : tall),
     fromWindow,

@@ -1,0 +1,9 @@
+import type { Toy } from '@/toykit/toy';
+
+import { Bubbles } from './Bubbles';
+
+export const bubbles: Toy = {
+  View: Bubbles,
+  sounds: ['bubble', 'pop', 'duck', 'frog', 'cat', 'chick', 'pig'],
+  words: ['bubble'],
+};

@@ -1,0 +1,75 @@
+import { createStore } from 'zustand';
+
+import { Timers } from '@/toykit/timers';
+import type { Keepsake } from '@/toykit/toy';
+
+import { fromText, toText, withinLimit, type Mark } from './drawing';
+
+const MOST_RECENT = 48;
+const SAVE_EVERY_MS = 1000;
+
+/** Three tiers, so that a moving finger redraws one small mark and never the whole picture. */
+export interface Page {
+  settled: Mark[];
+  recent: Mark[];
+  live: ReadonlyMap<number, Mark>;
+}
+
+/** One child's drawing, and the keeping of it. */
+export class Sketchbook {
+  readonly page = createStore<Page>(() => ({ settled: [], recent: [], live: new Map() }));
+  private readonly timers = new Timers();
+  private readonly opened: Promise<void>;
+  private putAside: Mark[] = [];
+  private unsaved = false;
+
+  constructor(private readonly keepsake: Keepsake) {
+    this.opened = keepsake.load().then((text) => {
+      this.page.setState(({ settled }) => ({ settled: [...fromText(text), ...settled] }));
+    });
+  }
+
+  draw(finger: number, mark: Mark): void {
+    this.page.setState(({ live }) => ({ live: new Map(live).set(finger, mark) }));
+  }
+
+  finish(finger: number): void {
+    const { settled, recent, live } = this.page.getState();
+    const mark = live.get(finger);
+    if (!mark) return;
+    const others = new Map([...live].filter(([other]) => other !== finger));
+    const marks = [...recent, mark];
+    const tiers =
+      marks.length < MOST_RECENT
+        ? { recent: marks }
+        : { settled: withinLimit([...settled, ...marks]), recent: [] };
+    this.page.setState({ ...tiers, live: others });
+    this.changed();
+  }
+
+  /** A fresh sheet. On a blank one it brings the last drawing back, so a slip loses nothing. */
+  turnPage(): void {
+    const marks = this.marks();
+    this.page.setState({ settled: marks.length > 0 ? [] : this.putAside, recent: [] });
+    this.putAside = marks;
+    this.changed();
+  }
+
+  save(): void {
+    if (!this.unsaved) return;
+    this.unsaved = false;
+    this.timers.clear();
+    // Saving before the old drawing has loaded would replace it.
+    void this.opened.then(() => this.keepsake.save(toText(this.marks())));
+  }
+
+  private marks(): Mark[] {
+    const { settled, recent } = this.page.getState();
+    return [...settled, ...recent];
+  }
+
+  private changed(): void {
+    if (!this.unsaved) this.timers.after(SAVE_EVERY_MS, () => this.save());
+    this.unsaved = true;
+  }
+}

@@ -1,0 +1,8 @@
+import type { Toy } from '@/toykit/toy';
+
+import { HungryGuests } from './HungryGuests';
+
+export const hungryGuests: Toy = {
+  View: HungryGuests,
+  sounds: ['pick', 'sizzle', 'ding', 'munch', 'bear', 'pig', 'boing', 'knock', 'tap'],
+};

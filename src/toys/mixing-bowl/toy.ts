@@ -1,0 +1,8 @@
+import type { Toy } from '@/toykit/toy';
+
+import { MixingBowl } from './MixingBowl';
+
+export const mixingBowl: Toy = {
+  View: MixingBowl,
+  sounds: ['pick', 'plop', 'stir', 'pour', 'slurp', 'knock', 'ding', 'tap'],
+};

@@ -1,0 +1,156 @@
+import { Fragment, useRef, useState, type ReactElement } from 'react';
+
+import { musicArt } from '@/assets/art/music';
+import type { Grip } from '@/touch/fingers';
+import { centreOf, inset, offset, type Point, type Rect } from '@/touch/geometry';
+import { Backdrop } from '@/toykit/Backdrop';
+import { cellIn } from '@/toykit/grid';
+import { Ground } from '@/toykit/Ground';
+import { Piece } from '@/toykit/Piece';
+import { band, card, type Sheet } from '@/toykit/sheets';
+import { Scenery, Sprite } from '@/toykit/Sprite';
+import { useStage, type Stage } from '@/toykit/stage';
+import { things } from '@/toykit/things';
+import { useTimers } from '@/toykit/timers';
+import { usePlay } from '@/toykit/toy';
+import { colours } from '@/ui/tokens';
+
+import { barBox, frameOf, noteAt, NOTES, notesCrossed, type Note } from './xylophone';
+
+const INSTRUMENTS = [
+  { name: 'bell', sound: 'bell', reaction: 'wiggle' },
+  { name: 'maracas', sound: 'shaker', reaction: 'wiggle' },
+  { name: 'drum', sound: 'drum', reaction: 'squash' },
+] as const;
+const REMEMBERED = 4;
+const BIRD_WAITS_MS = 1600;
+const CHIRP_MS = 340;
+
+function stageFloor(stage: Stage): Sheet[] {
+  const frame = frameOf(stage);
+  const rails = [-1, 1].map((side): Rect => {
+    const rail = stage.wide
+      ? inset(frame, 0, frame.height / 2 - 8)
+      : inset(frame, frame.width / 2 - 8, 0);
+    return { ...rail, ...offset(rail, stage.pick(side * 46, 0), stage.pick(0, side * 46)) };
+  });
+  return [
+    band(stage, stage.height * 0.3, colours.mint, { height: 14, phase: 0.2 }),
+    card(inset(frame, -2, -4), colours.sand, 28),
+    ...rails.map((rail) => card(rail, colours.bark, 8)),
+  ];
+}
+
+export function Music(): ReactElement {
+  const stage = useStage();
+  const { voice, sparks, pack } = usePlay();
+  const timers = useTimers();
+  const [strikes, setStrikes] = useState<Partial<Record<Note | 'bird', number>>>({});
+  const played = useRef({ tune: [] as Note[], instrument: '' });
+  const frame = frameOf(stage);
+  const left = frame.x + frame.width + 4;
+  const beside = {
+    x: left,
+    y: stage.pick(frame.y, frame.y - 30),
+    width: stage.width - left - 4,
+    height: stage.pick(frame.height, 320),
+  };
+  const place = (index: number): Point => cellIn(beside, index, 4, stage.pick(1, 2));
+
+  const strike = (what: Note | 'bird'): void =>
+    setStrikes((before) => ({ ...before, [what]: (before[what] ?? 0) + 1 }));
+
+  // A name on every beat would drown the music, so it is said when the instrument changes.
+  const introduce = (instrument: string): void => {
+    if (played.current.instrument !== instrument)
+      voice.say({ caption: pack.text(instrument), ms: 450 }, instrument);
+    played.current.instrument = instrument;
+  };
+
+  const singBack = (): void => {
+    timers.clear();
+    played.current.tune.forEach((note, beat) =>
+      timers.after(beat * CHIRP_MS, () => {
+        voice.sound(`chirp_${note}`);
+        strike('bird');
+        sparks.burst(place(0), { art: musicArt.note, count: 1, size: 28 });
+      }),
+    );
+  };
+
+  const play = (note: Note): void => {
+    voice.sound(`note_${note}`);
+    strike(note);
+    played.current.tune = [...played.current.tune, note].slice(-REMEMBERED);
+    timers.clear();
+    timers.after(BIRD_WAITS_MS, singBack);
+  };
+
+  const press = (finger: Point): Grip => {
+    let last = noteAt(stage, finger);
+    play(last);
+    introduce('xylophone');
+    return {
+      move: (point) => {
+        notesCrossed(last, noteAt(stage, point)).forEach(play);
+        last = noteAt(stage, point);
+      },
+    };
+  };
+
+  return (
+    <>
+      <Backdrop colour={colours.sky} sheets={stageFloor} />
+      <Ground
+        name="xylophone"
+        label={pack.text('xylophone')}
+        box={stage.bleed}
+        layer={-1}
+        onPress={press}
+      />
+      {NOTES.map((note) => (
+        <Fragment key={note}>
+          <Ground
+            name={`bar-${note}`}
+            label={`${pack.text('xylophone')} ${note + 1}`}
+            box={barBox(stage, note)}
+            onPress={press}
+          />
+          <Sprite
+            art={musicArt[`bar_${note}`]}
+            at={centreOf(barBox(stage, note))}
+            size={musicArt[`bar_${note}`].width}
+            turn={stage.pick(0, 90)}
+            easeMs={0}
+            reaction="swell"
+            cue={strikes[note]}
+          />
+        </Fragment>
+      ))}
+      <Scenery art={musicArt.branch} at={offset(place(0), 4, 44)} size={100} layer={-1} />
+      <Piece
+        name="bird"
+        label={pack.text('bird')}
+        art={things.bird}
+        at={place(0)}
+        size={80}
+        idle="breathe"
+        cue={strikes.bird}
+        onTouch={() => (played.current.tune.length > 0 ? singBack() : voice.call('bird', 'bird'))}
+      />
+      {INSTRUMENTS.map(({ name, sound, reaction }, index) => (
+        <Piece
+          key={name}
+          name={name}
+          label={pack.text(name)}
+          sound={sound}
+          art={things[name]}
+          at={place(index + 1)}
+          size={88}
+          reaction={reaction}
+          onTouch={() => introduce(name)}
+        />
+      ))}
+    </>
+  );
+}

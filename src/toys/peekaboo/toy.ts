@@ -1,0 +1,10 @@
+import type { Toy } from '@/toykit/toy';
+
+import { Peekaboo } from './Peekaboo';
+
+export const peekaboo: Toy = {
+  View: Peekaboo,
+  sounds: ['swish', 'cat', 'dog', 'cow', 'pig', 'duck', 'sheep', 'giggle'],
+  words: ['peekaboo'],
+  answersSlaps: true,
+};

@@ -1,0 +1,8 @@
+import type { Toy } from '@/toykit/toy';
+
+import { Recipes } from './Recipes';
+
+export const recipes: Toy = {
+  View: Recipes,
+  sounds: ['pick', 'plop', 'paper', 'stir', 'door', 'ding', 'munch', 'giggle', 'tap'],
+};
