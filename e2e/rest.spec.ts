@@ -1,0 +1,70 @@
+import { expect, test } from './grownups/grownup';
+
+const DAY = 24 * 60 * 60_000;
+
+function fiveMinuteLimit(elapsedPlaySeconds) {
+  const session = { startedAt: new Date().toISOString(), elapsedPlaySeconds, state: 'playing' };
+  return { 'play-time': { timeLimitOn: true, timeLimitMinutes: 5, session } };
+}
+
+/** In leaps that the play clock still counts in full, without drawing every frame between. */
+async function play(page, seconds) {
+  for (let played = 0; played < seconds; played += 2) await page.clock.fastForward(2000);
+}
+
+test('check 6: five minutes end in Rest, which only the gate ends', async ({
+  page,
+  hands,
+  grownup,
+  openToy,
+}) => {
+  await page.clock.install();
+  await openToy('farm', { records: fiveMinuteLimit(0) });
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await play(page, 260);
+  await grownup.sees('screen-toy');
+  await expect(page.getByTestId('dusk')).toBeHidden();
+  while (await page.getByTestId('dusk').isHidden()) await play(page, 2);
+  await play(page, 10);
+  await page.clock.resume();
+  await grownup.sees('screen-rest');
+
+  await page.goto('/');
+  await grownup.holdUntil('hold-grownups', 'screen-gate');
+  await page.reload();
+  await grownup.sees('screen-rest');
+  await grownup.holdUntil('hold-grownups', 'screen-gate');
+  await grownup.passGate();
+  await hands.tap('toy-farm');
+  await grownup.sees('piece-cow');
+});
+
+test('check 7: with the limit as installed, 70 minutes bring no Rest', async ({
+  page,
+  grownup,
+  openToy,
+}) => {
+  await page.clock.install();
+  await openToy('farm');
+  for (let minute = 0; minute < 70; minute += 1) await page.clock.fastForward('01:00');
+  await grownup.holdUntil('hold-home', 'screen-home');
+});
+
+test('Rest outlasts another date and another time zone', async ({
+  page,
+  hands,
+  grownup,
+  openToy,
+}) => {
+  await openToy('farm', { records: fiveMinuteLimit(297) });
+  await grownup.sees('screen-rest');
+  for (const [timezoneId, days] of [
+    ['Pacific/Kiritimati', 400],
+    ['Pacific/Pago_Pago', -400],
+  ]) {
+    await hands.cdp.send('Emulation.setTimezoneOverride', { timezoneId });
+    await page.clock.setSystemTime(Date.now() + days * DAY);
+    await page.goto('/toy');
+    await grownup.sees('screen-rest');
+  }
+});
