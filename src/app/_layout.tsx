@@ -5,10 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { useAppLifecycle } from '@/screens/useAppLifecycle';
-import { useBackButton } from '@/screens/useBackButton';
+import { listenAheadOfRouter, useBackButton } from '@/screens/useBackButton';
 import { useDocumentLabels } from '@/screens/useDocumentLabels';
 import { useSoundLevels } from '@/screens/useSoundLevels';
 import { colours } from '@/ui/tokens';
+
+listenAheadOfRouter();
 
 export default function RootLayout(): ReactElement {
   useAppLifecycle();

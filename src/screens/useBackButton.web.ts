@@ -10,9 +10,11 @@ function stay(event: PopStateEvent): void {
   if (screen) history.pushState(event.state, '', pathOf(screen));
 }
 
-// On loading, to listen ahead of the router: if it heard, it would rebuild the open toy.
-// The static export runs this file with no window.
-if (typeof window !== 'undefined') window.addEventListener('popstate', stay);
+/** Must run before the router listens: if the router heard, it would rebuild the open toy. */
+export function listenAheadOfRouter(): void {
+  // The static export runs this with no window.
+  if (typeof window !== 'undefined') window.addEventListener('popstate', stay);
+}
 
 /** Keeps one spare history entry behind the page, so that the browser's back goes nowhere. */
 export function useBackButton(): void {
