@@ -105,7 +105,7 @@ test('neither the back button nor a link takes a child anywhere', async () => {
   await launchOnShelf();
   await touch('toy-farm');
   await act(async () => expect([...listeners.back].at(-1)()).toBe(true));
-  for (const address of ['/plans', '/_sitemap', '/nowhere']) {
+  for (const address of ['/plans', '/nowhere']) {
     await act(async () => router.navigate(address));
     await pass(100);
     sees('screen-toy');

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { birthYears, monthsSince, recommendedToys } from './age';
 import { AGE_BANDS, CATALOGUE, TOY_IDS } from './catalogue';
