@@ -1,4 +1,4 @@
-import { expect, test } from './grownups/grownup';
+import { test } from './grownups/grownup';
 
 const PALM = { x: 340, y: 800 };
 
