@@ -29,8 +29,7 @@ interface PicturesProps {
 export function Pictures({ card, layout, cheers }: PicturesProps): ReactElement[] {
   const stage = useStage();
   const { voice, pack } = usePlay();
-  const longest = Math.max(...card.pictures.map(({ caption }) => caption.join('').length));
-  const widthInEms = longest * (pack.script === 'latin' ? LATIN_LETTER_WIDTH : 1.05);
+  const letterWidth = pack.script === 'latin' ? LATIN_LETTER_WIDTH : 1.05;
 
   const say = ({ sound, word, caption }: CardPicture): void => {
     const marked = <MarkedWord caption={caption} />;
@@ -43,12 +42,13 @@ export function Pictures({ card, layout, cheers }: PicturesProps): ReactElement[
     const picture = card.pictures[index];
     if (!picture) return [];
     const { at, from, size, width } = place;
+    const text = picture.caption.join('');
     const below = rectAround(offset(at, 0, (size + CAPTION_HEIGHT) / 2), 2 * width, CAPTION_HEIGHT);
     return [
       <Piece
         key={index}
         name={`picture-${index}`}
-        label={picture.caption.join('')}
+        label={text}
         art={things[picture.word as Thing]}
         {...{ at, from, size }}
         travelMs={420 + index * 140}
@@ -63,7 +63,7 @@ export function Pictures({ card, layout, cheers }: PicturesProps): ReactElement[
         style={[placedAt(stage.toWindow(below)), animations.appear]}
         aria-hidden
       >
-        <Writing size={Math.min(LARGEST_TEXT, width / widthInEms)}>
+        <Writing size={Math.min(LARGEST_TEXT, width / (text.length * letterWidth))}>
           <MarkedWord caption={picture.caption} />
         </Writing>
       </Animated.View>,

@@ -1,10 +1,10 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import type { Grip } from '@/touch/fingers';
-import type { Point } from '@/touch/geometry';
+import { distance, least, type Point } from '@/touch/geometry';
 import { Timers } from '@/toykit/timers';
 
-import { poseNear, routeAlong, type Pose } from './route';
+import { posesAlong, routeAlong, type Pose } from './route';
 import type { Glyph } from './strokes/glyph';
 import { blank, colourIn, isCovered, piecesOf, type Colouring } from './tracing';
 
@@ -31,12 +31,14 @@ export interface TracerEvents {
 export class Tracer {
   readonly state: StoreApi<TracerState>;
   private readonly timers = new Timers();
+  private readonly poses: Pose[];
   private isWaking = false;
 
   constructor(
     readonly glyph: Glyph,
     private readonly on: TracerEvents,
   ) {
+    this.poses = glyph.strokes.flatMap(posesAlong);
     this.state = createStore<TracerState>(() => ({
       colouring: blank(glyph),
       route: [],
@@ -66,7 +68,7 @@ export class Tracer {
     return { move };
   }
 
-  /** For a switch or a screen reader: one press follows the next bare stroke. */
+  /** For a switch or a screen reader: one press follows the next bare piece of the line. */
   traceNextStroke(): void {
     const { colouring, isAwake } = this.state.getState();
     const [line = []] = isAwake ? this.glyph.strokes : piecesOf(this.glyph, colouring, false);
@@ -84,10 +86,14 @@ export class Tracer {
     const colouring = colourIn(this.glyph, before.colouring, { from, to }, fingerWidth);
     if (isCovered(colouring)) return this.wake();
 
-    const pose = poseNear(this.glyph, to, fingerWidth);
-    if (pose) this.on.rubbed();
-    if (pose || colouring !== before.colouring) this.hintAfter(HINT_AFTER_MS);
-    this.state.setState({ colouring, route: pose ? [pose] : before.route });
+    const pose = least(this.poses, (point) => distance(point, to));
+    if (!pose) return;
+    const isOnLetter = distance(pose, to) <= this.glyph.pen / 2 + fingerWidth;
+    if (!isOnLetter && colouring === before.colouring) return;
+    this.on.rubbed();
+    this.hintAfter(HINT_AFTER_MS);
+    // The dot rides in the line, under the finger.
+    this.state.setState({ colouring, route: [pose] });
   }
 
   private wake(): void {

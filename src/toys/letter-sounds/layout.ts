@@ -41,9 +41,9 @@ function tallLayout({ width }: Stage, tray: Rect): Layout {
 function wideLayout({ width }: Stage, tray: Rect): Layout {
   const top = TOP_BAR - GUTTER;
   const height = tray.y - top - GUTTER / 2;
-  const scale = height / FRAME.height;
-  const size = { width: FRAME.width * scale, height };
-  const board = { x: width / 2 - size.width + GUTTER, y: top, ...size };
+  const scale = Math.min(height / FRAME.height, (width / 2 - GUTTER) / FRAME.width);
+  const centre = { x: (width - FRAME.width * scale) / 2 + GUTTER, y: top + height / 2 };
+  const board = rectAround(centre, FRAME.width * scale, FRAME.height * scale);
   const gallery = { x: width / 2 + 2 * GUTTER, y: top, width: 300, height };
   return { board, scale, gallery, tray };
 }

@@ -16,7 +16,7 @@ const HOP = 16;
 const DOT_SPACING = 15;
 const PULL_TO_MIDDLE = 0.2;
 
-function posesAlong(line: readonly Point[]): Pose[] {
+export function posesAlong(line: readonly Point[]): Pose[] {
   return line.map((point, at) => {
     const [behind, ahead] = [line[at - 1] ?? point, line[at + 1] ?? point];
     const heading =
@@ -43,12 +43,6 @@ export function routeAlong(lines: readonly (readonly Point[])[]): Pose[] {
       return [...Array<Pose>(PAUSE).fill(start), ...walk, ...hop(end, next)];
     })
     .concat(walks[0]?.slice(0, 1) ?? []);
-}
-
-/** Where on the line the dot rides under a finger, if that is within its own width of the line. */
-export function poseNear(glyph: Glyph, finger: Point, fingerWidth: number): Pose | undefined {
-  const nearest = least(glyph.strokes.flatMap(posesAlong), (pose) => distance(pose, finger));
-  return nearest && distance(nearest, finger) <= glyph.pen / 2 + fingerWidth ? nearest : undefined;
 }
 
 /** The dotted line, with no dot crowding another where strokes cross or go back on themselves. */
