@@ -85,6 +85,7 @@ test('check 12: every outside link asks the gate before anything leaves', async 
   const opened = () => page.evaluate(() => window.opened);
   await grownup.arrive({ plan: MONTHLY });
   await grownup.enter('about');
+  await grownup.reads('screen-about', /machine-made.*Koniwa and SIWIS.*Andika/);
 
   await grownup.tap('link-terms', 'gate-close');
   await grownup.sees('screen-about');
