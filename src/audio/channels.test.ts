@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { Channels } from './channels';
 import { MAX_PLAYERS, PlayerPool } from './playerPool';

@@ -35,8 +35,7 @@ export function ToyPlayer({ toyId, language, ...child }: ToyPlayerProps): ReactE
     );
   }, [pack, language]);
 
-  const toy = toys[toyId]?.();
-  if (!toy) throw new Error(`No toy is registered as ${toyId}.`);
+  const toy = toys[toyId]();
   return pack ? (
     <ToyStage key={toyId} toy={toy} language={language} pack={pack} {...child} />
   ) : null;

@@ -48,7 +48,7 @@ function Cloud(): ReactElement {
       <Piece
         name="cloud"
         word="cloud"
-        sound="spray"
+        sound="sprinkle"
         art={things.cloud}
         at={at}
         size={96}

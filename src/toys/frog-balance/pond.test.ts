@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { Fingers } from '@/touch/fingers';
 import { distance, offset, rectAround } from '@/touch/geometry';

@@ -1,0 +1,9 @@
+import type { Toy } from '@/toykit/toy';
+
+import { FossilDig } from './FossilDig';
+
+export const fossilDig: Toy = {
+  View: FossilDig,
+  sounds: ['brush', 'sparkle', 'knock', 'pick', 'pour', 'click', 'stomp', 'tap'],
+  words: ['bone'],
+};

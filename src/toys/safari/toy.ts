@@ -1,0 +1,9 @@
+import type { Toy } from '@/toykit/toy';
+
+import { Safari } from './Safari';
+
+export const safari: Toy = {
+  View: Safari,
+  sounds: ['lion', 'elephant', 'zebra', 'hippo', 'monkey', 'munch', 'splash', 'slurp', 'spray'],
+  answersSlaps: true,
+};
