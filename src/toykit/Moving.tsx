@@ -18,6 +18,8 @@ interface MovingProps extends Look {
   /** The view is at least this wide and high, whatever the figure's size. */
   smallest?: number;
   lifted?: boolean;
+  /** Only a rider is redrawn as the thing it rides on sways. */
+  rides: boolean;
   testID?: string;
   label?: string;
   onActivate?: () => void;
@@ -25,10 +27,21 @@ interface MovingProps extends Look {
 
 /** The view that follows a motion. Its props are plain values, so a toy's render skips it. */
 export const Moving = memo(function Moving(props: MovingProps): ReactElement {
-  const { motion, zIndex, smallest = 0, lifted, testID, label = '', onActivate, ...look } = props;
+  const {
+    motion,
+    zIndex,
+    smallest = 0,
+    lifted,
+    rides,
+    testID,
+    label = '',
+    onActivate,
+    ...look
+  } = props;
   const stage = useStage();
   const { unit } = stage;
-  const { trip, tripTime, sway, reaction, reactionTime } = motion;
+  const { trip, tripTime, reaction, reactionTime } = motion;
+  const sway = rides ? motion.sway : undefined;
   const height = heightOf(look);
   const scale = lifted ? 1.1 : 1;
 

@@ -115,6 +115,7 @@ export function Piece(props: PieceProps): ReactElement {
       zIndex={held ? IN_HAND : stackingOf(props)}
       smallest={SMALLEST_TARGET}
       lifted={held}
+      rides={!!props.swayShare}
       {...(!disabled && { testID: `piece-${name}`, label, onActivate: activate })}
     />
   );

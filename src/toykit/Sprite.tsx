@@ -30,7 +30,13 @@ export function stackingOf(props: Look & Placing): number {
 export function Sprite(props: SpriteProps): ReactElement {
   const motion = useMotion(props);
   return (
-    <Moving {...lookOf(props)} motion={motion} zIndex={stackingOf(props)} testID={props.testID} />
+    <Moving
+      {...lookOf(props)}
+      motion={motion}
+      rides={!!props.swayShare}
+      zIndex={stackingOf(props)}
+      testID={props.testID}
+    />
   );
 }
 

@@ -76,7 +76,6 @@ export type CreaturesArtName =
   | 'snake'
   | 'spider'
   | 'squirrel'
-  | 'starfish'
   | 'teddy'
   | 'thumb'
   | 'tiger'
@@ -164,7 +163,6 @@ export const creaturesArt: Record<CreaturesArtName, Art> = {
   snake: { source: require('./snake.webp'), width: 120, height: 120 },
   spider: { source: require('./spider.webp'), width: 120, height: 120 },
   squirrel: { source: require('./squirrel.webp'), width: 120, height: 120 },
-  starfish: { source: require('./starfish.webp'), width: 120, height: 120 },
   teddy: { source: require('./teddy.webp'), width: 120, height: 120 },
   thumb: { source: require('./thumb.webp'), width: 120, height: 120 },
   tiger: { source: require('./tiger.webp'), width: 120, height: 120 },

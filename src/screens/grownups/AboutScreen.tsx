@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { iconsArt } from '@/assets/art/icons';
 import fontCredits from '@/assets/fonts/credits.json';
 import strokeCredits from '@/assets/strokes/credits.json';
+import voiceCredits from '@/assets/voices/credits.json';
 import { useAdultText } from '@/i18n/menus/useAdultText';
 import { Card, Section } from '@/ui/Card';
 import { Copy } from '@/ui/Copy';
@@ -13,14 +14,9 @@ import { Picture } from '@/ui/Picture';
 import { AdultPage } from './AdultPage';
 import { LinkFailure, OutsideLinks } from './OutsideLinks';
 
-const VOICE_CREDIT = {
-  source: 'Voices made with Kokoro-82M by hexgrad, trained in part on Koniwa and SIWIS recordings',
-  licence: 'Apache-2.0; Koniwa CC BY 3.0; SIWIS CC BY 4.0',
-};
-
 // Pictures, sounds and music are the app's own, so only these have anyone to thank.
 const CREDITS = new Set(
-  [VOICE_CREDIT, ...fontCredits, ...strokeCredits].map(
+  [...voiceCredits, ...fontCredits, ...strokeCredits].map(
     ({ source, licence }) => `${source}. ${licence.replace(/ \(\S+\.txt\)/, '')}`,
   ),
 );

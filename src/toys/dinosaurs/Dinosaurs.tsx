@@ -98,7 +98,7 @@ export function Dinosaurs(): ReactElement {
   const [meal, setMeal] = useState<{ eater: Dinosaur; from: Point; eaten?: boolean } | null>(null);
   const ground = stage.area(0.16, 0.42, 0.84, 0.86);
   const horizon = stage.height * stage.pick(0.38, 0.44);
-  const leaf = { x: stage.pick(92, 120), y: horizon - 84 };
+  const leaf = { x: stage.pick(112, 150), y: horizon - 8 };
   const volcano = { x: stage.width - stage.pick(84, 250), y: horizon - 70 };
   const facesRight = (name: Dinosaur): boolean => places.of(name).x < stage.width / 3;
 

@@ -18,7 +18,7 @@ import { colours } from '@/ui/tokens';
 import { ALL_HEAPS, BONES, brushed, buriedAt, heapAt, heapSize, isUncovered } from './dig';
 
 const JOINS_AFTER_MS = 1100;
-const WIDE_SWEEP = 64;
+const WIDE_SWEEP = 76;
 
 function areasOf({ wide, width, height }: Stage): { pit: Rect; tools: Rect } {
   const pitWidth = Math.min(width - 230, 560);

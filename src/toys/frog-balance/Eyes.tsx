@@ -1,7 +1,6 @@
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, {
-  css,
   useAnimatedStyle,
   useReducedMotion,
   type SharedValue,
@@ -27,18 +26,25 @@ interface EyesProps {
   gaze: SharedValue<Point | null>;
 }
 
-const BLINK = css.keyframes({
-  '0%': { opacity: 0 },
-  '95%': { opacity: 0 },
-  '96%': { opacity: 1 },
-  '99%': { opacity: 1 },
-  '100%': { opacity: 0 },
-});
+const BLINK_MS = 140;
+
+function useBlinking(): boolean {
+  const [blinking, setBlinking] = useState(false);
+  const calm = useReducedMotion();
+  useEffect(() => {
+    if (calm) return undefined;
+    const timer = setTimeout(
+      () => setBlinking(!blinking),
+      blinking ? BLINK_MS : 3000 + Math.random() * 6000,
+    );
+    return () => clearTimeout(timer);
+  }, [blinking, calm]);
+  return blinking;
+}
 
 /** Pupils that follow the finger, and lids that blink or stay shut. */
 export function Eyes({ scale, skin, closed, x, y, gaze }: EyesProps): ReactElement {
-  const [blinkEvery] = useState(() => Math.round(3500 + Math.random() * 3500));
-  const blinks = !useReducedMotion() && !closed;
+  const blinking = useBlinking();
   const roam = PUPIL_ROAM * scale;
 
   const looking = useAnimatedStyle(() => {
@@ -52,7 +58,7 @@ export function Eyes({ scale, skin, closed, x, y, gaze }: EyesProps): ReactEleme
     };
   });
 
-  const disc = (across: number, down: number, size: number, colour: string): object[] => [
+  const disc = (across: number, down: number, size: number, colour: string): ViewStyle[] => [
     placedAt(rectAround({ x: across * scale, y: down * scale }, size * scale)),
     { borderRadius: size * scale, backgroundColor: colour },
   ];
@@ -67,25 +73,15 @@ export function Eyes({ scale, skin, closed, x, y, gaze }: EyesProps): ReactEleme
           </View>
         ))}
       </Animated.View>
-      <Animated.View
-        testID={closed ? 'closed-eyes' : undefined}
-        style={[
-          styles.face,
-          face,
-          { opacity: closed ? 1 : 0 },
-          blinks && {
-            animationName: BLINK,
-            animationDuration: blinkEvery,
-            animationIterationCount: 'infinite',
-          },
-        ]}
-      >
-        {EYES.map((eye) => (
-          <View key={eye} style={disc(eye, EYE_LEVEL + 0.6, 23, skin)}>
-            <View style={[styles.lash, lash]} />
-          </View>
-        ))}
-      </Animated.View>
+      {(closed || blinking) && (
+        <View testID={closed ? 'closed-eyes' : undefined} style={[styles.face, face]}>
+          {EYES.map((eye) => (
+            <View key={eye} style={disc(eye, EYE_LEVEL + 0.6, 23, skin)}>
+              <View style={[styles.lash, lash]} />
+            </View>
+          ))}
+        </View>
+      )}
     </>
   );
 }

@@ -5,6 +5,8 @@ import type { Point } from '@/touch/geometry';
 import { useTimers } from '@/toykit/timers';
 
 const INTEREST_MS = 2500;
+/** Eyes move in small jumps, as real ones do, which spares most frames eight updates. */
+const GLANCE_MS = 140;
 
 export interface Gaze {
   /** Null while the frogs look straight ahead. */
@@ -16,14 +18,17 @@ export interface Gaze {
 export function useGaze(): Gaze {
   const target = useSharedValue<Point | null>(null);
   const timers = useTimers();
-  return useMemo(
-    () => ({
-      target,
-      watch: (point) => {
-        target.set(point);
-        timers.after(INTEREST_MS, () => target.set(null), 'gaze');
-      },
-    }),
-    [target, timers],
-  );
+  return useMemo(() => {
+    let unseen: Point | null = null;
+    const glance = (): void => {
+      target.set(unseen);
+      unseen = null;
+      timers.after(INTEREST_MS, () => target.set(null), 'gaze');
+    };
+    const watch = (point: Point): void => {
+      if (!unseen) timers.after(GLANCE_MS, glance, 'gaze');
+      unseen = point;
+    };
+    return { target, watch };
+  }, [target, timers]);
 }
