@@ -40,7 +40,7 @@ const MISSING_IN_HERMES = [
 ];
 
 module.exports = defineConfig([
-  { ignores: ['dist', 'out', '.expo', 'ios', 'android', '**/.venv', 'playwright-report'] },
+  { ignores: ['**/dist', 'out', '**/.expo', 'ios', 'android', '**/.venv', 'playwright-report'] },
   expoConfig,
   { files: ['*.js', 'tools/**', 'plugins/**'], languageOptions: { globals: globals.node } },
   { files: TESTS, languageOptions: { globals: { ...globals.jest, ...globals.node } } },

@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { expect, test } from '../support/test';
 
 const totals = (page) => () =>
@@ -121,7 +123,7 @@ test('the pond has things to discover', async ({ page, hands, ears, openToy }) =
 
 for (const language of ['en', 'pt', 'es', 'fr', 'de', 'zh', 'ko', 'ja']) {
   test(`the frogs are counted aloud in ${language}`, async ({ page, hands, ears, openToy }) => {
-    const words = require(`../../src/i18n/play/${language}.json`);
+    const words = JSON.parse(readFileSync(`src/i18n/play/${language}.json`, 'utf8'));
     await openToy('frog-balance', { language });
     await hands.tap('piece-frog-1-0');
     await expect(page.getByTestId('caption')).toHaveText(words.number_1);
