@@ -5,6 +5,9 @@ const WORKLETS_FIRST = ['../runtimeKind', '../runtimeKind.js'];
 
 const config = getDefaultConfig(__dirname);
 
+// The web build holds a copy of app.json, which Metro's cache would otherwise keep after an edit.
+config.cacheVersion = JSON.stringify(require('./app.json'));
+
 // A module runs when it is first used, so the shelf never pays for a toy or an adult screen.
 config.transformer.getTransformOptions = async () => ({
   transform: {

@@ -73,24 +73,32 @@ export class Monkey {
   }
 
   async letGo() {
-    for (const finger of [...this.hands.fingers.keys()]) await this.hands.up(finger);
+    if (this.hands.fingers.size === 0) return;
+    this.hands.fingers.clear();
+    await this.hands.send('touchEnd');
+  }
+
+  async slap() {
+    await this.letGo();
+    for (const id of FINGERS) this.hands.fingers.set(id, { ...this.somewhere(), id });
+    this.touches += FINGERS.length;
+    await this.hands.send('touchStart');
+    await this.letGo();
   }
 
   async act() {
     const { page, hands } = this;
     const finger = this.oneOf(FINGERS);
     const roll = this.chance() * 100;
-    if (roll < 8 || this.aims.length === 0) this.aims = await piecesOn(page);
+    if (roll < 4 || this.aims.length === 0) this.aims = await piecesOn(page);
 
-    if (roll < 82) {
+    if (roll < 72) {
       await this.land(finger);
-      if (roll >= 45 && roll < 72) await hands.move(this.somewhere(), finger, 2);
+      if (roll >= 40 && roll < 62) await hands.move(this.somewhere(), finger, 2);
       // The rest stay down, like a palm.
-      if (roll < 68) await hands.up(finger);
-    } else if (roll < 92) {
-      for (const each of FINGERS) await this.land(each);
-      await this.letGo();
-    } else if (roll < 95) {
+      if (roll < 58) await hands.up(finger);
+    } else if (roll < 92) await this.slap();
+    else if (roll < 95) {
       if (hands.fingers.size > 0) await hands.cancel();
     } else if (roll < 97) await page.waitForTimeout(this.chance() * 700);
     else if (roll < 98) await page.evaluate(() => history.back());
