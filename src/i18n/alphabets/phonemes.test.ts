@@ -20,7 +20,7 @@ const FOLDS = {
   pt: folding('ɐ̃ŋ?|[æɐ]>a ʊ>u y>i lj>ʎ ɾə>ɾ'),
   es: folding('β>b ð>d ɣ>ɡ jj>ʝ'),
   // An o before the last syllable is said anywhere between open and close.
-  fr: folding('o(?=.*[aeiouyɛɔɑ])>ɔ ɪ>i'),
+  fr: folding('o(?=.*[aeiouyɛɔɑ])>ɔ'),
   // A long vowel shortens out of stress, as in Elefant and Baby.
   de: folding('[aɑ]ː?>a [rɾ]>ʁ i$>iː ^e(?!ː)>eː'),
 };
