@@ -13,7 +13,9 @@ export function assistiveButton(
     role: 'button',
     'aria-label': label,
     accessibilityActions: ACTIVATE,
+    // TalkBack sends the action, VoiceOver the tap, and a browser or keyboard the click.
     onAccessibilityAction: activate,
+    onAccessibilityTap: activate,
     onClick: activate,
   };
 }
