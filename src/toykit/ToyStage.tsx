@@ -31,16 +31,16 @@ function BareGround(): null {
   return null;
 }
 
-function useToyAudio({ toy, pack, voice, sparks }: Play): void {
+function useToyAudio({ toy, voice, sparks }: Play): void {
   useEffect(() => {
-    const words = (toy.words ?? []).flatMap((word) => pack.voices[word] ?? []);
-    mixer.warm([...toy.sounds.map((name) => sounds[name]), ...words]);
+    voice.warm(toy.words ?? []);
+    mixer.warm(toy.sounds.map((name) => sounds[name]));
     if (!toy.withoutMusic) mixer.playMusic(music.room);
     return () => {
       voice.close();
       sparks.close();
     };
-  }, [toy, pack, voice, sparks]);
+  }, [toy, voice, sparks]);
 }
 
 /** Gives one toy its stage, voice and caption. Its props are read once, as it opens. */

@@ -35,6 +35,11 @@ export class Voice {
     private readonly pack: LanguagePack,
   ) {}
 
+  /** Loads the words that a child is about to touch. */
+  warm(words: readonly (string | undefined)[]): void {
+    this.channels.warm(words.flatMap((word) => this.pack.voices[word ?? ''] ?? []));
+  }
+
   sound(name: SoundName): void {
     this.channels.effect(sounds[name]);
   }

@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import type { BitmapProps } from './Bitmap';
 
 /** One element and one render, where expo-image takes three of each. */
-export function Bitmap({ source, width, height }: BitmapProps): ReactElement {
+export function Bitmap({ source, width, height, fit }: BitmapProps): ReactElement {
   const style = {
     width,
     height,
-    objectFit: 'contain',
+    objectFit: fit,
     pointerEvents: 'none',
     flexShrink: 0,
   } as const;

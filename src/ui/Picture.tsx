@@ -18,6 +18,11 @@ interface PictureProps {
 
 export const Picture = memo(function Picture({ art, width, height }: PictureProps): ReactElement {
   return (
-    <Bitmap source={art.source} width={width} height={height ?? (width * art.height) / art.width} />
+    <Bitmap
+      fit="contain"
+      source={art.source}
+      width={width}
+      height={height ?? (width * art.height) / art.width}
+    />
   );
 });

@@ -1,19 +1,14 @@
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import type { ImageStyle, StyleProp } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { Bitmap } from '@/ui/Bitmap';
 import type { Art } from '@/ui/Picture';
 
 /** A plain piece of paper, stretched to whatever shape it is given. */
-export function Sheet({ art, style }: { art: Art; style: StyleProp<ImageStyle> }): ReactElement {
+export function Sheet({ art, style }: { art: Art; style: StyleProp<ViewStyle> }): ReactElement {
   return (
-    <Image
-      source={art.source}
-      contentFit="fill"
-      accessible={false}
-      accessibilityLabel=""
-      pointerEvents="none"
-      style={style}
-    />
+    <View style={style}>
+      <Bitmap source={art.source} width="100%" height="100%" fit="fill" />
+    </View>
   );
 }

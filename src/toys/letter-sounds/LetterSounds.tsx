@@ -1,7 +1,6 @@
 import { Fragment, useEffect, useMemo, useState, type ReactElement } from 'react';
 
 import { lettersArt } from '@/assets/art/letters';
-import { mixer } from '@/audio/mixer';
 import { alphabets } from '@/i18n/alphabets';
 import type { Card } from '@/i18n/alphabets/alphabet';
 import { centreOf, type Point } from '@/touch/geometry';
@@ -34,14 +33,14 @@ function table(stage: Stage): Sheet[] {
 
 export function LetterSounds(): ReactElement | null {
   const stage = useStage();
-  const { language, voice, pack } = usePlay();
+  const { language, voice } = usePlay();
   const { cards } = alphabets[language];
   const layout = useMemo(() => layoutFor(stage), [stage]);
   const [{ card, from, turn }, setLaying] = useState<Laying>({ card: cards[0], turn: 0 });
   const [cheers, setCheers] = useState(0);
   useEffect(() => {
-    mixer.warm(cards.slice(0, FIRST_CARDS).flatMap(({ sound }) => pack.voices[sound ?? ''] ?? []));
-  }, [cards, pack]);
+    voice.warm(cards.slice(0, FIRST_CARDS).map(({ sound }) => sound));
+  }, [cards, voice]);
   if (!card) return null;
 
   const lay = (next: Card, place: Point): void => {

@@ -1,7 +1,6 @@
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 
 import { wordsArt } from '@/assets/art/words';
-import { mixer } from '@/audio/mixer';
 import { alphabets } from '@/i18n/alphabets';
 import { useMenuText } from '@/i18n/menus/useMenuText';
 import { centreOf, offset } from '@/touch/geometry';
@@ -52,9 +51,9 @@ export function Words(): ReactElement {
   const show = useShow(word, alive, room.theatre);
 
   useEffect(() => {
-    mixer.warm(tiles.flatMap(({ sound }) => pack.voices[sound ?? ''] ?? []));
+    voice.warm(tiles.map(({ sound }) => sound));
     voice.say(word);
-  }, [word, tiles, pack, voice]);
+  }, [word, tiles, voice]);
 
   const begin = (next: Deck): void => {
     setTurn(turnWith(next));
