@@ -23,7 +23,7 @@ const grownUpsChoices = () =>
 
 async function hammer({ page, hands, ears }, screen, seed, open) {
   test.setTimeout(90_000 + TOUCHES * 400);
-  const monkey = new Monkey(page, hands, SEED * 1000 + seed);
+  const monkey = new Monkey(hands, SEED * 1000 + seed);
   const inFront = page.getByTestId(screen);
 
   while (monkey.touches < TOUCHES) {
@@ -31,9 +31,10 @@ async function hammer({ page, hands, ears }, screen, seed, open) {
     await expect(inFront).toBeVisible();
     const before = await page.evaluate(grownUpsChoices);
     await page.evaluate(watchForEscapes);
-    do await monkey.act();
+    do await monkey.flurry();
     while (monkey.touches < TOUCHES && (await inFront.isVisible()));
     await monkey.letGo();
+    await monkey.hands.catchUp();
     expect(await page.evaluate(() => window.escapes), 'left without a full hold').toEqual([]);
     expect(await page.evaluate(grownUpsChoices)).toEqual(before);
   }

@@ -1,7 +1,9 @@
+import { Hands } from './hands';
 import { WINDOWS } from './test';
 import { piecesOn, seededChance } from './toyRoom';
 
 const FINGERS = [0, 1, 2, 3, 4];
+const ACTS_IN_A_FLURRY = 10;
 
 // Runs in the page. Notes any change of screen that no finger earned with a full hold.
 export function watchForEscapes() {
@@ -45,13 +47,26 @@ function leaveAndReturn() {
   }
 }
 
+/** Sends touches without waiting a frame for each, so that several land between two renders. */
+class HastyHands extends Hands {
+  unanswered = [];
+
+  send(...touch) {
+    this.unanswered.push(super.send(...touch));
+  }
+
+  catchUp() {
+    return Promise.all(this.unanswered.splice(0));
+  }
+}
+
 /** Up to five fingers that tap, slap, drag, rest, get cancelled, and meet the system's own events. */
 export class Monkey {
   touches = 0;
   aims = [];
 
-  constructor(page, hands, seed) {
-    Object.assign(this, { page, hands, chance: seededChance(seed) });
+  constructor({ page, cdp }, seed) {
+    Object.assign(this, { page, hands: new HastyHands(page, cdp), chance: seededChance(seed) });
   }
 
   oneOf(choices) {
@@ -86,11 +101,17 @@ export class Monkey {
     await this.letGo();
   }
 
+  async flurry() {
+    this.aims = await piecesOn(this.page);
+    for (let act = 0; act < ACTS_IN_A_FLURRY; act += 1) await this.act();
+    await this.hands.catchUp();
+  }
+
   async act() {
     const { page, hands } = this;
     const finger = this.oneOf(FINGERS);
     const roll = this.chance() * 100;
-    if (roll < 4 || this.aims.length === 0) this.aims = await piecesOn(page);
+    if (roll >= 95) await hands.catchUp();
 
     if (roll < 72) {
       await this.land(finger);
