@@ -28,7 +28,7 @@ export function profileRecord({
       birthYear: born.getFullYear(),
       birthMonth: born.getMonth() + 1,
       avatarId: `avatar_${index % 12}`,
-      createdAt: new Date(now.getTime() - 1e6 + index).toISOString(),
+      createdAt: new Date(Date.UTC(2025, 0, 1) + index).toISOString(),
     },
     selection: { toyIds: toys ?? [], customized: !!toys },
     rotation: { lastShownIds: [], cursor: 0 },

@@ -57,10 +57,10 @@ RULES: dict[str, Rules] = {
 }
 
 
-def respell(phonemes: str, language: str, extra: Rules) -> str:
+def respell(phonemes: str, language: str) -> str:
     if language == "zh":
         phonemes = "".join(map(ZHG2P.py2ipa, phonemes.split())).replace("\u032f", "")
-    for pattern, replacement in [*extra, *RULES.get(language, [])]:
+    for pattern, replacement in RULES.get(language, []):
         phonemes = re.sub(pattern, replacement, phonemes)
     unknown = set(phonemes) - set(alphabet())
     if unknown:

@@ -17,7 +17,7 @@ from paths import (
 from phonemes import to_phonemes
 from phonics import phonemes_of, say_sound
 from recogniser import hear
-from speech import speak
+from speech import SilentTake, speak
 from takes import takes_for
 
 INDEX = """// Made by `npm run voices`.
@@ -79,9 +79,12 @@ class Language:
         for take in takes_for(self.code)[record.tried : most_takes]:
             if best == 1:
                 return
-            mp3 = encode(speak(record.phonemes, self.code, take))
-            heard = hear(mp3, self.code)
             record.tried += 1
+            try:
+                mp3 = encode(speak(record.phonemes, self.code, take))
+            except SilentTake:
+                continue
+            heard = hear(mp3, self.code)
             if score(heard) > best:
                 best, record.kept, record.heard = score(heard), record.tried, heard
                 clip_path(self.code, key).write_bytes(mp3)
@@ -119,7 +122,7 @@ class Language:
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("languages", nargs="*", default=LANGUAGES)
-    parser.add_argument("--takes", type=int, default=12, help="most takes to try for each word")
+    parser.add_argument("--takes", type=int, default=24, help="most takes to try for each word")
     arguments = parser.parse_args()
     for code in arguments.languages:
         Language(code).make(arguments.takes)

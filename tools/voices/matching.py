@@ -8,7 +8,7 @@ from itertools import islice, product
 import cn2an
 import jaconv
 from num2words import num2words
-from pypinyin import Style, pinyin
+from pypinyin import Style, lazy_pinyin, pinyin
 
 from phonemes import japanese, to_phonemes
 
@@ -59,7 +59,10 @@ def closeness(heard: str, key: str, text: str, phonemes: str, language: str) -> 
         return 1.0
     readings = _readings(heard, language)
     if language == "zh":  # Tones must agree, except on a syllable that has none.
-        if any(re.fullmatch(phonemes.replace("5", r"\d"), reading) for reading in readings):
+        # A transcript shows a word's tones before they change each other in speech.
+        unchanged = " ".join(lazy_pinyin(_letters(text), Style.TONE3, neutral_tone_with_five=True))
+        pattern = f"{phonemes}|{unchanged}".replace("5", r"\d")
+        if any(re.fullmatch(pattern, reading) for reading in readings):
             return 1.0
         intended = {phonemes}
     else:

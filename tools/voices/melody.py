@@ -31,7 +31,7 @@ def _draw(pitch: np.ndarray, places: list[float], semitones: list[float]) -> np.
 def mandarin(pitch: np.ndarray, phonemes: str, starts: np.ndarray, end: int) -> np.ndarray:
     """`starts` holds the index in `pitch` of each of the word's symbols."""
     syllables = phonemes.split()
-    offsets = np.cumsum([0, *(len(respell(syllable, "zh", [])) for syllable in syllables)])
+    offsets = np.cumsum([0, *(len(respell(syllable, "zh")) for syllable in syllables)])
     tones = "".join(syllable[-1] for syllable in syllables)
     tones = re.sub("3(?=3)", "2", tones)
     places, semitones = [], []

@@ -1,12 +1,12 @@
 """Speaks one take of a word."""
 
-from dataclasses import dataclass, field
+from dataclasses import dataclass
 from functools import cache
 
 import numpy as np
 
 import kokoro
-from accents import Rules, respell
+from accents import respell
 from melody import MELODIES
 from phonemes import to_phonemes
 
@@ -25,19 +25,21 @@ SENTENCES = {
 }
 
 
+class SilentTake(ValueError):
+    """In some carriers Kokoro gives a very short word no sound at all."""
+
+
 @dataclass(frozen=True)
 class Take:
     voice: str
     carrier: str = "{word}."  # May also hold {first} and {second}, which are read but not voiced.
     stretch: float = 1.0
-    respelling: Rules = field(default_factory=list)
-    drawn_pitch: bool = True
 
 
 @cache
 def _clauses(language: str) -> dict[str, str]:
     texts = SENTENCES[language].split(". ")
-    first, second = (respell(to_phonemes(text, language), language, []) for text in texts)
+    first, second = (respell(to_phonemes(text, language), language) for text in texts)
     return {"first": first, "second": second}
 
 
@@ -46,7 +48,7 @@ def sentence(language: str) -> str:
 
 
 def speak(phonemes: str, language: str, take: Take) -> np.ndarray:
-    word = respell(phonemes, language, take.respelling)
+    word = respell(phonemes, language)
     before, after = (part.format(**_clauses(language)) for part in take.carrier.split("{word}"))
     line = before + word + after
     reading = kokoro.read(line, take.voice, len(line) - 1)
@@ -65,9 +67,11 @@ def speak(phonemes: str, language: str, take: Take) -> np.ndarray:
     start = quietest(starts[max(0, first - 3)], starts[first]) if before else 0
     stop = quietest(starts[last] + 2, starts[last + 3]) if len(after) > 2 else len(energy)
     audible = start + np.flatnonzero(energy[start:stop] > AUDIBLE_ENERGY)
+    if not len(audible):
+        raise SilentTake(phonemes)
     start, stop = max(start, audible[0] - 6) // 2, min(stop, audible[-1] + 8) // 2
     pitch, energy = pitch[2 * start : 2 * stop], energy[2 * start : 2 * stop]
-    if language in MELODIES and take.drawn_pitch:
+    if language in MELODIES:
         end = np.flatnonzero(energy > min(VOWEL_ENERGY, energy.max() - 2))[-1]
         pitch = MELODIES[language](pitch, phonemes, starts[first:] - 2 * start, end)
     sounds = reading.sounds.repeat(frames, axis=2)[:, :, start:stop]
