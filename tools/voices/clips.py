@@ -40,7 +40,8 @@ def fade(audio: np.ndarray, in_ms: int, out_ms: int) -> np.ndarray:
 
 def encode(audio: np.ndarray, loudness: float = LOUDNESS_DB) -> bytes:
     audio = sosfiltfilt(butter(2, 70, "highpass", fs=RATE, output="sos"), audio)
-    start = max(0, sounding(audio, ONSET_DB)[0] - 12 * MS)
+    # The encoder can lose a faint start, so the cut is made a little above the checked level.
+    start = max(0, sounding(audio, ONSET_DB + 3)[0] - 12 * MS)
     audio = fade(audio[start : sounding(audio, TAIL_DB)[-1] + 30 * MS], 6, 25)
     rms = np.sqrt(np.mean(audio[sounding(audio, -20)] ** 2))
     audio *= min(gain(loudness) / rms, gain(PEAK_DB) / np.abs(audio).max())

@@ -26,7 +26,7 @@ SENTENCES = {
 
 
 class SilentTake(ValueError):
-    """In some carriers Kokoro gives a very short word no sound at all."""
+    """In some carriers a very short word gets no pitch, and so no sound."""
 
 
 @dataclass(frozen=True)
@@ -67,12 +67,13 @@ def speak(phonemes: str, language: str, take: Take) -> np.ndarray:
     start = quietest(starts[max(0, first - 3)], starts[first]) if before else 0
     stop = quietest(starts[last] + 2, starts[last + 3]) if len(after) > 2 else len(energy)
     audible = start + np.flatnonzero(energy[start:stop] > AUDIBLE_ENERGY)
-    if not len(audible):
-        raise SilentTake(phonemes)
     start, stop = max(start, audible[0] - 6) // 2, min(stop, audible[-1] + 8) // 2
     pitch, energy = pitch[2 * start : 2 * stop], energy[2 * start : 2 * stop]
     if language in MELODIES:
         end = np.flatnonzero(energy > min(VOWEL_ENERGY, energy.max() - 2))[-1]
         pitch = MELODIES[language](pitch, phonemes, starts[first:] - 2 * start, end)
     sounds = reading.sounds.repeat(frames, axis=2)[:, :, start:stop]
-    return kokoro.voice(sounds, pitch, energy, sentence(language), take.voice)
+    audio = kokoro.voice(sounds, pitch, energy, sentence(language), take.voice)
+    if not np.isfinite(audio).all():
+        raise SilentTake(phonemes)
+    return audio

@@ -175,7 +175,7 @@ export const voices: Record<string, Clip> = {
   sound_gang: { source: require('./sound_gang.mp3'), ms: 387 },
   sound_gi: { source: require('./sound_gi.mp3'), ms: 320 },
   sound_go: { source: require('./sound_go.mp3'), ms: 316 },
-  sound_gwa: { source: require('./sound_gwa.mp3'), ms: 353 },
+  sound_gwa: { source: require('./sound_gwa.mp3'), ms: 305 },
   sound_ha: { source: require('./sound_ha.mp3'), ms: 370 },
   sound_haeng: { source: require('./sound_haeng.mp3'), ms: 395 },
   sound_hal: { source: require('./sound_hal.mp3'), ms: 375 },
