@@ -1,8 +1,8 @@
-import { Fragment, memo, type ReactElement } from 'react';
+import { Fragment, memo, useState, type ReactElement } from 'react';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { frogBalanceArt } from '@/assets/art/frog_balance';
-import { offset, rectAround } from '@/touch/geometry';
+import { offset, rectAround, type Point } from '@/touch/geometry';
 import { placedAt } from '@/touch/placement';
 import { OWN_LAYER } from '@/toykit/ownLayer';
 import { Piece } from '@/toykit/Piece';
@@ -14,7 +14,7 @@ import { Writing } from '@/toykit/Writing';
 import { Picture } from '@/ui/Picture';
 
 import { beamEnd, padCentre, SWAY_SHARE, type PondLayout } from './layout';
-import { difference, shownTotal, SIDES, type Pond } from './pond';
+import { difference, shownTotal, SIDES, type Pond, type Side } from './pond';
 import { restingAngle, swayAt } from './tilt';
 import type { Beam } from './useBeam';
 import type { Commentary } from './useCommentary';
@@ -48,10 +48,23 @@ const Plank = memo(function Plank({
 
 /** The beam on its trunk, with a level pad and a total at each end. */
 export function Scales({ pond, layout, beam, gaze, commentary }: ScalesProps): ReactElement {
-  const { pack, sparks } = usePlay();
+  const { pack, sparks, voice } = usePlay();
+  // A new object each time a pad is called the heavier, so that it swells each time.
+  const [heavier, setHeavier] = useState<{ side: Side } | null>(null);
   const { pivot, arm, padWidth } = layout;
   const lean = difference(pond);
   const padHeight = (padWidth * 78) / 180;
+  const verdict = lean === 0 ? 'the_same' : 'heavier_side';
+
+  const compare = (finger: Point): void => {
+    const side = lean > 0 ? 'right' : 'left';
+    const pad = offset(padCentre(layout, side), 0, Math.abs(swayAt(restingAngle(lean), arm).y));
+    voice.say(verdict);
+    beam.nudge(Math.sign(lean) || 1);
+    gaze.watch(lean === 0 ? finger : pad);
+    setHeavier(lean === 0 ? null : { side });
+    if (lean !== 0) sparks.ripple(pad);
+  };
 
   return (
     <>
@@ -59,7 +72,7 @@ export function Scales({ pond, layout, beam, gaze, commentary }: ScalesProps): R
       <Plank layout={layout} beam={beam} />
       <Piece
         name="beam"
-        label={pack.text(lean === 0 ? 'the_same' : 'heavier_side')}
+        label={pack.text(verdict)}
         sound="knock"
         art={frogBalanceArt.hub}
         at={pivot}
@@ -67,23 +80,12 @@ export function Scales({ pond, layout, beam, gaze, commentary }: ScalesProps): R
         height={32}
         layer={-1}
         reaction="swell"
-        onTouch={(finger) => {
-          const sway = swayAt(restingAngle(lean), arm);
-          const heavier = offset(
-            padCentre(layout, lean > 0 ? 'right' : 'left'),
-            0,
-            Math.abs(sway.y),
-          );
-          commentary.compare();
-          beam.nudge(Math.sign(lean) || 1);
-          gaze.watch(lean === 0 ? finger : heavier);
-          if (lean !== 0) sparks.ripple(heavier);
-        }}
+        onTouch={compare}
       />
       {SIDES.map((side) => {
         const total = shownTotal(pond, side);
         const riding = { sway: beam.sway, swayShare: SWAY_SHARE[side] };
-        const called = commentary.heavier?.side === side && commentary.heavier;
+        const called = heavier?.side === side && heavier;
         return (
           <Fragment key={side}>
             <Spot name={side} box={rectAround(padCentre(layout, side), padWidth - 16, 100)} />

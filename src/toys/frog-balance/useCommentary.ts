@@ -4,16 +4,7 @@ import { useTimers } from '@/toykit/timers';
 import { usePlay } from '@/toykit/toy';
 import type { Line } from '@/toykit/voice';
 
-import {
-  difference,
-  isBalanced,
-  loadOn,
-  shownTotal,
-  SIDES,
-  sittingOn,
-  type Pond,
-  type Side,
-} from './pond';
+import { isBalanced, loadOn, shownTotal, SIDES, sittingOn, type Pond, type Side } from './pond';
 
 const SONG_MS = 1500;
 const SPOT_LIT_MS = 1100;
@@ -22,10 +13,7 @@ export interface Commentary {
   singing: boolean;
   /** The spot being counted. */
   counted: { id: string; spot: number } | null;
-  /** A new object each time a pad is called the heavier. */
-  heavier: { side: Side } | null;
   count: (side: Side) => void;
-  compare: () => void;
 }
 
 /** What the voice says about the balance, and what shows in step with it. */
@@ -34,7 +22,6 @@ export function useCommentary(pond: Pond): Commentary {
   const timers = useTimers();
   const [singing, setSinging] = useState(false);
   const [counted, setCounted] = useState<Commentary['counted']>(null);
-  const [heavier, setHeavier] = useState<Commentary['heavier']>(null);
   const before = useRef(pond);
 
   useEffect(() => {
@@ -66,11 +53,5 @@ export function useCommentary(pond: Pond): Commentary {
     voice.say(...(sitting.length > 0 ? [...numbers, ...mystery] : ['number_0']));
   };
 
-  const compare = (): void => {
-    const lean = difference(pond);
-    voice.say(lean === 0 ? 'the_same' : 'heavier_side');
-    setHeavier(lean === 0 ? null : { side: lean > 0 ? 'right' : 'left' });
-  };
-
-  return { singing, counted, heavier, count, compare };
+  return { singing, counted, count };
 }
