@@ -1,6 +1,13 @@
 import { CATALOGUE } from '../src/rules/catalogue';
-import { expect, test, WINDOWS } from './support/test';
+import { expect, resize, test, WINDOWS } from './support/test';
 import { piecesOn } from './support/toyRoom';
+
+async function piecesInView(page) {
+  const { width, height } = page.viewportSize();
+  return (await piecesOn(page)).filter(
+    ({ x, y }) => x > 0 && x < width && y > 0 && y < height - 16,
+  );
+}
 
 // Starts counting changes to the toy's picture from the next touch-down.
 function watchForMovement() {
@@ -30,11 +37,9 @@ for (const { id, minAgeMonths } of CATALOGUE) {
     await openToy(id, { ageMonths: minAgeMonths, language: 'es' });
 
     for (const size of [...WINDOWS].reverse()) {
-      await page.setViewportSize(size);
+      await resize(page, size);
       await expect(async () => {
-        const inView = (await piecesOn(page)).filter(
-          ({ x, y }) => x > 0 && x < size.width && y > 0 && y < size.height - 16,
-        );
+        const inView = await piecesInView(page);
         expect(inView.length).toBeGreaterThanOrEqual(fewest);
         expect(inView.filter(({ width, height }) => Math.min(width, height) < 63.5)).toEqual([]);
       }).toPass({ timeout: 5000 });
@@ -43,9 +48,7 @@ for (const { id, minAgeMonths } of CATALOGUE) {
     const touched = new Set();
     const heard = [];
     while (touched.size < fewest) {
-      const piece = (await piecesOn(page)).findLast(
-        ({ id: name, x }) => !touched.has(name) && x > 0 && x < 360,
-      );
+      const piece = (await piecesInView(page)).findLast(({ id: name }) => !touched.has(name));
       touched.add(piece.id);
       await ears.forget();
       await page.evaluate(watchForMovement);

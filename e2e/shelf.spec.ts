@@ -1,7 +1,7 @@
 import { TOY_IDS } from '../src/rules/catalogue';
 import { expect, test } from './grownups/grownup';
 import { LIFETIME, profileRecord, storeFamily } from './support/family';
-import { WINDOWS } from './support/test';
+import { resize, WINDOWS } from './support/test';
 
 const DAY = 24 * 60 * 60_000;
 const PHONE_ON_ITS_SIDE = { width: 844, height: 390 };
@@ -28,7 +28,7 @@ function misfits(page, ids) {
 
 async function expectToFitEveryWindow(page, ids) {
   for (const size of [...WINDOWS, PHONE_ON_ITS_SIDE]) {
-    await page.setViewportSize(size);
+    await resize(page, size);
     await expect.poll(() => misfits(page, ids)).toEqual([]);
   }
 }

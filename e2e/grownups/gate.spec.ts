@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { GATE_TRIES } from '../../src/rules/gate';
 import { gapTo } from '../../src/touch/geometry';
-import { WINDOWS } from '../support/test';
+import { resize, WINDOWS } from '../support/test';
 import { expect, test } from './grownup';
 
 const OUTSIDE = { x: 30, y: 40 };
@@ -67,7 +67,7 @@ test('random taps pass in under 5% of openings', async ({ page }) => {
   const chances = fc.sample(fc.noBias(fc.nat(9999)), { seed: 1, numRuns: 200_000 });
 
   for (const window of WINDOWS) {
-    await page.setViewportSize(window);
+    await resize(page, window);
     const card = await page.getByTestId('gate-card').boundingBox();
     const buttons = await page.getByTestId(/^gate-answer-/).all();
     const answers = await Promise.all(buttons.map((button) => button.boundingBox()));

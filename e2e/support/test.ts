@@ -12,6 +12,18 @@ export const WINDOWS = [
   { width: 1180, height: 820 },
 ];
 
+/** Returns once the app has drawn the new size, so that no place measured after it is stale. */
+export async function resize(page, size) {
+  await page.setViewportSize(size);
+  await page.waitForFunction(({ width, height }) => {
+    return innerWidth === width && innerHeight === height;
+  }, size);
+  await page.evaluate(async () => {
+    // One frame each for the resize event, the render and the moved pieces, and one to spare.
+    for (let frame = 0; frame < 4; frame += 1) await new Promise(requestAnimationFrame);
+  });
+}
+
 export const test = base.extend({
   // Any uncaught error fails the test that met it.
   page: async ({ page }, run) => {

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { expect, test } from '../support/test';
+import { expect, resize, test } from '../support/test';
 
 const totals = (page) => () =>
   Promise.all(['left', 'right'].map((side) => page.getByTestId(`total-${side}`).textContent()));
@@ -86,7 +86,7 @@ test('a cancelled touch or a resize mid-drag puts the frog back', async ({
   await landed(page);
   await hands.down('piece-frog-1-0');
   await hands.move({ x: 200, y: 200 });
-  await page.setViewportSize({ width: 1180, height: 820 });
+  await resize(page, { width: 1180, height: 820 });
   await expect.poll(totals(page)).toEqual(['1', '0']);
   await hands.up();
   await landed(page);
