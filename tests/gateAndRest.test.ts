@@ -1,8 +1,18 @@
 import { DAY_MS } from '@/rules/entitlement';
+import { lockSecondsLeft } from '@/rules/gate';
 
 import { LEO, moveClock, setUpDevice, wait, withFakeClock } from './support/device';
 
-const CLOCK_CHANGES = [0, 3_600_000, -3_600_000, 400 * DAY_MS, -400 * DAY_MS];
+const CLOCK_CHANGES = [
+  0,
+  20_000,
+  60_000,
+  -60_000,
+  3_600_000,
+  -3_600_000,
+  400 * DAY_MS,
+  -400 * DAY_MS,
+];
 
 withFakeClock();
 
@@ -44,7 +54,7 @@ describe('the gate', () => {
     device.app.closeGate();
     await guess(device, 1);
     await guess(await device.relaunch(), 1);
-    expect(device.app.gateSecondsLeft).toBe(30);
+    expect(lockSecondsLeft(device.app.gateLock)).toBe(30);
     await wait(29_000);
     expect(await device.answerGate({ rightly: true })).toBe('ignored');
     await wait(400);
@@ -56,10 +66,11 @@ describe('the gate', () => {
     async (ms) => {
       const device = await setUpDevice();
       await guess(device, 3);
+      await wait(10_000);
       moveClock(ms);
       await device.relaunch();
-      await wait(29_000);
-      expect(device.app.gateSecondsLeft).toBe(1);
+      await wait(19_000);
+      expect(lockSecondsLeft(device.app.gateLock)).toBe(1);
       moveClock(ms);
       await wait(1000);
       await device.passGate('grownups');

@@ -1,15 +1,15 @@
-export const GATE_LOCK_MS = 30_000;
+export const GATE_LOCK_SECONDS = 30;
 export const GATE_TRIES = 3;
 /** Answers sooner than this after a question appears are stray taps. */
 export const GATE_READING_MS = 500;
-/** A lock that ran out longer ago than this cannot be told from a clock set forward. */
-const BELIEVABLE_LAPSE_MS = 10 * 60_000;
 
 const FACTORS = [2, 3, 4, 5, 6, 7, 8, 9];
 
 export interface GateLock {
   failedCount: number;
   lockedUntil: string | null;
+  /** How much of the lock the app has counted. A date cannot tell, since the clock can be moved. */
+  servedSeconds?: number;
 }
 
 export const UNLOCKED: GateLock = { failedCount: 0, lockedUntil: null };
@@ -50,12 +50,12 @@ export function makeQuestion(chance: Chance, previous: GateQuestion | null): Gat
 export function afterWrongAnswer(lock: GateLock, now: Date): GateLock {
   const failedCount = lock.failedCount + 1;
   if (failedCount < GATE_TRIES) return { failedCount, lockedUntil: null };
-  return { failedCount, lockedUntil: new Date(now.getTime() + GATE_LOCK_MS).toISOString() };
+  return {
+    failedCount,
+    lockedUntil: new Date(now.getTime() + GATE_LOCK_SECONDS * 1000).toISOString(),
+  };
 }
 
-/** How long a stored lock has still to run. If the clock looks moved, it runs once more in full. */
-export function lockMsLeft({ lockedUntil }: GateLock, now: Date): number {
-  if (lockedUntil === null) return 0;
-  const left = Date.parse(lockedUntil) - now.getTime();
-  return left > GATE_LOCK_MS || left < -BELIEVABLE_LAPSE_MS ? GATE_LOCK_MS : Math.max(0, left);
+export function lockSecondsLeft({ lockedUntil, servedSeconds = 0 }: GateLock): number {
+  return lockedUntil === null ? 0 : GATE_LOCK_SECONDS - servedSeconds;
 }

@@ -21,6 +21,10 @@ export function orNull<T>(shape: Shape<T>): Shape<T | null> {
   return (value): value is T | null => value === null || shape(value);
 }
 
+export function optional<T>(shape: Shape<T>): Shape<T | undefined> {
+  return (value): value is T | undefined => value === undefined || shape(value);
+}
+
 /** A list in which nothing appears twice. */
 export function setOf<T>(shape: Shape<T>): Shape<T[]> {
   return (value): value is T[] =>

@@ -1,9 +1,10 @@
 import {
   afterWrongAnswer,
+  GATE_LOCK_SECONDS,
   GATE_READING_MS,
   type GateLock,
   type GateQuestion,
-  lockMsLeft,
+  lockSecondsLeft,
   makeQuestion,
   rightAnswer,
   UNLOCKED,
@@ -19,8 +20,6 @@ export type Errand = 'grownups' | 'plans' | 'newSession' | (() => void);
 export interface GateSlice {
   gateLock: GateLock;
   gateQuestion: GateQuestion | null;
-  /** Above 0 while the gate is locked. */
-  gateSecondsLeft: number;
   openGate(errand: Errand): void;
   closeGate(): void;
   answerGate(answer: number): 'passed' | 'wrong' | 'ignored';
@@ -41,11 +40,12 @@ export function gateSlice({ getState: get, setState: set }: AppStore): GateSlice
   function countDown(until: number): void {
     const left = until - performance.now();
     if (left > 0) {
-      set({ gateSecondsLeft: Math.ceil(left / 1000) });
+      const servedSeconds = GATE_LOCK_SECONDS - Math.ceil(left / 1000);
+      set({ gateLock: { ...get().gateLock, servedSeconds } });
       setTimeout(() => countDown(until), Math.ceil(left % 1000) || 1000);
     } else {
       ask();
-      set({ gateLock: UNLOCKED, gateSecondsLeft: 0 });
+      set({ gateLock: UNLOCKED });
     }
   }
 
@@ -64,7 +64,6 @@ export function gateSlice({ getState: get, setState: set }: AppStore): GateSlice
   return {
     gateLock: UNLOCKED,
     gateQuestion: null,
-    gateSecondsLeft: 0,
 
     openGate(wanted) {
       if (get().screen === 'gate') return;
@@ -96,8 +95,8 @@ export function gateSlice({ getState: get, setState: set }: AppStore): GateSlice
     },
 
     serveGateLock() {
-      const { gateLock } = get();
-      if (gateLock.lockedUntil) countDown(performance.now() + lockMsLeft(gateLock, new Date()));
+      const seconds = lockSecondsLeft(get().gateLock);
+      if (seconds > 0) countDown(performance.now() + seconds * 1000);
     },
   };
 }

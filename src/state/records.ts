@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { TOY_IDS, type ToyId } from '@/rules/catalogue';
 import type { Child } from '@/rules/child';
 import { type Entitlement, PLAN_KINDS } from '@/rules/entitlement';
-import { type GateLock, UNLOCKED } from '@/rules/gate';
+import { GATE_LOCK_SECONDS, type GateLock, UNLOCKED } from '@/rules/gate';
 import { isLanguage } from '@/rules/language';
 import { defaultPlayTime, LIMIT_MINUTES, type PlayTime } from '@/rules/playTime';
 import { AVATAR_IDS, nameProblem } from '@/rules/profile';
@@ -14,6 +14,7 @@ import {
   flag,
   instant,
   oneOf,
+  optional,
   orNull,
   setOf,
   type Shape,
@@ -87,7 +88,11 @@ const playTimeShape = fields<PlayTime>({
   }),
 });
 
-const gateLockShape = fields<GateLock>({ failedCount: whole(0), lockedUntil: orNull(instant) });
+const gateLockShape = fields<GateLock>({
+  failedCount: whole(0),
+  lockedUntil: orNull(instant),
+  servedSeconds: optional(whole(0, GATE_LOCK_SECONDS - 1)),
+});
 
 const entitlementShape = fields<Entitlement>({
   active: flag,

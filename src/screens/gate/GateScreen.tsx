@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { iconsArt } from '@/assets/art/icons';
 import { useAdultText } from '@/i18n/menus/useAdultText';
 import { useDeviceLanguage } from '@/i18n/useDeviceLanguage';
+import { lockSecondsLeft } from '@/rules/gate';
 import { useApp } from '@/state/store';
 import { TouchSurface, useTarget } from '@/touch/TouchSurface';
 import { Button } from '@/ui/Button';
@@ -26,7 +27,7 @@ function Backdrop({ onTouch }: { onTouch: () => void }): null {
 export function GateScreen(): ReactElement {
   const t = useAdultText();
   const question = useApp((state) => state.gateQuestion);
-  const seconds = useApp((state) => state.gateSecondsLeft);
+  const seconds = useApp((state) => lockSecondsLeft(state.gateLock));
   const missed = useApp((state) => state.gateLock.failedCount > 0);
   const { answerGate, closeGate } = useApp.getState();
   const card = useRef<View>(null);
