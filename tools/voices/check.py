@@ -5,25 +5,14 @@ import sys
 
 import numpy as np
 
-from clips import MS, ONSET_DB, decode, gain, sounding
+from clips import MS, decode, faults_of
 from matching import closeness
 from paths import LANGUAGES, TOOL, clip_path, letter_sounds, play_words, read_table
 from phonics import RELEASES, VOICED_HELD, VOICELESS_HELD, phonemes_of
 from recogniser import SHORT_WINDOW, hear
 
 BAR = 0.95
-LATEST_START_MS = 30
 LONGEST_BURST_MS = 320
-
-
-def faults_of(audio: np.ndarray) -> list[str]:
-    peak = np.abs(audio).max()
-    checks = {
-        "silent": peak < gain(-30),
-        "over -3 dBFS": peak > gain(-3),
-        "late": sounding(audio, ONSET_DB)[0] > LATEST_START_MS * MS,
-    }
-    return [fault for fault, found in checks.items() if found]
 
 
 def voicing(audio: np.ndarray) -> float:

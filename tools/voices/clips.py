@@ -16,6 +16,7 @@ LOUDNESS_DB = -19.0  # RMS of the sounding part.
 PEAK_DB = -4.0  # The encoder overshoots a little, and the limit is -3.
 ONSET_DB = -36.0  # Relative to the loudest 5 ms, as is the next.
 TAIL_DB = -42.0
+LATEST_START_MS = 30
 
 
 def gain(decibels: float) -> float:
@@ -55,3 +56,13 @@ def encode(audio: np.ndarray, loudness: float = LOUDNESS_DB) -> bytes:
 
 def decode(mp3: bytes) -> np.ndarray:
     return soundfile.read(BytesIO(mp3), dtype="float32")[0]
+
+
+def faults_of(audio: np.ndarray) -> list[str]:
+    peak = np.abs(audio).max()
+    checks = {
+        "silent": peak < gain(-30),
+        "over -3 dBFS": peak > gain(-3),
+        "late": sounding(audio, ONSET_DB)[0] > LATEST_START_MS * MS,
+    }
+    return [fault for fault, found in checks.items() if found]

@@ -1,9 +1,12 @@
 """Makes the clips that are new or changed, and removes those that nothing names any more."""
 
 import argparse
+import math
 from dataclasses import asdict, dataclass
+from random import Random
 
-from clips import MS, decode, encode
+from accents import respell
+from clips import MS, decode, encode, faults_of
 from matching import closeness
 from paths import (
     LANGUAGES,
@@ -16,10 +19,12 @@ from paths import (
 )
 from phonemes import to_phonemes
 from phonics import phonemes_of, say_sound
-from recogniser import hear
-from speech import SilentTake, speak
+from recogniser import hear, likelihood
+from retakes import vary
+from speech import SilentTake, Take, speak
 from takes import takes_for
 
+CLOSENESS_WEIGHT = 6  # What a wholly right transcript is worth, in log likelihood.
 INDEX = """// Made by `npm run voices`.
 import type {{ Clip }} from '@/audio/clip';
 export const voices: Record<string, Clip> = {{
@@ -36,6 +41,7 @@ class Record:
     tried: int = 0
     kept: int = 0
     heard: str = ""
+    retake: dict | None = None
 
 
 class Language:
@@ -67,27 +73,54 @@ class Language:
             self.records[key] = Record(text, phonemes)
 
     def save_records(self) -> None:
-        write_table(self.records_path, {k: asdict(record) for k, record in self.records.items()})
+        table = {
+            key: {name: value for name, value in asdict(record).items() if value is not None}
+            for key, record in self.records.items()
+        }
+        write_table(self.records_path, table)
+
+    def score(self, key: str, heard: str) -> float:
+        record = self.records[key]
+        return closeness(heard, key, record.text, record.phonemes, self.code)
+
+    def is_heard(self, key: str) -> bool:
+        record = self.records[key]
+        return record.kept > 0 and self.score(key, record.heard) == 1
+
+    def merit(self, key: str, mp3: bytes) -> float:
+        score = self.score(key, hear(mp3, self.code))
+        if score == 1:
+            return math.inf
+        return CLOSENESS_WEIGHT * score + likelihood(mp3, self.records[key].text, self.code)
+
+    def next_take(self, key: str) -> Take:
+        """The usual takes come first, then changes to the best take so far."""
+        record = self.records[key]
+        usual = takes_for(self.code)
+        if record.tried < len(usual):
+            return usual[record.tried]
+        best = Take(**record.retake) if record.retake else usual[record.kept - 1]
+        word = respell(record.phonemes, self.code)
+        return vary(best, word, self.code, Random(f"{key} {record.tried}"))
 
     def make_word(self, key: str, most_takes: int) -> None:
-        record = self.records[key]
-
-        def score(heard: str) -> float:
-            return closeness(heard, key, record.text, record.phonemes, self.code)
-
-        best = score(record.heard) if record.tried else -1
-        for take in takes_for(self.code)[record.tried : most_takes]:
-            if best == 1:
-                return
+        record, path = self.records[key], clip_path(self.code, key)
+        best = None
+        while record.tried < most_takes and not self.is_heard(key):
+            best = best or (self.merit(key, path.read_bytes()) if record.kept else -math.inf)
+            take = self.next_take(key)
             record.tried += 1
             try:
                 mp3 = encode(speak(record.phonemes, self.code, take))
             except SilentTake:
                 continue
-            heard = hear(mp3, self.code)
-            if score(heard) > best:
-                best, record.kept, record.heard = score(heard), record.tried, heard
-                clip_path(self.code, key).write_bytes(mp3)
+            if faults_of(decode(mp3)):
+                continue
+            heard, merit = hear(mp3, self.code), self.merit(key, mp3)
+            if merit > best:
+                best, record.kept, record.heard = merit, record.tried, heard
+                record.retake = asdict(take) if take.symbols else None
+                path.write_bytes(mp3)
             self.save_records()
             print(f"{self.code} {record.text}: take {record.tried} heard as {heard}", flush=True)
 

@@ -2,7 +2,7 @@
 
 import hashlib
 import re
-from functools import cache
+from functools import cache, lru_cache
 from itertools import takewhile
 
 import ctranslate2
@@ -42,15 +42,24 @@ def _banned_tokens(language: str) -> list[int]:
     return [WHISPERS_OWN_BANS, *(t for t in words if re.search("[A-Za-z]", tokenizer.decode([t])))]
 
 
-def _transcribe(audio: np.ndarray, language: str, window: int) -> str:
-    model, tokenizer = _load()
-    padding = (LEAD_SAMPLES, window * WHISPER_RATE)
-    padded = np.pad(resample_poly(audio, WHISPER_RATE, RATE), padding)[: window * WHISPER_RATE]
+@lru_cache(maxsize=1)
+def _encode(mp3: bytes, window: int) -> ctranslate2.StorageView:
+    audio = resample_poly(decode(mp3), WHISPER_RATE, RATE)
+    padded = np.pad(audio, (LEAD_SAMPLES, window * WHISPER_RATE))[: window * WHISPER_RATE]
     features = np.ascontiguousarray(FeatureExtractor()(padded, padding=0)[None])
-    task = ["<|startoftranscript|>", f"<|{language}|>", "<|transcribe|>"]
+    return _load()[0].encode(ctranslate2.StorageView.from_array(features))
+
+
+def _task(language: str) -> list[int]:
+    names = ["<|startoftranscript|>", f"<|{language}|>", "<|transcribe|>"]
+    return [_load()[1].token_to_id(name) for name in names]
+
+
+def _transcribe(mp3: bytes, language: str, window: int) -> str:
+    model, tokenizer = _load()
     (result,) = model.generate(
-        ctranslate2.StorageView.from_array(features),
-        [task],
+        _encode(mp3, window),
+        [_task(language)],
         beam_size=1,
         max_length=MOST_TOKENS,
         suppress_tokens=_banned_tokens(language),
@@ -65,5 +74,17 @@ def hear(mp3: bytes, language: str, window: int = SHORT_WINDOW) -> str:
     saved = CACHE / "heard" / f"{language}_{window}_{hashlib.sha256(mp3).hexdigest()}"
     if not saved.exists():
         saved.parent.mkdir(parents=True, exist_ok=True)
-        saved.write_text(_transcribe(decode(mp3), language, window), "utf-8")
+        saved.write_text(_transcribe(mp3, language, window), "utf-8")
     return saved.read_text("utf-8")
+
+
+def likelihood(mp3: bytes, text: str, language: str) -> float:
+    """The log of the chance that Whisper writes `text`. It ranks misses, and never passes one."""
+    model, tokenizer = _load()
+    chance = 0.0
+    for spelling in {text, text[0].upper() + text[1:]}:
+        tokens = tokenizer.encode(f" {spelling}", add_special_tokens=False).ids
+        encoded = _encode(mp3, SHORT_WINDOW)
+        (aligned,) = model.align(encoded, _task(language), [tokens], 100 * SHORT_WINDOW)
+        chance += np.prod(aligned.text_token_probs)
+    return float(np.log(chance))

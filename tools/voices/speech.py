@@ -34,6 +34,9 @@ class Take:
     voice: str
     carrier: str = "{word}."  # May also hold {first} and {second}, which are read but not voiced.
     stretch: float = 1.0
+    semitones: float = 0
+    # What is said for each symbol of the word, and for how long against its usual length.
+    symbols: tuple[tuple[str, float], ...] = ()
 
 
 @cache
@@ -48,7 +51,8 @@ def sentence(language: str) -> str:
 
 
 def speak(phonemes: str, language: str, take: Take) -> np.ndarray:
-    word = respell(phonemes, language)
+    symbols = take.symbols or [(symbol, 1.0) for symbol in respell(phonemes, language)]
+    word = "".join(said for said, _ in symbols)
     before, after = (part.format(**_clauses(language)) for part in take.carrier.split("{word}"))
     line = before + word + after
     reading = kokoro.read(line, take.voice, len(line) - 1)
@@ -57,6 +61,7 @@ def speak(phonemes: str, language: str, take: Take) -> np.ndarray:
     last = first + len(word) - 1
     frames = reading.frames.copy()
     frames[first:last] *= take.stretch
+    frames[first : last + 1] *= [length for said, length in symbols for _ in said]
     frames = np.maximum(1, frames.round()).astype(int)
     starts = 2 * (np.cumsum(frames) - frames)
     pitch, energy = kokoro.intone(reading, frames)
@@ -72,6 +77,7 @@ def speak(phonemes: str, language: str, take: Take) -> np.ndarray:
     if language in MELODIES:
         end = np.flatnonzero(energy > min(VOWEL_ENERGY, energy.max() - 2))[-1]
         pitch = MELODIES[language](pitch, phonemes, starts[first:] - 2 * start, end)
+    pitch = pitch * np.float32(2 ** (take.semitones / 12))
     sounds = reading.sounds.repeat(frames, axis=2)[:, :, start:stop]
     audio = kokoro.voice(sounds, pitch, energy, sentence(language), take.voice)
     if not np.isfinite(audio).all():
