@@ -89,6 +89,17 @@ test('the background is silent, and only the music returns', async () => {
   expect(Object.keys(sounding())).toEqual([`${tune.source}`]);
 });
 
+test('a toy’s own sounds start at once, however many words come between', async () => {
+  const { mixer, sounding } = rig();
+  mixer.warm([cow]);
+  for (const spoken of clips.slice(4)) {
+    mixer.speak(spoken);
+    await settle();
+  }
+  mixer.effect(cow);
+  expect(sounding()[cow.source]).toBe(1);
+});
+
 test.each(['load', 'play'])(
   'a clip that fails to %s once is loaded again and heard',
   async (step) => {

@@ -8,9 +8,13 @@ export interface Player {
   unload: () => Promise<unknown>;
 }
 
+let audioMode: Promise<void> | undefined;
+
 export async function loadPlayer(source: number, loops: boolean): Promise<Player> {
-  // Otherwise the iOS silent switch mutes every voice.
-  await Audio.setAudioModeAsync({ playsInSilentModeIOS: true });
+  // Otherwise the iOS silent switch mutes every voice. A refusal is tried again by the next load.
+  await (audioMode ??= Audio.setAudioModeAsync({ playsInSilentModeIOS: true }).catch(() => {
+    audioMode = undefined;
+  }));
   const { sound } = await Audio.Sound.createAsync(source, { shouldPlay: false, isLooping: loops });
   let atStart = true;
 

@@ -8,48 +8,51 @@ export type LoadPlayer = (source: number, loops: boolean) => Promise<Player>;
 
 interface Slot {
   player: Promise<Player>;
+  /** Set once it has loaded, so that a touch can start it before anything else runs. */
+  loaded?: Player;
   loops: boolean;
+  /** A child is about to touch it, so it outlasts the clips that have only been played. */
+  warmed: boolean;
+  soundsUntil: number;
   /** Changes with every play and stop, so that a slow load cannot start a clip nobody wants. */
   turn: number;
 }
 
 const ignore = (): void => undefined;
 
-/** Keeps the clips used most recently loaded. Nothing here throws or makes a caller wait. */
+/** Keeps the clips most likely to be next loaded. Nothing here throws or makes a caller wait. */
 export class PlayerPool {
   private readonly slots = new Map<Clip, Slot>();
 
   constructor(private readonly load: LoadPlayer) {}
 
   warm(clip: Clip): void {
-    this.slotFor(clip, false);
+    this.slotFor(clip, false).warmed = true;
   }
 
   play(clip: Clip, volume: number, loops = false, retries = 1): void {
     const slot = this.slotFor(clip, loops);
     const turn = ++slot.turn;
-    slot.player
-      .then((player) => slot.turn === turn && player.play(volume))
-      .catch(() => {
-        if (slot.turn !== turn) return;
-        // Android drops a broken player without telling, so load it afresh.
-        this.evict(clip);
-        if (retries > 0) this.play(clip, volume, loops, retries - 1);
-      });
+    slot.soundsUntil = performance.now() + clip.ms;
+    this.tell(slot, (player) => slot.turn === turn && player.play(volume)).catch(() => {
+      if (slot.turn !== turn) return;
+      // Android drops a broken player without telling, so load it afresh.
+      this.evict(clip);
+      if (retries > 0) this.play(clip, volume, loops, retries - 1);
+    });
   }
 
   stop(clip: Clip): void {
     const slot = this.slots.get(clip);
     if (!slot) return;
     slot.turn += 1;
-    slot.player.then((player) => player.stop()).catch(ignore);
+    slot.soundsUntil = 0;
+    this.tell(slot, (player) => player.stop()).catch(ignore);
   }
 
   setVolume(clip: Clip, volume: number): void {
-    this.slots
-      .get(clip)
-      ?.player.then((player) => player.setVolume(volume))
-      .catch(ignore);
+    const slot = this.slots.get(clip);
+    if (slot) this.tell(slot, (player) => player.setVolume(volume)).catch(ignore);
   }
 
   stopAll(): void {
@@ -68,12 +71,23 @@ export class PlayerPool {
     return slot;
   }
 
+  private async tell(slot: Slot, order: (player: Player) => unknown): Promise<unknown> {
+    return order(slot.loaded ?? (await slot.player));
+  }
+
   private open(clip: Clip, loops: boolean): Slot {
-    const stalest = [...this.slots].find(([, slot]) => !slot.loops);
-    if (stalest && this.slots.size >= MAX_PLAYERS) this.evict(stalest[0]);
+    if (this.slots.size >= MAX_PLAYERS) this.makeRoom();
     const player = this.load(clip.source, loops);
-    player.catch(ignore);
-    return { player, loops, turn: 0 };
+    const slot: Slot = { player, loops, warmed: false, soundsUntil: 0, turn: 0 };
+    player.then((loaded) => (slot.loaded = loaded), ignore);
+    return slot;
+  }
+
+  private makeRoom(): void {
+    const spare = [...this.slots].filter(([, slot]) => !slot.loops);
+    const quiet = spare.filter(([, slot]) => slot.soundsUntil <= performance.now());
+    const leastNeeded = quiet.find(([, slot]) => !slot.warmed) ?? quiet[0] ?? spare[0];
+    if (leastNeeded) this.evict(leastNeeded[0]);
   }
 
   private evict(clip: Clip): void {
