@@ -32,8 +32,9 @@ async function touch(id, ms = 50) {
   const send = (handler, touches) =>
     act(() =>
       screen
-        .queryByTestId('touch-surface')
-        ?.props[handler]({ nativeEvent: { changedTouches: [finger], touches } }),
+        .getAllByTestId('touch-surface')
+        .at(-1)
+        .props[handler]({ nativeEvent: { changedTouches: [finger], touches } }),
     );
   await send('onResponderStart', [finger]);
   await pass(ms);

@@ -1,13 +1,16 @@
 import { Slot } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { useAppLifecycle } from '@/screens/useAppLifecycle';
 import { listenAheadOfRouter, useBackButton } from '@/screens/useBackButton';
 import { useDocumentLabels } from '@/screens/useDocumentLabels';
 import { useSoundLevels } from '@/screens/useSoundLevels';
+import { isForAdults } from '@/state/screens';
+import { useApp } from '@/state/store';
+import { TouchSurface } from '@/touch/TouchSurface';
 import { colours } from '@/ui/tokens';
 
 listenAheadOfRouter();
@@ -17,14 +20,19 @@ export default function RootLayout(): ReactElement {
   useBackButton();
   useDocumentLabels();
   useSoundLevels();
+  const forAdults = useApp((state) => isForAdults(state.screen));
   return (
     <SafeAreaProvider>
       <StatusBar style="dark" />
-      <View style={styles.paper}>
+      {/* One surface outlives a child's screens: on Android a resting palm keeps sending every
+          other finger to the view that it first touched. */}
+      <TouchSurface idle={forAdults} style={styles.paper}>
         <Slot />
-      </View>
+      </TouchSurface>
     </SafeAreaProvider>
   );
 }
 
-const styles = StyleSheet.create({ paper: { flex: 1, backgroundColor: colours.paper } });
+const styles = StyleSheet.create({
+  paper: { flex: 1, overflow: 'hidden', backgroundColor: colours.paper },
+});

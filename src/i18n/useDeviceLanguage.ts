@@ -1,11 +1,12 @@
-import { getLocales } from 'expo-localization';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
 import { matchLanguage, type Language } from '@/rules/language';
 
+import { preferredLanguages } from './preferredLanguages';
+
 function deviceLanguage(): Language {
-  return matchLanguage(getLocales().map((locale) => locale.languageCode));
+  return matchLanguage(preferredLanguages());
 }
 
 // Android changes language without restarting the app, so it is read again on return.

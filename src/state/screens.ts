@@ -17,3 +17,7 @@ export type Screen =
 export function isBehindGate(screen: Screen | null): boolean {
   return screen === 'grownups' || GROWNUP_PAGES.some((page) => page === screen);
 }
+
+export function isForAdults(screen: Screen | null): boolean {
+  return screen === 'setup' || screen === 'gate' || isBehindGate(screen);
+}

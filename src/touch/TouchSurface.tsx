@@ -3,6 +3,7 @@ import {
   useContext,
   useEffect,
   useLayoutEffect,
+  useRef,
   useState,
   type ReactElement,
   type ReactNode,
@@ -45,13 +46,17 @@ interface TouchSurfaceProps {
   children: ReactNode;
   /** Fills its parent unless told otherwise. */
   style?: StyleProp<ViewStyle>;
+  /** Lets touches through to the views inside it. */
+  idle?: boolean;
 }
 
 /** The one view that receives a child's touches. Android gives every finger to the first one's view. */
-export function TouchSurface({ children, style }: TouchSurfaceProps): ReactElement {
+export function TouchSurface({ children, style, idle }: TouchSurfaceProps): ReactElement {
   const [fingers] = useState(() => new Fingers());
   const { width, height } = useWindowDimensions();
+  const view = useRef<View>(null);
 
+  useLayoutEffect(() => (idle ? undefined : claimTouches(view.current)), [idle]);
   // After a resize, what a finger held is no longer under it.
   useEffect(() => fingers.cancelAll(), [fingers, width, height]);
   useEffect(() => {
@@ -67,10 +72,10 @@ export function TouchSurface({ children, style }: TouchSurfaceProps): ReactEleme
   };
   return (
     <View
-      ref={claimTouches}
+      ref={view}
       testID="touch-surface"
-      style={[style ?? styles.fill, styles.surface]}
-      onStartShouldSetResponder={() => true}
+      style={[style ?? styles.fill, !idle && styles.surface]}
+      onStartShouldSetResponder={() => !idle}
       onResponderTerminationRequest={() => false}
       onResponderStart={forEachFinger((finger, point) => fingers.down(finger, point))}
       onResponderMove={forEachFinger((finger, point) => fingers.move(finger, point))}

@@ -1,4 +1,6 @@
 import type { View } from 'react-native';
 
-/** Only a browser has gestures of its own to turn off. */
-export const claimTouches: ((surface: View | null) => void) | undefined = undefined;
+/** A phone has no page to scroll or zoom. Returns the function that gives the touches back. */
+export function claimTouches(_surface: View | null): () => void {
+  return () => undefined;
+}

@@ -10,4 +10,30 @@ import { alphabet as ko } from './ko';
 import { alphabet as pt } from './pt';
 import { alphabet as zh } from './zh';
 
-export const alphabets: Record<Language, Alphabet> = { en, pt, es, fr, de, zh, ko, ja };
+/** Getters, so that only the language being played is ever parsed. */
+export const alphabets: Record<Language, Alphabet> = {
+  get en() {
+    return en;
+  },
+  get pt() {
+    return pt;
+  },
+  get es() {
+    return es;
+  },
+  get fr() {
+    return fr;
+  },
+  get de() {
+    return de;
+  },
+  get zh() {
+    return zh;
+  },
+  get ko() {
+    return ko;
+  },
+  get ja() {
+    return ja;
+  },
+};

@@ -17,7 +17,9 @@ export type Translate<Key> = (key: Key, values?: Record<string, string | number>
 export function textHook<Strings extends object>(
   translations: { en: Strings } & Partial<Record<Language, Strings>>,
 ): () => Translate<KeyOf<Strings>> {
-  const i18n = new I18n(translations, { defaultLocale: 'en', enableFallback: true });
+  const i18n = new I18n({}, { defaultLocale: 'en', enableFallback: true });
+  // The constructor would copy every string of every language.
+  i18n.translations = translations;
   // The library fills placeholders one after another, so a name holding `%{x}` would be filled too.
   i18n.interpolate = (_, message, values) =>
     message.replace(/%\{(\w+)\}/g, (_match, name: string) => String(values[name]));
