@@ -41,7 +41,7 @@ async function hammer({ page, hands, ears }, screen, seed, open) {
 
   await expect(page.getByTestId('hold-ring')).toHaveCount(0);
   await expect(
-    page.locator('[data-testid^="piece-"][style*="z-index: 900000"]'),
+    page.locator('[style*="z-index: 900000"] > [data-testid^="piece-"]'),
     'still in hand',
   ).toHaveCount(0);
   await expect.poll(ears.sounding, { message: 'still sounding', timeout: 30_000 }).toEqual([]);

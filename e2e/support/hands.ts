@@ -19,7 +19,7 @@ export class Hands {
   ) {}
 
   static async on(page: Page): Promise<Hands> {
-    return new Hands(page, await page.context().newCDPSession(page));
+    return new this(page, await page.context().newCDPSession(page));
   }
 
   async pointOf(place: Place): Promise<Point> {

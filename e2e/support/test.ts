@@ -24,6 +24,17 @@ export async function resize(page, size) {
   });
 }
 
+/** Like a real hand, these are slower than the app's render. The monkey's are not. */
+class UnhurriedHands extends Hands {
+  async send(type, touchPoints) {
+    await super.send(type, touchPoints);
+    if (type !== 'touchMove')
+      await this.page.evaluate(() =>
+        window.scheduler.postTask(() => null, { priority: 'background' }),
+      );
+  }
+}
+
 export const test = base.extend({
   // Any uncaught error fails the test that met it.
   page: async ({ page }, run) => {
@@ -36,7 +47,7 @@ export const test = base.extend({
     await run(page);
     expect(errors).toEqual([]);
   },
-  hands: async ({ page }, run) => run(await Hands.on(page)),
+  hands: async ({ page }, run) => run(await UnhurriedHands.on(page)),
   ears: async ({ page }, run) => run(await Ears.on(page)),
   /** Opens a toy from the shelf, as in `openToy('farm', { ageMonths: 40, language: 'ko' })`. */
   openToy: async ({ page, hands, ears: _listening }, run) =>

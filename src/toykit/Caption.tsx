@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { placedAt } from '@/touch/placement';
 import { colours } from '@/ui/tokens';
 
 import { TOP_BAR, useStage } from './stage';
 import { usePlay } from './toy';
+import { useFollowed } from './useFollowed';
 import { Writing } from './Writing';
 
 const LONG_TEXT = 12;
@@ -14,7 +14,7 @@ const LONG_TEXT = 12;
 /** What was just said, beside the home button. */
 export function Caption(): ReactElement {
   const stage = useStage();
-  const { text } = useStore(usePlay().voice.caption);
+  const { text } = useFollowed(usePlay().voice.caption);
   const isLong = typeof text === 'string' && text.length > LONG_TEXT;
   const right = isLong && !stage.wide ? 8 : TOP_BAR;
   const strip = { x: TOP_BAR, y: 4, width: stage.width - TOP_BAR - right, height: TOP_BAR - 4 };

@@ -1,4 +1,5 @@
 import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { assistiveButton } from '@/touch/assistive';
@@ -15,7 +16,7 @@ import type { Motion } from './useMotion';
 interface MovingProps extends Look {
   motion: Motion;
   zIndex: number;
-  /** The view is at least this wide and high, whatever the figure's size. */
+  /** Makes it a target, at least this wide and high whatever the figure's size. */
   smallest?: number;
   lifted?: boolean;
   /** Only a rider is redrawn as the thing it rides on sways. */
@@ -60,13 +61,28 @@ export const Moving = memo(function Moving(props: MovingProps): ReactElement {
   });
 
   const box = rectAround({ x: 0, y: 0 }, Math.max(look.size, smallest), Math.max(height, smallest));
+  const figure = <Figure {...look} />;
+  // The button lies inside, because a browser takes twice as long to move one as a plain view.
   return (
     <Animated.View
-      testID={testID}
+      testID={smallest ? undefined : testID}
       style={[placedAt(stage.toWindow(box)), { zIndex }, OWN_LAYER, moved]}
-      {...(onActivate && assistiveButton(label, onActivate))}
     >
-      <Figure {...look} />
+      {smallest ? (
+        <View
+          testID={testID}
+          style={styles.target}
+          {...(onActivate && assistiveButton(label, onActivate))}
+        >
+          {figure}
+        </View>
+      ) : (
+        figure
+      )}
     </Animated.View>
   );
+});
+
+const styles = StyleSheet.create({
+  target: { ...StyleSheet.absoluteFillObject, alignItems: 'center', justifyContent: 'center' },
 });

@@ -12,7 +12,8 @@ import { Moving } from './Moving';
 import { stackingOf, type SpriteProps } from './Sprite';
 import { useStage } from './stage';
 import { usePlay } from './toy';
-import { useMotion } from './useMotion';
+import { unhurried } from './unhurried';
+import { useMotion, type Hand } from './useMotion';
 import { useStageTarget } from './useStageTarget';
 
 /** The least width and height of anything a child touches, in stage units. */
@@ -49,24 +50,28 @@ export function Piece(props: PieceProps): ReactElement {
   const { voice, sparks, pack, toy } = usePlay();
   const { unit } = useStage();
   const latest = useLatest(props);
-  const [held, setHeld] = useState(false);
-  const motion = useMotion(props, held);
+  const [hand, setHand] = useState<Hand>({ held: false });
+  const { held } = hand;
+  const motion = useMotion(props, hand);
   const width = Math.max(props.size, SMALLEST_TARGET);
   const height = Math.max(heightOf(props), SMALLEST_TARGET);
   const box = (): Rect => rectAround(motion.where(), width, height);
 
-  const answer = (finger: Point): void => {
-    if (sound && word) voice.call(sound, word);
-    else if (sound) voice.sound(sound);
-    else if (word) voice.say(word);
-    motion.react(reaction);
-    props.onTouch?.(finger);
-  };
+  const answer = (finger: Point): void =>
+    unhurried(() => {
+      if (sound && word) voice.call(sound, word);
+      else if (sound) voice.sound(sound);
+      else if (word) voice.say(word);
+      motion.react(reaction);
+      props.onTouch?.(finger);
+    });
 
-  const hold = (holding: boolean): void => {
-    setHeld(holding);
-    latest.current.onHeld?.(holding);
-  };
+  const hold = (holding: boolean, then?: () => void): void =>
+    unhurried(() => {
+      setHand({ held: holding });
+      latest.current.onHeld?.(holding);
+      then?.();
+    });
 
   const pickUp = (finger: Point): Grip => {
     const centre = motion.where();
@@ -75,16 +80,10 @@ export function Piece(props: PieceProps): ReactElement {
     return dragFrom(finger, centre, {
       move: (point) => {
         motion.putAt(latest.current.keepTo?.(point) ?? point);
-        latest.current.onDrag?.(point);
+        unhurried(() => latest.current.onDrag?.(point));
       },
-      drop: (point) => {
-        hold(false);
-        latest.current.onDrop?.(point);
-      },
-      tap: () => {
-        hold(false);
-        latest.current.onTap?.();
-      },
+      drop: (point) => hold(false, () => latest.current.onDrop?.(point)),
+      tap: () => hold(false, latest.current.onTap),
       cancel: () => hold(false),
     });
   };
@@ -96,7 +95,7 @@ export function Piece(props: PieceProps): ReactElement {
     press: (finger) => {
       const fromAfar = gapTo(box(), finger) * unit > REACH + 1;
       answer(finger);
-      if (fromAfar) sparks.ripple(finger);
+      if (fromAfar) unhurried(() => sparks.ripple(finger));
       return props.onDrop && !fromAfar ? pickUp(finger) : undefined;
     },
   });
@@ -104,7 +103,7 @@ export function Piece(props: PieceProps): ReactElement {
   const latestAnswer = useLatest(answer);
   const activate = useCallback(() => {
     latestAnswer.current(motion.where());
-    latest.current.onTap?.();
+    unhurried(() => latest.current.onTap?.());
   }, [latestAnswer, latest, motion]);
   const label = props.label ?? pack.text(word ?? '');
 

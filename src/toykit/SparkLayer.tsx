@@ -1,7 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { css } from 'react-native-reanimated';
-import { useStore } from 'zustand';
 
 import { rectAround } from '@/touch/geometry';
 import { placedAt } from '@/touch/placement';
@@ -11,6 +10,7 @@ import { colours } from '@/ui/tokens';
 import { SPARK_MS, type Spark } from './sparks';
 import { useStage } from './stage';
 import { usePlay } from './toy';
+import { useFollowed } from './useFollowed';
 
 function Bits({
   art,
@@ -49,7 +49,7 @@ const Flourish = memo(function Flourish({ spark }: { spark: Spark }): ReactEleme
 });
 
 export function SparkLayer(): ReactElement {
-  const shown = useStore(usePlay().sparks.shown);
+  const shown = useFollowed(usePlay().sparks.shown);
   return (
     <View style={StyleSheet.absoluteFill} aria-hidden>
       {shown.map((spark) => (

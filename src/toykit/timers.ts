@@ -1,5 +1,7 @@
 import { useEffect, useState } from 'react';
 
+import { unhurried } from './unhurried';
+
 /** Timers that end together. Rules run on these, never on the end of an animation. */
 export class Timers {
   private readonly waiting = new Map<unknown, ReturnType<typeof setTimeout>>();
@@ -9,7 +11,7 @@ export class Timers {
     this.cancel(key);
     const timer = setTimeout(() => {
       this.waiting.delete(key);
-      act();
+      unhurried(act);
     }, ms);
     this.waiting.set(key, timer);
   }

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef } from 'react';
+import { useLayoutEffect, useMemo, useRef } from 'react';
 import {
   Easing,
   ReduceMotion,
@@ -40,6 +40,11 @@ export interface Motion {
   react: (reaction: Reaction) => void;
 }
 
+/** A new object for each grab and release, since one render can cover both. */
+export interface Hand {
+  held: boolean;
+}
+
 const FRAME_MS = 16;
 
 // These movements are the answer to a touch, so Reduce Motion leaves them be.
@@ -56,8 +61,8 @@ function restart(time: SharedValue<number>, ms: number): void {
   );
 }
 
-/** Moves a sprite without rendering it again. While `held`, a finger decides where it is. */
-export function useMotion(props: MotionProps, held = false): Motion {
+/** Moves a sprite without rendering it again. While it is held, a finger decides where it is. */
+export function useMotion(props: MotionProps, hand?: Hand): Motion {
   const { at, cue, sway, swayShare = 0 } = props;
   const stage = useStage();
   const lastStage = useRef(stage);
@@ -95,14 +100,14 @@ export function useMotion(props: MotionProps, held = false): Motion {
     return { trip, tripTime, sway, reaction, reactionTime, where, goTo, putAt, react };
   }, [latest, trip, tripTime, sway, reaction, reactionTime]);
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     // After a resize everything is in its place at once, as the backdrop is.
     const move = lastStage.current === stage ? motion.goTo : motion.putAt;
     lastStage.current = stage;
-    if (!held) move({ x: at.x, y: at.y }, swayShare);
-  }, [motion, stage, at.x, at.y, swayShare, held]);
+    if (!hand?.held) move({ x: at.x, y: at.y }, swayShare);
+  }, [motion, stage, at.x, at.y, swayShare, hand]);
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (cue) motion.react(latest.current.reaction ?? 'hop');
   }, [motion, latest, cue]);
 

@@ -3,9 +3,9 @@ import { useEffect, useState, type ReactElement } from 'react';
 import type { ToyId } from '@/rules/catalogue';
 import type { Language } from '@/rules/language';
 import { loadedPack, loadPack } from '@/toykit/languagePack';
+import { Rehearsal } from '@/toykit/Rehearsal';
 import type { Keepsake } from '@/toykit/toy';
 import { ToyStage } from '@/toykit/ToyStage';
-import { warmUp } from '@/toykit/warmUp';
 
 import { toys } from './toys';
 
@@ -16,10 +16,9 @@ export interface ToyPlayerProps {
   keepsake: Keepsake;
 }
 
-/** Does ahead of time what every toy needs, so that the first one opens as fast as the rest. */
-export async function prepareToys(language: Language): Promise<void> {
-  warmUp();
-  await loadPack(language);
+/** Loads what every toy needs. Mount the result, and the first toy opens nearly as fast as the rest. */
+export async function prepareToys(language: Language): Promise<ReactElement> {
+  return <Rehearsal pack={await loadPack(language)} />;
 }
 
 export function ToyPlayer({ toyId, language, ...child }: ToyPlayerProps): ReactElement | null {

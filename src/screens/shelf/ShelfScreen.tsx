@@ -16,7 +16,7 @@ import { roomLayout } from './shelfLayout';
 import { ShelfOwner } from './ShelfOwner';
 import { type ShelfItem, Shelves } from './Shelves';
 import { ToyCard } from './ToyCard';
-import { useWarmUp } from './useWarmUp';
+import { WarmUp } from './WarmUp';
 
 export function ShelfScreen(): ReactElement | null {
   const t = useMenuText();
@@ -24,7 +24,6 @@ export function ShelfScreen(): ReactElement | null {
   const child = useApp(activeChild);
   const unlocked = useApp((state) => state.unlocked);
   const openToy = useApp((state) => state.openToy);
-  useWarmUp(unlocked);
   if (!child) return null;
 
   function itemFor(toyId: ToyId): ShelfItem {
@@ -49,6 +48,7 @@ export function ShelfScreen(): ReactElement | null {
       ) : (
         <EmptyShelf room={room} />
       )}
+      <WarmUp unlocked={unlocked} />
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { nearestPointIn, offset, type Point, type Rect } from '@/touch/geometry';
 import { Piece } from '@/toykit/Piece';
 import { things } from '@/toykit/things';
+import { useTimers } from '@/toykit/timers';
 import { usePlay } from '@/toykit/toy';
 import { colours } from '@/ui/tokens';
 
@@ -22,14 +23,12 @@ interface HatchlingProps {
 /** An egg that hatches when touched, or in its own time, and then follows the hen. */
 export function Hatchling({ slot, hen, field }: HatchlingProps): ReactElement {
   const { voice, sparks } = usePlay();
+  const timers = useTimers();
   const [hatched, setHatched] = useState(false);
   const [across, down] = BESIDE_THE_HEN[slot] ?? BESIDE_THE_HEN[0];
   const at = nearestPointIn({ ...field, height: field.height + 24 }, offset(hen, across, down));
 
-  useEffect(() => {
-    const timer = setTimeout(() => setHatched(true), HATCHES_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  useEffect(() => timers.after(HATCHES_AFTER_MS, () => setHatched(true)), [timers]);
 
   const kind = hatched ? 'chick' : 'egg';
   return (

@@ -8,6 +8,7 @@ import { useLatest } from '@/touch/useLatest';
 import { Piece } from '@/toykit/Piece';
 import { useStage } from '@/toykit/stage';
 import { things } from '@/toykit/things';
+import { useTimers } from '@/toykit/timers';
 import { usePlay } from '@/toykit/toy';
 import { colours } from '@/ui/tokens';
 
@@ -53,6 +54,7 @@ export const SwimmerPiece = memo(function SwimmerPiece(props: SwimmerPieceProps)
   const { swimmer, index, x, y, mood, litSpot, layout, sway, gaze, dispatch } = props;
   const { id, species, weight, weightShows, place, doing, turn } = swimmer;
   const { voice, sparks, pack } = usePlay();
+  const timers = useTimers();
   const [landings, setLandings] = useState(0);
   const seat = { x, y };
   const size = sizeOf(swimmer, layout);
@@ -61,15 +63,15 @@ export const SwimmerPiece = memo(function SwimmerPiece(props: SwimmerPieceProps)
 
   useEffect(() => {
     if (!inTheAir) return undefined;
-    const timer = setTimeout(() => {
+    timers.after(FLIGHT_MS[doing], () => {
       dispatch({ type: 'land', id });
       setLandings((count) => count + 1);
       voice.sound(place === 'water' ? 'splash' : 'drop');
       if (place === 'water')
         sparks.burst(feet.current, { colour: colours.sky, count: 7, size: 11 });
-    }, FLIGHT_MS[doing]);
-    return () => clearTimeout(timer);
-  }, [inTheAir, doing, place, turn, id, dispatch, feet, voice, sparks]);
+    });
+    return () => timers.clear();
+  }, [inTheAir, doing, place, turn, id, dispatch, feet, timers, voice, sparks]);
 
   const isFrog = species === 'frog';
   const name = pack.text(species);

@@ -4,6 +4,5 @@ import { FrogBalance } from './FrogBalance';
 
 export const frogBalance: Toy = {
   View: FrogBalance,
-  sounds: ['croak_1', 'croak_2', 'croak_3', 'drop', 'splash', 'frog_chord', 'plop'],
-  words: ['number_1', 'number_2', 'the_same'],
+  sounds: ['croak_1', 'croak_2', 'croak_3', 'drop', 'splash', 'plop', 'knock', 'click', 'tap'],
 };

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 
 import { sounds } from '@/assets/sounds';
 import { mixer } from '@/audio/mixer';
@@ -8,9 +8,11 @@ import { usePlayLanguage } from '@/screens/usePlayLanguage';
 /** Long enough for the shelf to be drawn, and shorter than a child takes to choose. */
 const WARM_AFTER_MS = 250;
 
-/** Loads whatever the first touch on a tile will need. */
-export function useWarmUp(unlocked: boolean): void {
+/** Readies whatever the first touch on a tile will need. It shows nothing. */
+export function WarmUp({ unlocked }: { unlocked: boolean }): ReactElement | undefined {
   const language = usePlayLanguage();
+  const [rehearsal, setRehearsal] = useState<ReactElement>();
+
   useEffect(() => {
     const timer = setTimeout(() => {
       // What fails here is tried again when a toy is opened.
@@ -18,9 +20,11 @@ export function useWarmUp(unlocked: boolean): void {
         toyChunk
           .warm()
           .then((toys) => toys?.prepareToys(language))
-          .catch(() => undefined);
+          .then(setRehearsal, () => undefined);
       else mixer.warm([sounds.lock_chime]);
     }, WARM_AFTER_MS);
     return () => clearTimeout(timer);
   }, [unlocked, language]);
+
+  return rehearsal;
 }

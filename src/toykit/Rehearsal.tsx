@@ -1,0 +1,53 @@
+import { useEffect, useLayoutEffect, useState, type ReactElement } from 'react';
+
+import { TouchSurface } from '@/touch/TouchSurface';
+import { colours } from '@/ui/tokens';
+
+import { Backdrop } from './Backdrop';
+import type { LanguagePack } from './languagePack';
+import { Piece } from './Piece';
+import { band, oval, type Sheet } from './sheets';
+import { Sprite } from './Sprite';
+import type { Stage } from './stage';
+import { things } from './things';
+import type { Toy } from './toy';
+import { ToyStage } from './ToyStage';
+import { unhurried } from './unhurried';
+
+const HERE = { x: 0, y: 0 };
+const NO_KEEPSAKE = { load: () => Promise.resolve(null), save: () => undefined };
+
+function sheets(stage: Stage): Sheet[] {
+  return [band(stage, 0, colours.grass), oval(HERE, 9, 9, colours.sand)];
+}
+
+function Scene(): ReactElement {
+  return (
+    <>
+      <Backdrop colour={colours.sky} sheets={sheets} />
+      <Piece name="frog" word="frog" art={things.frog} at={HERE} size={9} idle="breathe" cue />
+      <Sprite art={things.frog} from={HERE} at={{ x: 9, y: 9 }} size={9} opacity={1} />
+    </>
+  );
+}
+
+const SILENT_TOY: Toy = { View: Scene, sounds: ['tap'], withoutMusic: true };
+let rehearsed = false;
+
+/** Opens and closes an unseen toy, once. Code is three times slower the first time it runs. */
+export function Rehearsal({ pack }: { pack: LanguagePack }): ReactElement | null {
+  const [open, setOpen] = useState(false);
+
+  useEffect(() => unhurried(() => setOpen(!rehearsed)), []);
+  useLayoutEffect(() => {
+    rehearsed ||= open;
+    setOpen(false);
+  }, [open]);
+
+  if (!open) return null;
+  return (
+    <TouchSurface style={{ display: 'none' }}>
+      <ToyStage toy={SILENT_TOY} ageMonths={0} language="en" pack={pack} keepsake={NO_KEEPSAKE} />
+    </TouchSurface>
+  );
+}
