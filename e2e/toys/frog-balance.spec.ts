@@ -94,6 +94,22 @@ test('a cancelled touch or a resize mid-drag puts the frog back', async ({
   await expect.poll(totals(page)).toEqual(['0', '1']);
 });
 
+test('the beam rocks at every touch, even while it is settling', async ({
+  page,
+  hands,
+  openToy,
+}) => {
+  await openToy('frog-balance');
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  for (let touch = 0; touch < 3; touch += 1) {
+    await hands.tap('piece-beam');
+    await page.clock.runFor(200);
+    expect(await angle(page)()).toBeGreaterThan(1.5);
+    await page.clock.runFor(1300);
+  }
+});
+
 test("a visitor's weight shows once frogs balance it", async ({ page, hands, openToy }) => {
   await openToy('frog-balance', { ageMonths: 50 });
   await hands.drag('piece-visitor-duck', 'spot-left');

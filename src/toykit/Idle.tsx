@@ -1,42 +1,53 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import Animated, { useReducedMotion, type CSSAnimationKeyframes } from 'react-native-reanimated';
+import type { ViewStyle } from 'react-native';
+import Animated, { css, useReducedMotion, type CSSKeyframesRule } from 'react-native-reanimated';
 
 export type IdleKind = keyof typeof LOOPS;
 
 interface Loop {
   ms: number;
-  frames: CSSAnimationKeyframes;
-  origin?: string;
+  frames: CSSKeyframesRule;
+  origin: string;
+}
+
+function loop(
+  ms: number,
+  halfway: Pick<ViewStyle, 'opacity' | 'transform'>,
+  origin = 'center',
+): Loop {
+  return { ms, origin, frames: css.keyframes({ '50%': halfway }) };
 }
 
 const LOOPS = {
-  breathe: { ms: 3400, origin: 'bottom', frames: { '50%': { transform: [{ scaleY: 1.035 }] } } },
-  float: { ms: 3800, frames: { '50%': { transform: [{ translateY: -6 }] } } },
-  drift: { ms: 16000, frames: { '50%': { transform: [{ translateX: 22 }] } } },
-  sway: { ms: 4600, origin: 'bottom', frames: { '50%': { transform: [{ rotate: '4deg' }] } } },
-  twinkle: { ms: 3000, frames: { '50%': { opacity: 0.5, transform: [{ scale: 0.85 }] } } },
-} satisfies Record<string, Loop>;
+  breathe: loop(3400, { transform: [{ scaleY: 1.035 }] }, 'bottom'),
+  float: loop(3800, { transform: [{ translateY: -6 }] }),
+  drift: loop(16000, { transform: [{ translateX: 22 }] }),
+  sway: loop(4600, { transform: [{ rotate: '4deg' }] }, 'bottom'),
+  twinkle: loop(3000, { opacity: 0.5, transform: [{ scale: 0.85 }] }),
+};
 
 interface IdleProps {
   kind: IdleKind;
+  paused?: boolean;
   children: ReactNode;
 }
 
 /** A slow loop that costs the JavaScript thread nothing. Reduce Motion stills it. */
-export function Idle({ kind, children }: IdleProps): ReactElement {
-  const { ms, frames, origin }: Loop = LOOPS[kind];
+export function Idle({ kind, paused, children }: IdleProps): ReactElement {
+  const { ms, frames, origin } = LOOPS[kind];
   const [phase] = useState(Math.random);
   if (useReducedMotion()) return <>{children}</>;
 
   return (
     <Animated.View
       style={{
-        transformOrigin: origin ?? 'center',
+        transformOrigin: origin,
         animationName: frames,
         animationDuration: ms,
         animationDelay: -Math.round(phase * ms),
         animationIterationCount: 'infinite',
         animationTimingFunction: 'ease-in-out',
+        animationPlayState: paused ? 'paused' : 'running',
       }}
     >
       {children}

@@ -8,6 +8,7 @@ import Animated, {
 
 import { rectAround, type Point } from '@/touch/geometry';
 import { placedAt } from '@/touch/placement';
+import { useTimers } from '@/toykit/timers';
 import { colours } from '@/ui/tokens';
 
 // In the drawing's units: a frog is 100 wide.
@@ -30,15 +31,13 @@ const BLINK_MS = 140;
 
 function useBlinking(): boolean {
   const [blinking, setBlinking] = useState(false);
+  const timers = useTimers();
   const calm = useReducedMotion();
   useEffect(() => {
     if (calm) return undefined;
-    const timer = setTimeout(
-      () => setBlinking(!blinking),
-      blinking ? BLINK_MS : 3000 + Math.random() * 6000,
-    );
-    return () => clearTimeout(timer);
-  }, [blinking, calm]);
+    timers.after(blinking ? BLINK_MS : 3000 + Math.random() * 6000, () => setBlinking(!blinking));
+    return () => timers.clear();
+  }, [blinking, calm, timers]);
   return blinking;
 }
 
@@ -59,7 +58,7 @@ export function Eyes({ scale, skin, closed, x, y, gaze }: EyesProps): ReactEleme
   });
 
   const disc = (across: number, down: number, size: number, colour: string): ViewStyle[] => [
-    placedAt(rectAround({ x: across * scale, y: down * scale }, size * scale)),
+    ...placedAt(rectAround({ x: across * scale, y: down * scale }, size * scale)),
     { borderRadius: size * scale, backgroundColor: colour },
   ];
   const lash = { width: 13 * scale, height: 8 * scale, borderBottomWidth: 2.4 * scale };

@@ -51,7 +51,7 @@ export function FrogBalance(): ReactElement {
   const [night, setNight] = useState(false);
   const layout = useMemo(() => layOut(stage, cast), [stage, cast]);
   const sheets = useCallback((cut: Stage) => banksAndLeaves(cut, layout, cast), [layout, cast]);
-  const beam = useBeam(difference(pond), layout.arm);
+  const { beam, rocking } = useBeam(difference(pond), layout.arm);
   const gaze = useGaze();
   const commentary = useCommentary(pond);
 
@@ -73,6 +73,7 @@ export function FrogBalance(): ReactElement {
           mood={moodOf(swimmer)}
           litSpot={commentary.counted?.id === swimmer.id ? commentary.counted.spot : undefined}
           sway={beam.sway}
+          rocked={rocking && swimmer.place !== 'water'}
           {...{ swimmer, index, layout, gaze, dispatch }}
         />
       ))}

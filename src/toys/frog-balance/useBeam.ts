@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import {
   useDerivedValue,
   useSharedValue,
@@ -7,12 +7,15 @@ import {
 } from 'react-native-reanimated';
 
 import type { Point } from '@/touch/geometry';
+import { useTimers } from '@/toykit/timers';
+import { unhurried } from '@/toykit/unhurried';
 
 import { restingAngle, swayAt } from './tilt';
 
 const SPRING = { mass: 1, stiffness: 42, damping: 4.6, energyThreshold: 1e-5 };
 /** Degrees a second. */
 const LANDING_KICK = 26;
+const SETTLES_IN_MS = 3000;
 
 export interface Beam {
   angle: SharedValue<number>;
@@ -22,26 +25,33 @@ export interface Beam {
 }
 
 /** The beam as a damped spring, which dips toward each change in weight. */
-export function useBeam(difference: number, arm: number): Beam {
+export function useBeam(difference: number, arm: number): { beam: Beam; rocking: boolean } {
+  const timers = useTimers();
+  const [rocking, setRocking] = useState(false);
   const angle = useSharedValue(0);
   const sway = useDerivedValue(() => swayAt(angle.get(), arm));
   const resting = useRef(difference);
 
   const beam = useMemo(() => {
-    const nudge = (direction: number): void => {
-      const rest = restingAngle(resting.current);
-      // A spring that starts at its goal does not move, however it is pushed.
-      if (angle.get() === rest) angle.set(rest + direction * 0.5);
-      angle.set(withSpring(rest, { ...SPRING, velocity: direction * LANDING_KICK }));
+    const push = (direction: number): void => {
+      const velocity = direction * LANDING_KICK;
+      angle.set(withSpring(restingAngle(resting.current), { ...SPRING, velocity }));
+      unhurried(() => setRocking(true));
+      timers.after(SETTLES_IN_MS, () => setRocking(false), 'rocking');
     };
-    return { angle, sway, nudge };
-  }, [angle, sway]);
+    const nudge = (direction: number): void => {
+      // A spring ignores a push while it is at its goal, or already heading there.
+      angle.set(angle.get() + direction * 0.5);
+      push(direction);
+    };
+    return { angle, sway, push, nudge };
+  }, [angle, sway, timers]);
 
   useEffect(() => {
     const change = difference - resting.current;
     resting.current = difference;
-    if (change !== 0) beam.nudge(Math.sign(change));
+    if (change !== 0) beam.push(Math.sign(change));
   }, [beam, difference]);
 
-  return beam;
+  return { beam, rocking };
 }
