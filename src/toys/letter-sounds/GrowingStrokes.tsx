@@ -6,12 +6,13 @@ import { colours } from '@/ui/tokens';
 import { Layer, Lines } from './Lines';
 import type { Glyph } from './strokes/glyph';
 
-const PICTURE_ALONE_MS = 900;
+export const PICTURE_ALONE_MS = 900;
 const FRAMES = 36;
 const FRAME_MS = 33;
+export const GROWING_MS = FRAMES * FRAME_MS;
 const LINGER_MS = 450;
 /** How long a picture takes to turn into its character. */
-export const TURNING_MS = PICTURE_ALONE_MS + FRAMES * FRAME_MS + LINGER_MS;
+export const TURNING_MS = PICTURE_ALONE_MS + GROWING_MS + LINGER_MS;
 
 /** A character's strokes growing out of its picture, in school order. */
 export function GrowingStrokes({ glyph }: { glyph: Glyph }): ReactElement {

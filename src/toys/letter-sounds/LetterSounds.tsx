@@ -9,6 +9,7 @@ import { band, type Sheet } from '@/toykit/sheets';
 import { Scenery } from '@/toykit/Sprite';
 import { useStage, type Stage } from '@/toykit/stage';
 import { usePlay } from '@/toykit/toy';
+import { unhurried } from '@/toykit/unhurried';
 import { colours } from '@/ui/tokens';
 
 import { Board } from './Board';
@@ -43,10 +44,11 @@ export function LetterSounds(): ReactElement | null {
   }, [cards, voice]);
   if (!card) return null;
 
-  const lay = (next: Card, place: Point): void => {
-    setLaying((last) => ({ card: next, from: place, turn: last.turn + 1 }));
-    setCheers(0);
-  };
+  const lay = (next: Card, place: Point): void =>
+    unhurried(() => {
+      setLaying((last) => ({ card: next, from: place, turn: last.turn + 1 }));
+      setCheers(0);
+    });
 
   return (
     <>

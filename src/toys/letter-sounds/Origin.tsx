@@ -1,10 +1,12 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 
 import { centreOf, offset, type Point } from '@/touch/geometry';
 import { Scenery, Sprite } from '@/toykit/Sprite';
 import { things, type Thing } from '@/toykit/things';
+import { useTimers } from '@/toykit/timers';
 import { Writing } from '@/toykit/Writing';
 
+import { GROWING_MS, PICTURE_ALONE_MS } from './GrowingStrokes';
 import type { Layout } from './layout';
 
 const LARGE = 250;
@@ -22,7 +24,7 @@ interface OriginProps {
   cue: number;
 }
 
-/** The picture that a character came from. It fills the card, then steps down beside the pinyin. */
+/** The picture that a character came from. It melts into the strokes, then returns by the pinyin. */
 export function Origin({
   picture,
   pinyin,
@@ -33,6 +35,11 @@ export function Origin({
 }: OriginProps): ReactElement {
   const { board, scale } = layout;
   const foot = offset(centreOf(board), 0, FOOT * scale);
+  const timers = useTimers();
+  const [shown, setShown] = useState(false);
+  useEffect(() => timers.after(PICTURE_ALONE_MS, () => setShown(true)), [timers]);
+  const isMelting = isLarge && shown;
+
   return (
     <>
       <Sprite
@@ -44,7 +51,8 @@ export function Origin({
         reaction="wiggle"
         cue={cue}
         travelMs={600}
-        easeMs={500}
+        opacity={isMelting ? 0.08 : 1}
+        easeMs={isMelting ? GROWING_MS : 500}
         layer={3}
       />
       <Scenery at={foot} size={120} height={32} layer={3} testID="pinyin">
