@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
-import { AppState, BackHandler } from 'react-native';
+import { AppState, BackHandler, StyleSheet } from 'react-native';
 
 import { redirectSystemPath } from '@/app/+native-intent';
 import { useApp } from '@/state/store';
@@ -27,7 +27,7 @@ async function press(...ids) {
 
 /** A finger on a child's control, sent to the surface as a phone sends it. */
 async function touch(id, ms = 50) {
-  const { left = 0, top = 0 } = Object.assign({}, ...[screen.getByTestId(id).props.style].flat());
+  const { left = 0, top = 0 } = StyleSheet.flatten(screen.getByTestId(id).props.style) ?? {};
   const finger = { identifier: 0, pageX: left + 30, pageY: top + 30 };
   const send = (handler, touches) =>
     act(() =>

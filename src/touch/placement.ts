@@ -1,16 +1,12 @@
-import type { ViewStyle } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 
 import type { Rect } from './geometry';
 
 /** The style that puts a view at a rectangle, with its content centred. */
-export function placedAt({ x, y, width, height }: Rect): ViewStyle {
-  return {
-    position: 'absolute',
-    left: x,
-    top: y,
-    width,
-    height,
-    alignItems: 'center',
-    justifyContent: 'center',
-  };
+export function placedAt({ x, y, width, height }: Rect): ViewStyle[] {
+  return [styles.placed, { left: x, top: y, width, height }];
 }
+
+const styles = StyleSheet.create({
+  placed: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
+});

@@ -26,6 +26,11 @@ interface MovingProps extends Look {
   onActivate?: () => void;
 }
 
+function rounded(points: number): number {
+  'worklet';
+  return Math.round(points * 100) / 100;
+}
+
 /** The view that follows a motion. Its props are plain values, so a toy's render skips it. */
 export const Moving = memo(function Moving(props: MovingProps): ReactElement {
   const {
@@ -48,7 +53,11 @@ export const Moving = memo(function Moving(props: MovingProps): ReactElement {
 
   const moved = useAnimatedStyle(() => {
     const { x, y } = pointAlong(trip.get(), tripTime.get(), sway?.get());
-    const { rise, turn, widen, heighten } = flourishAt(reaction.get(), reactionTime.get());
+    const time = reactionTime.get();
+    // Most frames only carry it along, and a short transform is half the work.
+    if (time === 1 && scale === 1)
+      return { transform: [{ translateX: rounded(x * unit) }, { translateY: rounded(y * unit) }] };
+    const { rise, turn, widen, heighten } = flourishAt(reaction.get(), time);
     return {
       transform: [
         { translateX: x * unit },
