@@ -31,7 +31,7 @@ function Scene(): ReactElement {
   );
 }
 
-const SILENT_TOY: Toy = { View: Scene, sounds: ['tap'], withoutMusic: true };
+const SILENT_TOY: Toy = { View: Scene, sounds: [], withoutMusic: true };
 let rehearsed = false;
 
 /** Opens and closes an unseen toy, once. Code is three times slower the first time it runs. */

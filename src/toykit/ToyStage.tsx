@@ -33,10 +33,14 @@ function BareGround(): null {
 
 function useToyAudio({ toy, voice, sparks }: Play): void {
   useEffect(() => {
-    voice.warm(toy.words ?? []);
-    mixer.warm(toy.sounds.map((name) => sounds[name]));
-    if (!toy.withoutMusic) mixer.playMusic(music.room);
+    // Making a dozen players can wait until the toy has been drawn.
+    const timer = setTimeout(() => {
+      voice.warm(toy.words ?? []);
+      mixer.warm(toy.sounds.map((name) => sounds[name]));
+      if (!toy.withoutMusic) mixer.playMusic(music.room);
+    });
     return () => {
+      clearTimeout(timer);
       voice.close();
       sparks.close();
     };

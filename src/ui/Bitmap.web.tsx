@@ -1,4 +1,3 @@
-import { Asset } from 'expo-asset';
 import type { ReactElement } from 'react';
 
 import type { BitmapProps } from './Bitmap';
@@ -12,5 +11,7 @@ export function Bitmap({ source, width, height, fit }: BitmapProps): ReactElemen
     pointerEvents: 'none',
     flexShrink: 0,
   } as const;
-  return <img src={Asset.fromModule(source).uri} alt="" draggable={false} style={style} />;
+  // In a browser a bundled picture is its address and size, not a number.
+  const { uri } = source as unknown as { uri: string };
+  return <img src={uri} alt="" draggable={false} style={style} />;
 }

@@ -15,13 +15,13 @@ export function WarmUp({ unlocked }: { unlocked: boolean }): ReactElement | unde
 
   useEffect(() => {
     const timer = setTimeout(() => {
+      mixer.warm([unlocked ? sounds.tap : sounds.lock_chime]);
       // What fails here is tried again when a toy is opened.
       if (unlocked)
         toyChunk
           .warm()
           .then((toys) => toys?.prepareToys(language))
           .then(setRehearsal, () => undefined);
-      else mixer.warm([sounds.lock_chime]);
     }, WARM_AFTER_MS);
     return () => clearTimeout(timer);
   }, [unlocked, language]);

@@ -4,6 +4,17 @@ import { Bedtime } from './Bedtime';
 
 export const bedtime: Toy = {
   View: Bedtime,
-  sounds: ['giggle', 'pick', 'swish', 'click', 'lullaby', 'paper', 'owl', 'tap'],
+  sounds: [
+    'giggle',
+    'pick',
+    'swish',
+    'click',
+    'lullaby',
+    'paper',
+    'owl',
+    'boing',
+    'sparkle',
+    'tap',
+  ],
   withoutMusic: true,
 };

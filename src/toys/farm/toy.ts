@@ -4,6 +4,6 @@ import { Farm } from './Farm';
 
 export const farm: Toy = {
   View: Farm,
-  sounds: ['cow', 'pig', 'sheep', 'horse', 'hen', 'duck', 'dog', 'engine', 'tap'],
+  sounds: ['cow', 'pig', 'sheep', 'horse', 'hen', 'duck', 'dog', 'engine', 'sparkle', 'tap'],
   answersSlaps: true,
 };

@@ -4,5 +4,5 @@ import { Recipes } from './Recipes';
 
 export const recipes: Toy = {
   View: Recipes,
-  sounds: ['pick', 'plop', 'paper', 'stir', 'door', 'ding', 'munch', 'giggle', 'tap'],
+  sounds: ['pick', 'plop', 'paper', 'stir', 'door', 'ding', 'munch', 'giggle', 'knock', 'tap'],
 };

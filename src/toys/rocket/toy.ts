@@ -4,6 +4,6 @@ import { Rocket } from './Rocket';
 
 export const rocket: Toy = {
   View: Rocket,
-  sounds: ['click', 'pick', 'launch', 'dog', 'sparkle', 'swish', 'tap'],
+  sounds: ['click', 'pick', 'launch', 'dog', 'bird', 'sparkle', 'swish', 'tap'],
   words: ['number_3', 'number_2', 'number_1'],
 };

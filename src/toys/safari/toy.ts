@@ -4,6 +4,17 @@ import { Safari } from './Safari';
 
 export const safari: Toy = {
   View: Safari,
-  sounds: ['lion', 'elephant', 'zebra', 'hippo', 'monkey', 'munch', 'splash', 'slurp', 'spray'],
+  sounds: [
+    'lion',
+    'elephant',
+    'zebra',
+    'hippo',
+    'monkey',
+    'munch',
+    'splash',
+    'slurp',
+    'spray',
+    'sparkle',
+  ],
   answersSlaps: true,
 };

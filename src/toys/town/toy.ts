@@ -4,5 +4,5 @@ import { Town } from './Town';
 
 export const town: Toy = {
   View: Town,
-  sounds: ['horn', 'engine', 'siren', 'door', 'pick', 'bike_bell', 'tap'],
+  sounds: ['horn', 'engine', 'siren', 'door', 'pick', 'bike_bell', 'sparkle', 'giggle', 'tap'],
 };
