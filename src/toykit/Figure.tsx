@@ -16,7 +16,7 @@ export interface Look {
   /** Defaults to the art's proportions, or a square. */
   height?: number;
   idle?: IdleKind;
-  /** A browser pays for each loop on every frame, so pause one that a larger movement hides. */
+  /** A browser pays for each loop on every frame, so stop one that a larger movement hides. */
   idlePaused?: boolean;
   flipped?: boolean;
   /** In degrees. Give `turn`, `scale` or `opacity` from the first render, and changes are eased. */

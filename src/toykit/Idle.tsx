@@ -26,6 +26,10 @@ const LOOPS = {
   twinkle: loop(3000, { opacity: 0.5, transform: [{ scale: 0.85 }] }),
 };
 
+const STILL = loop(1, { opacity: 1 });
+/** Loops start from rest at different moments, so that neighbours are out of step. */
+const LATEST_START_MS = 2500;
+
 interface IdleProps {
   kind: IdleKind;
   paused?: boolean;
@@ -34,7 +38,7 @@ interface IdleProps {
 
 /** A slow loop that costs the JavaScript thread nothing. Reduce Motion stills it. */
 export function Idle({ kind, paused, children }: IdleProps): ReactElement {
-  const { ms, frames, origin } = LOOPS[kind];
+  const { ms, frames, origin } = paused ? STILL : LOOPS[kind];
   const [phase] = useState(Math.random);
   if (useReducedMotion()) return <>{children}</>;
 
@@ -44,10 +48,9 @@ export function Idle({ kind, paused, children }: IdleProps): ReactElement {
         transformOrigin: origin,
         animationName: frames,
         animationDuration: ms,
-        animationDelay: -Math.round(phase * ms),
-        animationIterationCount: 'infinite',
+        animationDelay: paused ? 0 : Math.round(phase * LATEST_START_MS),
+        animationIterationCount: paused ? 1 : 'infinite',
         animationTimingFunction: 'ease-in-out',
-        animationPlayState: paused ? 'paused' : 'running',
       }}
     >
       {children}

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { memo, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -41,9 +41,38 @@ function useBlinking(): boolean {
   return blinking;
 }
 
+function disc(scale: number, centre: Point, size: number, colour: string): ViewStyle[] {
+  return [
+    ...placedAt(rectAround({ x: centre.x * scale, y: centre.y * scale }, size * scale)),
+    { borderRadius: size * scale, backgroundColor: colour },
+  ];
+}
+
+const Discs = memo(function Discs({ scale }: { scale: number }): ReactElement[] {
+  return EYES.map((x) => (
+    <View key={x} style={disc(scale, { x, y: EYE_LEVEL }, 10.4, colours.ink)}>
+      <View style={disc(scale, { x: 7, y: 3.2 }, 3.2, colours.card)} />
+    </View>
+  ));
+});
+
+const Lids = memo(function Lids(props: Pick<EyesProps, 'scale' | 'skin' | 'closed'>): ReactNode {
+  const { scale, skin, closed } = props;
+  const lash = { width: 13 * scale, height: 8 * scale, borderBottomWidth: 2.4 * scale };
+  if (!useBlinking() && !closed) return null;
+  return (
+    <View testID={closed ? 'closed-eyes' : undefined} style={StyleSheet.absoluteFill}>
+      {EYES.map((x) => (
+        <View key={x} style={disc(scale, { x, y: EYE_LEVEL + 0.6 }, 23, skin)}>
+          <View style={[styles.lash, lash]} />
+        </View>
+      ))}
+    </View>
+  );
+});
+
 /** Pupils that follow the finger, and lids that blink or stay shut. */
 export function Eyes({ scale, skin, closed, x, y, gaze }: EyesProps): ReactElement {
-  const blinking = useBlinking();
   const roam = PUPIL_ROAM * scale;
 
   const looking = useAnimatedStyle(() => {
@@ -57,30 +86,13 @@ export function Eyes({ scale, skin, closed, x, y, gaze }: EyesProps): ReactEleme
     };
   });
 
-  const disc = (across: number, down: number, size: number, colour: string): ViewStyle[] => [
-    ...placedAt(rectAround({ x: across * scale, y: down * scale }, size * scale)),
-    { borderRadius: size * scale, backgroundColor: colour },
-  ];
-  const lash = { width: 13 * scale, height: 8 * scale, borderBottomWidth: 2.4 * scale };
   const face = { width: 100 * scale, height: 36 * scale };
   return (
     <>
       <Animated.View testID="pupils" style={[styles.face, face, looking]}>
-        {EYES.map((eye) => (
-          <View key={eye} style={disc(eye, EYE_LEVEL, 10.4, colours.ink)}>
-            <View style={disc(7, 3.2, 3.2, colours.card)} />
-          </View>
-        ))}
+        <Discs scale={scale} />
       </Animated.View>
-      {(closed || blinking) && (
-        <View testID={closed ? 'closed-eyes' : undefined} style={[styles.face, face]}>
-          {EYES.map((eye) => (
-            <View key={eye} style={disc(eye, EYE_LEVEL + 0.6, 23, skin)}>
-              <View style={[styles.lash, lash]} />
-            </View>
-          ))}
-        </View>
-      )}
+      <Lids {...{ scale, skin, closed }} />
     </>
   );
 }

@@ -1,19 +1,19 @@
-import { Fragment, memo, useState, type ReactElement } from 'react';
+import { memo, useCallback, useState, type ReactElement } from 'react';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { frogBalanceArt } from '@/assets/art/frog_balance';
 import { offset, rectAround, type Point } from '@/touch/geometry';
 import { placedAt } from '@/touch/placement';
+import { useLatest } from '@/touch/useLatest';
 import { OWN_LAYER } from '@/toykit/ownLayer';
 import { Piece } from '@/toykit/Piece';
-import { Spot } from '@/toykit/Spot';
-import { Scenery, Sprite, stackingOf } from '@/toykit/Sprite';
+import { Scenery, stackingOf } from '@/toykit/Sprite';
 import { useStage } from '@/toykit/stage';
 import { usePlay } from '@/toykit/toy';
-import { Writing } from '@/toykit/Writing';
 import { Picture } from '@/ui/Picture';
 
-import { beamEnd, padCentre, SWAY_SHARE, type PondLayout } from './layout';
+import { padCentre, type PondLayout } from './layout';
+import { Pad } from './Pad';
 import { difference, shownTotal, SIDES, type Pond, type Side } from './pond';
 import { restingAngle, swayAt } from './tilt';
 import type { Beam } from './useBeam';
@@ -51,9 +51,10 @@ export function Scales({ pond, layout, beam, gaze, commentary }: ScalesProps): R
   const { pack, sparks, voice } = usePlay();
   // A new object each time a pad is called the heavier, so that it swells each time.
   const [heavier, setHeavier] = useState<{ side: Side } | null>(null);
-  const { pivot, arm, padWidth } = layout;
+  const { pivot, arm } = layout;
+  const count = useLatest(commentary.count);
+  const onCount = useCallback((side: Side) => count.current(side), [count]);
   const lean = difference(pond);
-  const padHeight = (padWidth * 78) / 180;
   const verdict = lean === 0 ? 'the_same' : 'heavier_side';
 
   const compare = (finger: Point): void => {
@@ -82,41 +83,15 @@ export function Scales({ pond, layout, beam, gaze, commentary }: ScalesProps): R
         reaction="swell"
         onTouch={compare}
       />
-      {SIDES.map((side) => {
-        const total = shownTotal(pond, side);
-        const riding = { sway: beam.sway, swayShare: SWAY_SHARE[side] };
-        const called = heavier?.side === side && heavier;
-        return (
-          <Fragment key={side}>
-            <Spot name={side} box={rectAround(padCentre(layout, side), padWidth - 16, 100)} />
-            <Sprite
-              art={frogBalanceArt.pad}
-              at={offset(padCentre(layout, side), 0, padHeight * 0.2)}
-              size={padWidth - 12}
-              layer={-1}
-              reaction="swell"
-              cue={called}
-              {...riding}
-            />
-            <Piece
-              name={`total-${side}`}
-              label={total === null ? '?' : pack.text(`number_${total}`)}
-              sound="click"
-              art={frogBalanceArt.tag}
-              at={offset(beamEnd(layout, side), 0, 42)}
-              size={64}
-              reaction="swell"
-              cue={called || (total ?? -1)}
-              onTouch={() => commentary.count(side)}
-              {...riding}
-            >
-              <Writing testID={`total-${side}`} size={30} script="latin">
-                {total ?? '?'}
-              </Writing>
-            </Piece>
-          </Fragment>
-        );
-      })}
+      {SIDES.map((side) => (
+        <Pad
+          key={side}
+          total={shownTotal(pond, side)}
+          called={heavier?.side === side && heavier}
+          sway={beam.sway}
+          {...{ side, layout, onCount }}
+        />
+      ))}
     </>
   );
 }

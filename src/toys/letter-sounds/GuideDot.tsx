@@ -10,6 +10,7 @@ import Animated, {
 import { lettersArt } from '@/assets/art/letters';
 import { clamp, rectAround } from '@/touch/geometry';
 import { placedAt } from '@/touch/placement';
+import { OWN_LAYER } from '@/toykit/ownLayer';
 import { Picture } from '@/ui/Picture';
 
 import type { Pose } from './route';
@@ -61,7 +62,10 @@ export function GuideDot({ tracer, zoom }: GuideDotProps): ReactElement {
 
   const size = clamp(tracer.glyph.pen * 1.15, 38, 50) * zoom;
   return (
-    <Animated.View testID="guide-dot" style={[placedAt(rectAround({ x: 0, y: 0 }, size)), moved]}>
+    <Animated.View
+      testID="guide-dot"
+      style={[placedAt(rectAround({ x: 0, y: 0 }, size)), OWN_LAYER, moved]}
+    >
       <Picture art={lettersArt.dot} width={size} />
     </Animated.View>
   );

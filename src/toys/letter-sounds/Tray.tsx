@@ -8,6 +8,7 @@ import { useMenuText } from '@/i18n/menus/useMenuText';
 import { clamp, inset, type Point, type Rect } from '@/touch/geometry';
 import { placedAt } from '@/touch/placement';
 import { useLatest } from '@/touch/useLatest';
+import { OWN_LAYER } from '@/toykit/ownLayer';
 import { Piece } from '@/toykit/Piece';
 import { useStage } from '@/toykit/stage';
 import { useStageTarget } from '@/toykit/useStageTarget';
@@ -77,7 +78,7 @@ export function Tray({ box, cards, chosen, onTouch, onChoose }: TrayProps): Reac
   return (
     <>
       <View style={placedAt(row)}>
-        <Animated.View style={[placedAt({ ...row, x: 0, y: 0 }), slid]}>
+        <Animated.View style={[placedAt({ ...row, x: 0, y: 0 }), OWN_LAYER, slid]}>
           {slots.map((slot) => (
             <TrayCard
               key={slot}

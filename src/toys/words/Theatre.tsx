@@ -12,6 +12,7 @@ import Animated, {
 import { wordsArt } from '@/assets/art/words';
 import { placedAt } from '@/touch/placement';
 import { Figure } from '@/toykit/Figure';
+import { OWN_LAYER } from '@/toykit/ownLayer';
 import { flourishAt } from '@/toykit/reaction';
 import { useStage } from '@/toykit/stage';
 import { things, type Thing } from '@/toykit/things';
@@ -65,7 +66,7 @@ function Actor({ word, shows, nudges, zoom }: ActorProps): ReactElement {
   });
 
   return (
-    <Animated.View testID="actor" style={[styles.corner, posed]}>
+    <Animated.View testID="actor" style={[styles.corner, OWN_LAYER, posed]}>
       <Figure
         art={things[word as Thing]}
         size={(ACTOR.width * zoom) / unit}
