@@ -8,6 +8,8 @@ const shared = {
 };
 
 module.exports = {
+  // Jest's own choice leaves one of two cores idle.
+  maxWorkers: 2,
   projects: [
     { ...shared, preset: 'jest-expo/ios', testMatch: ['**/*.test.ts?(x)'] },
     // Tests that render run as each phone.
