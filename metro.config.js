@@ -17,11 +17,4 @@ config.transformer.getTransformOptions = async () => ({
   },
 });
 
-config.resolver.resolveRequest = (context, name, platform) => {
-  const found = context.resolveRequest(context, name, platform);
-  return /react-native-web.dist.index\.js$/.test(found.filePath)
-    ? { ...found, filePath: require.resolve('./plugins/lazyReactNativeWeb') }
-    : found;
-};
-
 module.exports = config;
