@@ -25,10 +25,11 @@ WHISPERS_OWN_BANS = -1
 
 @cache
 def _load() -> tuple[ctranslate2.models.Whisper, Tokenizer]:
-    folder = CACHE / "whisper"
+    folder = CACHE / "whisper_float32"
     if not folder.exists():
         whisper_model.convert(folder)
-    model = ctranslate2.models.Whisper(str(folder), compute_type="int8", intra_threads=1)
+    # In 8 bits, one processor hears one word in twenty differently from another.
+    model = ctranslate2.models.Whisper(str(folder), compute_type="float32", intra_threads=1)
     return model, whisper_model.tokenizer()
 
 
@@ -71,7 +72,7 @@ def _transcribe(mp3: bytes, language: str, window: int) -> str:
 
 
 def hear(mp3: bytes, language: str, window: int = SHORT_WINDOW) -> str:
-    saved = CACHE / "heard" / f"{language}_{window}_{hashlib.sha256(mp3).hexdigest()}"
+    saved = CACHE / "transcripts" / f"{language}_{window}_{hashlib.sha256(mp3).hexdigest()}"
     if not saved.exists():
         saved.parent.mkdir(parents=True, exist_ok=True)
         saved.write_text(_transcribe(mp3, language, window), "utf-8")

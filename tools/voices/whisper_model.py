@@ -1,4 +1,4 @@
-"""Converts openai/whisper-small to 8-bit CTranslate2, without needing PyTorch."""
+"""Converts openai/whisper-small to CTranslate2, without needing PyTorch."""
 
 import json
 from pathlib import Path
@@ -60,6 +60,6 @@ def convert(folder: Path) -> None:
     tokens = tokenizer()
     spec.register_vocabulary([tokens.id_to_token(index) for index in range(len(embeddings))])
     spec.validate()
-    spec.optimize(quantization="int8")
+    spec.optimize(quantization="float32")
     folder.mkdir(parents=True)
     spec.save(str(folder))
