@@ -15,3 +15,16 @@ test('sand goes where the finger goes, and the bones join up', async ({
   await hands.tap('piece-bucket');
   await expect(page.getByTestId('heap')).toHaveCount(48);
 });
+
+test('a tip pokes out over each bone, and brushing there digs the bone up', async ({
+  page,
+  hands,
+  openToy,
+}) => {
+  await openToy('fossil-dig', { ageMonths: 40 });
+  await expect(page.getByTestId(/^tip-/)).toHaveCount(5);
+  const tip = await hands.pointOf('tip-skull');
+  await hands.drag({ ...tip, x: tip.x - 40 }, { ...tip, x: tip.x + 40 });
+  await expect(page.getByTestId('piece-skull')).toBeVisible();
+  await expect(page.getByTestId(/^tip-/)).toHaveCount(4);
+});

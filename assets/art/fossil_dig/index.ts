@@ -1,6 +1,7 @@
 // Made by `npm run art`.
 import type { Art } from '@/ui/Picture';
 export type FossilDigArtName =
+  | 'bone_tip'
   | 'bucket'
   | 'footprint'
   | 'leg'
@@ -10,6 +11,7 @@ export type FossilDigArtName =
   | 'skull'
   | 'tail'
 export const fossilDigArt: Record<FossilDigArtName, Art> = {
+  bone_tip: { source: require('./bone_tip.webp'), width: 64, height: 60 },
   bucket: { source: require('./bucket.webp'), width: 90, height: 96 },
   footprint: { source: require('./footprint.webp'), width: 80, height: 80 },
   leg: { source: require('./leg.webp'), width: 64, height: 90 },

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 
-import { clamp, type Point } from '@/touch/geometry';
+import { clamp, offset, type Point } from '@/touch/geometry';
 import { Backdrop } from '@/toykit/Backdrop';
 import { Figure } from '@/toykit/Figure';
 import { Ground } from '@/toykit/Ground';
@@ -21,6 +21,7 @@ const FIRST_PLACES: Fractions[] = [
   [0.2, 0.58],
   [0.8, 0.62],
 ];
+const GRASS = 0.84;
 const MOST_BUBBLES = 10;
 const MOST_LANDED = 3;
 const REFILL_MS = 900;
@@ -43,7 +44,7 @@ function meadow(stage: Stage): Sheet[] {
   return [
     band(stage, stage.height * 0.5, colours.sky, { height: 22, length: 300 }),
     band(stage, stage.height * 0.76, colours.mint, { height: 14, phase: 0.4 }),
-    band(stage, stage.height * 0.84, colours.grass, { height: 8 }),
+    band(stage, stage.height * GRASS, colours.grass, { height: 8 }),
   ];
 }
 
@@ -90,8 +91,14 @@ export function Bubbles(): ReactElement {
     <>
       <Backdrop colour={colours.water} sheets={meadow} />
       <Scenery art={things.cloud} at={stage.at(0.78, 0.36)} size={110} idle="drift" layer={-2} />
-      <Scenery art={things.tree} at={stage.at(0.12, 0.72)} size={120} layer={-2} />
-      <Scenery art={things.flower} at={stage.at(0.92, 0.79)} size={60} idle="sway" layer={-2} />
+      <Scenery art={things.tree} at={offset(stage.at(0.12, GRASS), 0, -36)} size={120} layer={-2} />
+      <Scenery
+        art={things.flower}
+        at={offset(stage.at(0.92, GRASS), 0, -10)}
+        size={60}
+        idle="sway"
+        layer={-2}
+      />
       <Ground
         name="air"
         label={pack.text('bubble')}

@@ -15,7 +15,16 @@ import { useTimers } from '@/toykit/timers';
 import { usePlay } from '@/toykit/toy';
 import { colours } from '@/ui/tokens';
 
-import { ALL_HEAPS, BONES, brushed, buriedAt, heapAt, heapSize, isUncovered } from './dig';
+import {
+  ALL_HEAPS,
+  BONES,
+  brushed,
+  buriedAt,
+  heapAt,
+  heapSize,
+  isUntouched,
+  isUncovered,
+} from './dig';
 
 const JOINS_AFTER_MS = 1100;
 const WIDE_SWEEP = 76;
@@ -54,7 +63,12 @@ export function FossilDig(): ReactElement {
   const tool = (index: number): Point => cellIn(tools, index, 4, stage.pick(4, 2));
   const bones = BONES.map((bone, index) => {
     const at = buriedAt(pit, index, burials);
-    return { ...bone, at, found: isUncovered(heaps, pit, at) };
+    return {
+      ...bone,
+      at,
+      found: isUncovered(heaps, pit, at),
+      untouched: isUntouched(heaps, pit, at),
+    };
   });
   const found = bones.filter((bone) => bone.found).length;
 
@@ -128,6 +142,19 @@ export function FossilDig(): ReactElement {
           layer={-1}
         />
       ))}
+      {bones.map(
+        ({ name, at, untouched }, index) =>
+          untouched && (
+            <Scenery
+              key={name}
+              testID={`tip-${name}`}
+              art={fossilDigArt.bone_tip}
+              at={at}
+              size={56}
+              flipped={index % 2 === 1}
+            />
+          ),
+      )}
       <Piece
         name="footprint"
         word="footprint"

@@ -43,6 +43,22 @@ function playroom(stage: Stage): Sheet[] {
   ];
 }
 
+/** It hangs from wall to wall, in as many swags as fit. */
+function Bunting({ y }: { y: number }): ReactElement[] {
+  const { bleed } = useStage();
+  const swags = Math.round(bleed.width / shapesArt.bunting.width);
+  const size = bleed.width / swags;
+  return Array.from({ length: swags }, (_, swag) => (
+    <Scenery
+      key={swag}
+      art={shapesArt.bunting}
+      at={{ x: bleed.x + (swag + 0.5) * size, y }}
+      size={size}
+      layer={-2}
+    />
+  ));
+}
+
 export function Shapes(): ReactElement {
   const stage = useStage();
   const { voice, sparks } = usePlay();
@@ -83,12 +99,7 @@ export function Shapes(): ReactElement {
   return (
     <>
       <Backdrop colour={colours.sky} sheets={playroom} />
-      <Scenery
-        art={shapesArt.bunting}
-        at={stage.pick({ x: stage.width / 2, y: box.y / 2 - 22 }, { x: stage.width - 190, y: 112 })}
-        size={360}
-        layer={-2}
-      />
+      <Bunting y={stage.pick(box.y / 2 - 22, 112)} />
       <Piece
         name="box"
         word="box"

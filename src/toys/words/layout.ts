@@ -84,7 +84,7 @@ export function rowFor({ board, rug }: Room, tiles: readonly Tile[]): Row {
   const squareScript = tiles.some(({ text }) => !LATIN.test(text));
   const fontSize =
     tileWidth *
-    (squareScript ? (tiles[0]?.pinyin ? 0.6 : 0.7) : Math.min(0.72, 0.86 / Math.max(...ems)));
+    (squareScript ? (tiles[0]?.pinyin ? 0.6 : 0.7) : Math.min(0.72, 0.76 / Math.max(...ems)));
   const trimmed = ems.map((em) => clamp(em * fontSize + 12, tileWidth * 0.62, tileWidth * 0.92));
   const widthOf = (count: number): number =>
     trimmed.slice(0, count).reduce((sum, width) => sum + width, 0);
