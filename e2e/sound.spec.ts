@@ -21,6 +21,19 @@ test('with effects at 0 only the name is heard', async ({ hands, ears, openToy }
   expect(await ears.volumeOf('voices/en/cow')).toBe(0.5);
 });
 
+test('a soft tap answers a tile, and a piece whose sound has yet to load', async ({
+  hands,
+  ears,
+  openToy,
+}) => {
+  await openToy('frog-balance');
+  await expect.poll(ears.heardWithTaps).toEqual(['sounds/tap']);
+  await ears.forget();
+  await hands.tap('piece-sun');
+  await expect.poll(ears.heard).toContain('sounds/owl');
+  expect((await ears.heardWithTaps())[0]).toBe('sounds/tap');
+});
+
 test('music plays in a toy and stops with it', async ({ page, hands, ears, openToy }) => {
   await openToy('farm', { settings: { musicOn: true } });
   await expect.poll(ears.sounding).toEqual(['music/room']);

@@ -17,8 +17,10 @@ export class Ears {
     return new Ears(page);
   }
 
-  /** For `expect.poll(ears.heard).toContain(…)`. */
-  heard = () => this.page.evaluate(() => window.played.map(({ clip }) => clip));
+  heardWithTaps = () => this.page.evaluate(() => window.played.map(({ clip }) => clip));
+
+  /** For `expect.poll(ears.heard).toContain(…)`. Soft taps depend on what has loaded by then. */
+  heard = async () => (await this.heardWithTaps()).filter((clip) => clip !== 'sounds/tap');
 
   /** What is making a sound at this moment. */
   sounding = () =>

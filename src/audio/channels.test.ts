@@ -4,7 +4,7 @@ import { Channels } from './channels';
 import { MAX_PLAYERS, PlayerPool } from './playerPool';
 
 const clips = Array.from({ length: 30 }, (_, source) => ({ source, ms: 500 }));
-const [cow, word, otherWord, tune] = clips;
+const [cow, word, otherWord, tune, tap] = clips;
 const settle = () => jest.advanceTimersByTimeAsync(20);
 
 /** A mixer over players that take 10 ms to load and note what they are doing. */
@@ -47,6 +47,19 @@ test.each([
   mixer.speak(word);
   await settle();
   expect(sounding()).toEqual(expected);
+});
+
+test.each([
+  ['a clip that must load', { effects: 100 }, [tap], [tap]],
+  ['no clip that is loaded', { effects: 100 }, [tap, word], [word]],
+  ['no word that is turned down', { narration: 0 }, [tap], []],
+  ['nothing with effects at 0', { effects: 0 }, [tap], []],
+])('a tap covers %s', async (_, levels, warmed, heardAtOnce) => {
+  const { mixer, sounding } = rig(levels);
+  mixer.warm(warmed);
+  await settle();
+  mixer.promptly(() => mixer.speak(word), tap);
+  expect(Object.keys(sounding()).map(Number)).toEqual(heardAtOnce.map(({ source }) => source));
 });
 
 test('a new word replaces the old, even one that is still loading', async () => {

@@ -20,6 +20,7 @@ export class Channels {
   private speech: { clip: Clip; timer: ReturnType<typeof setTimeout> } | null = null;
   private music: Clip | null = null;
   private musicPlaying = false;
+  private readonly answered = new Set<Clip>();
 
   constructor(private readonly pool: PlayerPool) {}
 
@@ -43,7 +44,16 @@ export class Channels {
 
   effect(clip: Clip): void {
     const volume = this.volumeOf(this.levels.effects);
-    if (volume > 0) this.pool.play(clip, volume);
+    if (volume > 0) this.start(clip, volume);
+  }
+
+  /** Runs a touch's answer. If all that it plays must load first, `cover` is heard meanwhile. */
+  promptly(answer: () => void, cover: Clip): void {
+    this.answered.clear();
+    answer();
+    const clips = [...this.answered];
+    const waits = clips.length > 0 && !clips.some((clip) => this.pool.isLoaded(clip));
+    if (waits && this.pool.isLoaded(cover)) this.effect(cover);
   }
 
   stopEffect(clip: Clip): void {
@@ -55,7 +65,7 @@ export class Channels {
     this.endSpeech(this.speech?.clip !== clip);
     const volume = this.volumeOf(this.levels.narration);
     if (volume > 0) {
-      this.pool.play(clip, volume);
+      this.start(clip, volume);
       const timer = setTimeout(() => {
         this.endSpeech(false);
         this.mixMusic();
@@ -86,6 +96,11 @@ export class Channels {
     this.music = null;
     this.musicPlaying = false;
     this.pool.empty();
+  }
+
+  private start(clip: Clip, volume: number): void {
+    this.answered.add(clip);
+    this.pool.play(clip, volume);
   }
 
   private volumeOf(level: number): number {

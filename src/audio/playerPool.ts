@@ -30,6 +30,10 @@ export class PlayerPool {
     this.slotFor(clip, false).warmed = true;
   }
 
+  isLoaded(clip: Clip): boolean {
+    return !!this.slots.get(clip)?.loaded;
+  }
+
   play(clip: Clip, volume: number, loops = false, retries = 1): void {
     const slot = this.slotFor(clip, loops);
     const turn = ++slot.turn;

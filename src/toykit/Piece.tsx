@@ -94,7 +94,7 @@ export function Piece(props: PieceProps): ReactElement {
     reach: toy.answersSlaps ? Infinity : undefined,
     press: (finger) => {
       const fromAfar = gapTo(box(), finger) * unit > REACH + 1;
-      answer(finger);
+      voice.promptly(() => answer(finger));
       if (fromAfar) unhurried(() => sparks.ripple(finger));
       return props.onDrop && !fromAfar ? pickUp(finger) : undefined;
     },

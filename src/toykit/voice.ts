@@ -40,6 +40,11 @@ export class Voice {
     this.channels.warm(words.flatMap((word) => this.pack.voices[word ?? ''] ?? []));
   }
 
+  /** Runs a touch's answer, with a soft tap in front of a clip that has yet to load. */
+  promptly(answer: () => void): void {
+    this.channels.promptly(answer, sounds.tap);
+  }
+
   sound(name: SoundName): void {
     this.channels.effect(sounds[name]);
   }

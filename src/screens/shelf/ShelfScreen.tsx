@@ -32,7 +32,7 @@ export function ShelfScreen(): ReactElement | null {
       testID: `toy-${toyId}`,
       name,
       label: unlocked ? name : t('shelf.locked', { toy: name }),
-      onTouch: () => openToy(toyId) || mixer.effect(sounds.lock_chime),
+      onTouch: () => mixer.effect(openToy(toyId) ? sounds.tap : sounds.lock_chime),
       draw: ({ height }) => <ToyCard toyId={toyId} height={height} locked={!unlocked} />,
     };
   }
