@@ -5,6 +5,9 @@ const WORKLETS_FIRST = ['../runtimeKind', '../runtimeKind.js'];
 
 const config = getDefaultConfig(__dirname);
 
+// On two cores Metro would use one.
+config.maxWorkers = Math.max(config.maxWorkers, 2);
+
 // The web build holds a copy of app.json, which Metro's cache would otherwise keep after an edit.
 config.cacheVersion = JSON.stringify(require('./app.json'));
 
