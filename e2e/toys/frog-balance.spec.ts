@@ -146,3 +146,24 @@ for (const language of ['en', 'pt', 'es', 'fr', 'de', 'zh', 'ko', 'ja']) {
     await expect.poll(ears.heard).toContain(`voices/${language}/number_1`);
   });
 }
+
+test('the pond holds still while the beam rocks, and then stirs again', async ({
+  page,
+  hands,
+  openToy,
+}) => {
+  const loops = () =>
+    page.evaluate(
+      () =>
+        document
+          .getAnimations()
+          .filter((one) => one.playState === 'running' && one.effect.getTiming().iterations > 1)
+          .length,
+    );
+  await openToy('frog-balance');
+  await expect.poll(loops).toBeGreaterThan(6);
+  const atRest = await loops();
+  await hands.tap('piece-beam');
+  await expect.poll(loops).toBe(0);
+  await expect.poll(loops).toBe(atRest);
+});

@@ -16,8 +16,6 @@ export interface Look {
   /** Defaults to the art's proportions, or a square. */
   height?: number;
   idle?: IdleKind;
-  /** A browser pays for each loop on every frame, so stop one that a larger movement hides. */
-  idlePaused?: boolean;
   flipped?: boolean;
   /** In degrees. Give `turn`, `scale` or `opacity` from the first render, and changes are eased. */
   turn?: number;
@@ -31,9 +29,8 @@ export function heightOf({ art, size, height }: Look): number {
 }
 
 export function lookOf(props: Look): Look {
-  const { art, children, size, height, idle, idlePaused, flipped } = props;
-  const { turn, scale, opacity, easeMs } = props;
-  return { art, children, size, height, idle, idlePaused, flipped, turn, scale, opacity, easeMs };
+  const { art, children, size, height, idle, flipped, turn, scale, opacity, easeMs } = props;
+  return { art, children, size, height, idle, flipped, turn, scale, opacity, easeMs };
 }
 
 /** How a sprite looks, wherever it is. */
@@ -48,13 +45,7 @@ export const Figure = memo(function Figure(look: Look): ReactElement {
       {children !== undefined && <View style={styles.over}>{children}</View>}
     </View>
   );
-  const alive = idle ? (
-    <Idle kind={idle} paused={look.idlePaused}>
-      {still}
-    </Idle>
-  ) : (
-    still
-  );
+  const alive = idle ? <Idle kind={idle}>{still}</Idle> : still;
   if ((turn ?? scale ?? opacity) === undefined) return alive;
 
   return (

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { createContext, useContext, useState, type ReactElement, type ReactNode } from 'react';
 import type { ViewStyle } from 'react-native';
 import Animated, { css, useReducedMotion, type CSSKeyframesRule } from 'react-native-reanimated';
 
@@ -30,15 +30,20 @@ const STILL = loop(1, { opacity: 1 });
 /** Loops start from rest at different moments, so that neighbours are out of step. */
 const LATEST_START_MS = 2500;
 
+/** A browser pays for each loop on every frame, so a toy pauses them during a larger movement. */
+export const IdlePaused = createContext(false);
+
 interface IdleProps {
   kind: IdleKind;
-  paused?: boolean;
   children: ReactNode;
 }
 
 /** A slow loop that costs the JavaScript thread nothing. Reduce Motion stills it. */
-export function Idle({ kind, paused, children }: IdleProps): ReactElement {
-  const { ms, frames, origin } = paused ? STILL : LOOPS[kind];
+export function Idle({ kind, children }: IdleProps): ReactElement {
+  const paused = useContext(IdlePaused);
+  // A breath is small enough to end unseen, which frees its layer too. The rest wait where they are.
+  const ended = paused && kind === 'breathe';
+  const { ms, frames, origin } = ended ? STILL : LOOPS[kind];
   const [phase] = useState(Math.random);
   if (useReducedMotion()) return <>{children}</>;
 
@@ -48,8 +53,9 @@ export function Idle({ kind, paused, children }: IdleProps): ReactElement {
         transformOrigin: origin,
         animationName: frames,
         animationDuration: ms,
-        animationDelay: paused ? 0 : Math.round(phase * LATEST_START_MS),
-        animationIterationCount: paused ? 1 : 'infinite',
+        animationDelay: ended ? 0 : Math.round(phase * LATEST_START_MS),
+        animationIterationCount: ended ? 1 : 'infinite',
+        animationPlayState: paused && !ended ? 'paused' : 'running',
         animationTimingFunction: 'ease-in-out',
       }}
     >

@@ -2,6 +2,7 @@ import { useCallback, useMemo, useReducer, useState, type ReactElement } from 'r
 
 import { offset, type Point } from '@/touch/geometry';
 import { Backdrop } from '@/toykit/Backdrop';
+import { IdlePaused } from '@/toykit/Idle';
 import { band, oval, type Sheet } from '@/toykit/sheets';
 import { useStage, type Stage } from '@/toykit/stage';
 import { usePlay } from '@/toykit/toy';
@@ -61,7 +62,7 @@ export function FrogBalance(): ReactElement {
   };
 
   return (
-    <>
+    <IdlePaused value={rocking}>
       <Backdrop colour={colours.sky} sheets={sheets} />
       <Sky night={night} onNight={setNight} gaze={gaze} />
       <WaterLife layout={layout} gaze={gaze} />
@@ -73,7 +74,6 @@ export function FrogBalance(): ReactElement {
           mood={moodOf(swimmer)}
           litSpot={commentary.counted?.id === swimmer.id ? commentary.counted.spot : undefined}
           sway={beam.sway}
-          rocked={rocking && swimmer.place !== 'water'}
           {...{ swimmer, index, layout, gaze, dispatch }}
         />
       ))}
@@ -82,6 +82,6 @@ export function FrogBalance(): ReactElement {
         mouths={night ? [] : mouthsOf(pond, layout)}
         gaze={gaze}
       />
-    </>
+    </IdlePaused>
   );
 }

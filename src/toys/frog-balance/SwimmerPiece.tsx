@@ -45,14 +45,13 @@ interface SwimmerPieceProps {
   litSpot?: number;
   layout: PondLayout;
   sway: SharedValue<Point>;
-  rocked: boolean;
   gaze: Gaze;
   dispatch: Dispatch<Move>;
 }
 
 /** A frog or the visitor: it is dragged or leaps, and its weight counts once it has landed. */
 export const SwimmerPiece = memo(function SwimmerPiece(props: SwimmerPieceProps): ReactElement {
-  const { swimmer, index, x, y, mood, litSpot, layout, sway, rocked, gaze, dispatch } = props;
+  const { swimmer, index, x, y, mood, litSpot, layout, sway, gaze, dispatch } = props;
   const { id, species, weight, weightShows, place, doing, turn } = swimmer;
   const { voice, sparks, pack } = usePlay();
   const timers = useTimers();
@@ -92,7 +91,6 @@ export const SwimmerPiece = memo(function SwimmerPiece(props: SwimmerPieceProps)
       sway={sway}
       swayShare={SWAY_SHARE[place]}
       idle="breathe"
-      idlePaused={rocked}
       reaction={mood === 'singing' ? 'hop' : 'squash'}
       cue={landings + (mood === 'singing' ? 0.5 : 0)}
       onTouch={gaze.watch}
