@@ -1,5 +1,7 @@
 import { useEffect, useLayoutEffect, useState, type ReactElement } from 'react';
 
+import { sounds } from '@/assets/sounds';
+import { mixer } from '@/audio/mixer';
 import { TouchSurface } from '@/touch/TouchSurface';
 import { colours } from '@/ui/tokens';
 
@@ -42,6 +44,10 @@ export function Rehearsal({ pack }: { pack: LanguagePack }): ReactElement | null
   useLayoutEffect(() => {
     rehearsed ||= open;
     setOpen(false);
+  }, [open]);
+  // A closing toy unloads every clip, so the tap that answers a tile is loaded after it.
+  useEffect(() => {
+    if (rehearsed && !open) mixer.warm([sounds.tap]);
   }, [open]);
 
   if (!open) return null;
