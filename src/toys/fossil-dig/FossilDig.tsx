@@ -15,16 +15,7 @@ import { useTimers } from '@/toykit/timers';
 import { usePlay } from '@/toykit/toy';
 import { colours } from '@/ui/tokens';
 
-import {
-  ALL_HEAPS,
-  BONES,
-  brushed,
-  buriedAt,
-  heapAt,
-  heapSize,
-  isUntouched,
-  isUncovered,
-} from './dig';
+import { ALL_HEAPS, BONES, brushed, buriedAt, heapAt, heapSize, isUncovered } from './dig';
 
 const JOINS_AFTER_MS = 1100;
 const WIDE_SWEEP = 76;
@@ -61,14 +52,12 @@ export function FossilDig(): ReactElement {
   const [joined, setJoined] = useState(false);
   const { pit, tools } = areasOf(stage);
   const tool = (index: number): Point => cellIn(tools, index, 4, stage.pick(4, 2));
+  const dug = ALL_HEAPS.filter((heap) => !heaps.includes(heap));
   const bones = BONES.map((bone, index) => {
     const at = buriedAt(pit, index, burials);
-    return {
-      ...bone,
-      at,
-      found: isUncovered(heaps, pit, at),
-      untouched: isUntouched(heaps, pit, at),
-    };
+    const uncovered = isUncovered(heaps, pit, at);
+    // Its tip shows where to dig, until any heap over it has been brushed away.
+    return { ...bone, at, found: uncovered, untouched: !uncovered && isUncovered(dug, pit, at) };
   });
   const found = bones.filter((bone) => bone.found).length;
 

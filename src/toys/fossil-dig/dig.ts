@@ -72,9 +72,3 @@ export function brushed(
 export function isUncovered(heaps: number[], pit: Rect, bone: Point): boolean {
   return heaps.every((heap) => distance(heapAt(pit, heap), bone) > BONE_REACH);
 }
-
-/** No sand has been brushed from over this bone, so its tip still pokes out to show where to dig. */
-export function isUntouched(heaps: number[], pit: Rect, bone: Point): boolean {
-  const dug = ALL_HEAPS.filter((heap) => !heaps.includes(heap));
-  return !isUncovered(heaps, pit, bone) && isUncovered(dug, pit, bone);
-}
