@@ -1,7 +1,8 @@
 import { useEffect, useLayoutEffect, useState, type ReactElement } from 'react';
 
-import { sounds } from '@/assets/sounds';
-import { mixer } from '@/audio/mixer';
+import { Channels } from '@/audio/channels';
+import { loadPlayer } from '@/audio/player';
+import { PlayerPool } from '@/audio/playerPool';
 import { TouchSurface } from '@/touch/TouchSurface';
 import { colours } from '@/ui/tokens';
 
@@ -34,6 +35,8 @@ function Scene(): ReactElement {
 }
 
 const SILENT_TOY: Toy = { View: Scene, sounds: [], withoutMusic: true };
+/** A closing toy unloads every clip, which must not cost the shelf its own. */
+const OWN_CHANNELS = new Channels(new PlayerPool(loadPlayer));
 let rehearsed = false;
 
 /** Opens and closes an unseen toy, once. Code is three times slower the first time it runs. */
@@ -45,15 +48,18 @@ export function Rehearsal({ pack }: { pack: LanguagePack }): ReactElement | null
     rehearsed ||= open;
     setOpen(false);
   }, [open]);
-  // A closing toy unloads every clip, so the tap that answers a tile is loaded after it.
-  useEffect(() => {
-    if (rehearsed && !open) mixer.warm([sounds.tap]);
-  }, [open]);
 
   if (!open) return null;
   return (
     <TouchSurface style={{ display: 'none' }}>
-      <ToyStage toy={SILENT_TOY} ageMonths={0} language="en" pack={pack} keepsake={NO_KEEPSAKE} />
+      <ToyStage
+        toy={SILENT_TOY}
+        ageMonths={0}
+        language="en"
+        pack={pack}
+        keepsake={NO_KEEPSAKE}
+        channels={OWN_CHANNELS}
+      />
     </TouchSurface>
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { music } from '@/assets/music';
 import { sounds } from '@/assets/sounds';
+import type { Channels } from '@/audio/channels';
 import { mixer } from '@/audio/mixer';
 import { useViewport } from '@/ui/useViewport';
 
@@ -31,33 +32,35 @@ function BareGround(): null {
   return null;
 }
 
-function useToyAudio({ toy, voice, sparks }: Play): void {
+function useToyAudio({ toy, voice, sparks }: Play, channels: Channels): void {
   useEffect(() => {
     // Making a dozen players can wait until the toy has been drawn.
     const timer = setTimeout(() => {
       voice.warm(toy.words ?? []);
-      mixer.warm(toy.sounds.map((name) => sounds[name]));
-      if (!toy.withoutMusic) mixer.playMusic(music.room);
+      channels.warm(toy.sounds.map((name) => sounds[name]));
+      if (!toy.withoutMusic) channels.playMusic(music.room);
     });
     return () => {
       clearTimeout(timer);
       voice.close();
       sparks.close();
     };
-  }, [toy, voice, sparks]);
+  }, [toy, voice, sparks, channels]);
 }
 
+type ToyStageProps = Omit<Play, 'voice' | 'sparks'> & { channels?: Channels };
+
 /** Gives one toy its stage, voice and caption. Its props are read once, as it opens. */
-export function ToyStage(opening: Omit<Play, 'voice' | 'sparks'>): ReactElement {
+export function ToyStage({ channels = mixer, ...opening }: ToyStageProps): ReactElement {
   const viewport = useViewport();
   const stage = useMemo(() => stageFor(viewport), [viewport]);
   const [play] = useState<Play>(() => ({
     ...opening,
-    voice: new Voice(mixer, opening.pack),
+    voice: new Voice(channels, opening.pack),
     sparks: new Sparks(),
   }));
   const scene = useMemo(() => <play.toy.View />, [play]);
-  useToyAudio(play);
+  useToyAudio(play, channels);
 
   return (
     <PlayContext value={play}>

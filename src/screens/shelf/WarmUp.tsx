@@ -15,12 +15,13 @@ export function WarmUp({ unlocked }: { unlocked: boolean }): ReactElement | unde
 
   useEffect(() => {
     const timer = setTimeout(() => {
-      if (!unlocked) return mixer.warm([sounds.lock_chime]);
+      mixer.warm([unlocked ? sounds.tap : sounds.lock_chime]);
       // What fails here is tried again when a toy is opened.
-      toyChunk
-        .warm()
-        .then((toys) => toys?.prepareToys(language))
-        .then(setRehearsal, () => undefined);
+      if (unlocked)
+        toyChunk
+          .warm()
+          .then((toys) => toys?.prepareToys(language))
+          .then(setRehearsal, () => undefined);
     }, WARM_AFTER_MS);
     return () => clearTimeout(timer);
   }, [unlocked, language]);
