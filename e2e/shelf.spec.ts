@@ -55,7 +55,7 @@ test('check 10: a locked toy only chimes', async ({ page, hands, ears, grownup }
   await grownup.sees('lock-farm');
   const before = await page.locator('body').innerText();
   await hands.tap('toy-farm');
-  await expect.poll(ears.heard).toEqual(['sounds/lock_chime']);
+  await expect.poll(ears.heardWithTaps).toEqual(['sounds/lock_chime']);
   expect(await page.locator('body').innerText()).toBe(before);
 });
 

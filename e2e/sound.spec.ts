@@ -17,7 +17,7 @@ test('with narration at 0 the cow moos, and its name shows but is silent', async
 test('with effects at 0 only the name is heard', async ({ hands, ears, openToy }) => {
   await openToy('farm', { settings: { narrationVolume: 50, effectsVolume: 0 } });
   await hands.tap('piece-cow');
-  await expect.poll(ears.heard).toEqual(['voices/en/cow']);
+  await expect.poll(ears.heardWithTaps).toEqual(['voices/en/cow']);
   expect(await ears.volumeOf('voices/en/cow')).toBe(0.5);
 });
 

@@ -43,7 +43,7 @@ test('sliders follow taps and drags, play a sample, and are silent at 0', async 
   await shows('volume-narration', '0');
   await hands.tap(await along('volume-effects', 1));
   await shows('volume-effects', '100');
-  await expect.poll(ears.heard).toEqual(['sounds/croak_2']);
+  await expect.poll(ears.heardWithTaps).toEqual(['sounds/croak_2']);
 
   await hands.drag(await along('volume-narration', 0.1), await along('volume-narration', 0.5));
   await shows('volume-narration', '50');
