@@ -1,29 +1,53 @@
-const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
 
 const TESTS = ['**/*.test.ts', '**/*.test.tsx', 'tests/**', 'e2e/**'];
-const BASE = ['touch', 'ui', 'audio', 'i18n'];
 
-// Imports point one way: each folder of src may use only the folders listed for it.
-const MAY_IMPORT = {
-  screens: ['toys', 'toykit', ...BASE, 'state', 'billing', 'rules'],
-  toys: ['toykit', ...BASE, 'rules'],
-  toykit: [...BASE, 'rules'],
-  ...Object.fromEntries(BASE.map((folder) => [folder, [...BASE, 'rules']])),
-  state: ['billing', 'rules'],
-  billing: ['rules'],
-  rules: [],
-};
+const screens = (...features) => features.map((feature) => `components/screens/${feature}`);
+const toykit = (...parts) => parts.map((part) => `toykit/${part}`);
 
-function importRules(folder, extraPatterns = []) {
-  const allowed = [...MAY_IMPORT[folder], ...(folder === 'toys' ? [] : [folder]), 'assets'];
+// A folder may import only from the rows under its own, so no two can import each other.
+const ROWS = [
+  ['app'],
+  ['navigation'],
+  screens('setup', 'shelf', 'picker', 'rest', 'gate', 'grownups', 'selection'),
+  screens('profiles', 'toy', 'language', 'sound', 'playtime', 'plans', 'about'),
+  screens('shared'),
+  ['toys'],
+  toykit('host'),
+  toykit('world'),
+  toykit('pieces'),
+  toykit('motion'),
+  toykit('stage'),
+  toykit('speech', 'memory'),
+  ['components/common'],
+  ['touch'],
+  ['hooks'],
+  ['store'],
+  ['billing', 'audio', 'i18n'],
+  ['rules'],
+  ['constants', 'utils'],
+];
+const FOR_CHILDREN = /^(toys|toykit|touch)/;
+
+function importRules(folder, row) {
+  const isToy = folder === 'toys';
+  const below = ROWS.slice(row + 1)
+    .flat()
+    .filter((other) => !(FOR_CHILDREN.test(folder) && ['store', 'billing'].includes(other)));
+  const allowed = [...below, ...(isToy ? [] : [folder]), 'assets'];
   const patterns = [
     { regex: `^@/(?!(${allowed.join('|')})/)`, message: 'Imports point one way.' },
     { regex: '^\\.\\./', message: 'Leave a folder by an @/ import.' },
-    ...extraPatterns,
+    EXPO_AV,
+    ...(FOR_CHILDREN.test(folder) ? [CHILD_PRESSABLE] : []),
   ];
-  return { 'no-restricted-imports': ['error', { patterns }] };
+  return {
+    files: [`src/${folder}/**`],
+    ignores: [...TESTS, 'src/audio/player.ts'],
+    rules: { 'no-restricted-imports': ['error', { patterns }] },
+  };
 }
 
 const EXPO_AV = { group: ['expo-av'], message: 'Only src/audio/player.ts touches expo-av.' };
@@ -42,6 +66,19 @@ const MISSING_IN_HERMES = [
 module.exports = defineConfig([
   { ignores: ['**/dist', 'out', '**/.expo', 'ios', 'android', '**/.venv', 'playwright-report'] },
   expoConfig,
+  {
+    rules: {
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', 'parent', ['sibling', 'index']],
+          pathGroups: [{ pattern: '@/**', group: 'internal' }],
+          'newlines-between': 'always',
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
+    },
+  },
   { files: ['*.js', 'tools/**', 'plugins/**'], languageOptions: { globals: globals.node } },
   { files: TESTS, languageOptions: { globals: { ...globals.jest, ...globals.node } } },
   {
@@ -60,12 +97,5 @@ module.exports = defineConfig([
       'no-restricted-properties': ['error', ...MISSING_IN_HERMES],
     },
   },
-  ...Object.keys(MAY_IMPORT).map((folder) => ({
-    files: [`src/${folder}/**`],
-    ignores: [...TESTS, 'src/audio/player.ts'],
-    rules: importRules(
-      folder,
-      ['toys', 'toykit', 'touch'].includes(folder) ? [EXPO_AV, CHILD_PRESSABLE] : [EXPO_AV],
-    ),
-  })),
+  ...ROWS.flatMap((folders, row) => folders.map((folder) => importRules(folder, row))),
 ]);

@@ -1,4 +1,5 @@
 import { CATALOGUE } from '../src/rules/catalogue';
+
 import { expect, resize, test, WINDOWS } from './support/test';
 import { piecesOn } from './support/toyRoom';
 

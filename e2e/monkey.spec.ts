@@ -1,4 +1,5 @@
 import { CATALOGUE } from '../src/rules/catalogue';
+
 import { storeFamily } from './support/family';
 import { Monkey, watchForEscapes } from './support/monkey';
 import { expect, test } from './support/test';

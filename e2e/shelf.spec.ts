@@ -1,4 +1,5 @@
 import { TOY_IDS } from '../src/rules/catalogue';
+
 import { expect, test } from './grownups/grownup';
 import { LIFETIME, profileRecord, storeFamily } from './support/family';
 import { resize, WINDOWS } from './support/test';

@@ -1,5 +1,6 @@
 const { mkdir, writeFile } = require('node:fs/promises');
 const path = require('node:path');
+
 const { AndroidConfig, withAndroidManifest, withDangerousMod } = require('expo/config-plugins');
 
 const DOMAINS = ['root', 'file', 'database', 'sharedpref', 'external'];

@@ -18,7 +18,7 @@ const codeUnder = (...folders) =>
     .join('\n');
 
 const media = filesUnder('assets').filter((file) => /\.(mp3|webp|ttf)$/.test(file));
-const appCode = codeUnder('src/toys', 'src/toykit', 'src/screens', 'src/rules');
+const appCode = codeUnder('src/toys', 'src/toykit', 'src/components', 'src/rules');
 const alphabetOf = (language) => read(`src/i18n/alphabets/${language}.ts`);
 
 /** Written out, or built from a prefix as in `number_${total}`, or from a suffix. */
@@ -45,7 +45,7 @@ test.each(LANGUAGES)('every %s clip was made from the word as it is written now'
 });
 
 test.each(LANGUAGES)('every %s word is used by a toy or by its alphabet', (language) => {
-  const toyCode = codeUnder('src/toys', 'src/toykit', 'src/screens') + alphabetOf(language);
+  const toyCode = codeUnder('src/toys', 'src/toykit', 'src/components') + alphabetOf(language);
   expect(
     keysOf(`src/i18n/play/${language}.json`).filter((word) => !isNamed(word, toyCode)),
   ).toEqual([]);

@@ -3,7 +3,7 @@ import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-librar
 import { AppState, BackHandler, StyleSheet } from 'react-native';
 
 import { redirectSystemPath } from '@/app/+native-intent';
-import { useApp } from '@/state/store';
+import { useApp } from '@/store/store';
 import { toys } from '@/toys/toys';
 
 // The real routes, screens and toys as each phone. Only the speaker is a stand-in.

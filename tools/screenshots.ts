@@ -1,12 +1,14 @@
 // Usage: npm run screenshots. Remakes the pictures in docs/ from the web export.
-import type { Browser } from '@playwright/test';
 import path from 'node:path';
+
+import type { Browser } from '@playwright/test';
 import sharp from 'sharp';
 
 import { storeFamily, type Family } from '../e2e/support/family';
 import { Hands } from '../e2e/support/hands';
+import { colours } from '../src/constants/theme';
 import { TOY_IDS } from '../src/rules/catalogue';
-import { colours } from '../src/ui/tokens';
+
 import { exportAndServe, launch, ROOT } from './bench/site';
 
 const PHONE = { width: 390, height: 844 };

@@ -1,8 +1,9 @@
 import * as fc from 'fast-check';
 
 import { GATE_TRIES } from '../../src/rules/gate';
-import { gapTo } from '../../src/touch/geometry';
+import { gapTo } from '../../src/utils/geometry';
 import { resize, WINDOWS } from '../support/test';
+
 import { expect, test } from './grownup';
 
 const OUTSIDE = { x: 30, y: 40 };

@@ -1,4 +1,5 @@
 import { LIFETIME } from '../support/family';
+
 import { expect, test } from './grownup';
 
 const MONTHLY = {

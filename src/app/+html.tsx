@@ -1,7 +1,7 @@
 import { ScrollViewStyleReset } from 'expo-router/html';
 import type { PropsWithChildren, ReactElement } from 'react';
 
-import { colours } from '@/ui/tokens';
+import { colours } from '@/constants/theme';
 
 // Without overscroll, a child's swipe can neither reload the page nor go back.
 const PAGE_STYLE = `html, body { background: ${colours.paper}; overscroll-behavior: none; }`;

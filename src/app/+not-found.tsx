@@ -1,3 +1,3 @@
-import { guarded } from '@/screens/guarded';
+import { guarded } from '@/navigation/guarded';
 
 export default guarded(null, () => null);

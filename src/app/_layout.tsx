@@ -4,14 +4,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { useAppLifecycle } from '@/screens/useAppLifecycle';
-import { listenAheadOfRouter, useBackButton } from '@/screens/useBackButton';
-import { useDocumentLabels } from '@/screens/useDocumentLabels';
-import { useSoundLevels } from '@/screens/useSoundLevels';
-import { isForAdults } from '@/state/screens';
-import { useApp } from '@/state/store';
+import { colours } from '@/constants/theme';
+import { useAppLifecycle } from '@/hooks/useAppLifecycle';
+import { listenAheadOfRouter, useBackButton } from '@/hooks/useBackButton';
+import { useDocumentLabels } from '@/hooks/useDocumentLabels';
+import { useSoundLevels } from '@/hooks/useSoundLevels';
+import { isForAdults } from '@/store/screens';
+import { useApp } from '@/store/store';
 import { TouchSurface } from '@/touch/TouchSurface';
-import { colours } from '@/ui/tokens';
 
 listenAheadOfRouter();
 

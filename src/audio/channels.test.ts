@@ -58,7 +58,7 @@ test.each([
   const { mixer, sounding } = rig(levels);
   mixer.warm(warmed);
   await settle();
-  mixer.promptly(() => mixer.speak(word), tap);
+  mixer.withoutSilence(() => mixer.speak(word), tap);
   expect(Object.keys(sounding()).map(Number)).toEqual(heardAtOnce.map(({ source }) => source));
 });
 

@@ -48,7 +48,7 @@ export class Channels {
   }
 
   /** Runs a touch's answer. If all that it plays must load first, `cover` is heard meanwhile. */
-  promptly(answer: () => void, cover: Clip): void {
+  withoutSilence(answer: () => void, cover: Clip): void {
     this.answered.clear();
     answer();
     const clips = [...this.answered];

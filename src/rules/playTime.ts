@@ -40,7 +40,7 @@ export function withLimitMinutes(playTime: PlayTime, minutes: number): PlayTime 
   return { ...playTime, timeLimitMinutes };
 }
 
-export function secondsLeft({ timeLimitOn, timeLimitMinutes, session }: PlayTime): number {
+export function playSecondsLeft({ timeLimitOn, timeLimitMinutes, session }: PlayTime): number {
   return timeLimitOn ? Math.max(0, timeLimitMinutes * 60 - session.elapsedPlaySeconds) : Infinity;
 }
 
@@ -51,7 +51,7 @@ export function isResting({ timeLimitOn, session }: PlayTime): boolean {
 export function afterPlaying(playTime: PlayTime, seconds: number): PlayTime {
   if (!playTime.timeLimitOn || isResting(playTime)) return playTime;
   const elapsedPlaySeconds = playTime.session.elapsedPlaySeconds + seconds;
-  const state = seconds >= secondsLeft(playTime) ? 'resting' : 'playing';
+  const state = seconds >= playSecondsLeft(playTime) ? 'resting' : 'playing';
   return { ...playTime, session: { ...playTime.session, elapsedPlaySeconds, state } };
 }
 
@@ -70,5 +70,5 @@ export function playedMs(gapMs: number): number {
 
 /** Light and sound, from 1 down to 0 over the last seconds of the allowance. */
 export function fadeLevel(playTime: PlayTime): number {
-  return Math.min(1, secondsLeft(playTime) / FADE_SECONDS);
+  return Math.min(1, playSecondsLeft(playTime) / FADE_SECONDS);
 }

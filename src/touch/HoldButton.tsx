@@ -1,13 +1,14 @@
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { AppState, StyleSheet, View } from 'react-native';
 
+import { gapTo, rectAround, type Rect } from '@/utils/geometry';
+import { placedAt } from '@/utils/placement';
+import { useLatest } from '@/utils/useLatest';
+
 import { assistiveButton } from './assistive';
 import { REACH } from './fingers';
-import { gapTo, rectAround, type Rect } from './geometry';
 import { HoldRing } from './HoldRing';
-import { placedAt } from './placement';
 import { useTarget } from './TouchSurface';
-import { useLatest } from './useLatest';
 
 const ABOVE_EVERY_PIECE = 1_000_000;
 const WHOLE_SURFACE: Rect = { x: 0, y: 0, width: 1e6, height: 1e6 };

@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
-import { colours } from '@/ui/tokens';
+import { colours } from '@/constants/theme';
 
 const RADIUS = 46;
 const ROUND = 2 * Math.PI * RADIUS;

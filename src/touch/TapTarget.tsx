@@ -1,9 +1,10 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { Rect } from '@/utils/geometry';
+import { placedAt } from '@/utils/placement';
+
 import { assistiveButton } from './assistive';
-import type { Rect } from './geometry';
-import { placedAt } from './placement';
 import { useTarget } from './TouchSurface';
 
 interface TapTargetProps {

@@ -18,10 +18,11 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import type { Point } from '@/utils/geometry';
+import { useLatest } from '@/utils/useLatest';
+
 import { claimTouches } from './claimTouches';
 import { Fingers, type Target } from './fingers';
-import type { Point } from './geometry';
-import { useLatest } from './useLatest';
 
 const FingersContext = createContext<Fingers | null>(null);
 

@@ -1,7 +1,8 @@
 import * as fc from 'fast-check';
 
+import { rectAround } from '@/utils/geometry';
+
 import { Fingers } from './fingers';
-import { rectAround } from './geometry';
 
 function table(...targets) {
   const fingers = new Fingers();

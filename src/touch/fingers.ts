@@ -1,4 +1,4 @@
-import { centreOf, distance, gapTo, least, type Point, type Rect } from './geometry';
+import { centreOf, distance, gapTo, least, type Point, type Rect } from '@/utils/geometry';
 
 /** A miss by up to this many points goes to the nearest target. */
 export const REACH = 24;

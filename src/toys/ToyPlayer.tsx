@@ -2,10 +2,10 @@ import { useEffect, useState, type ReactElement } from 'react';
 
 import type { ToyId } from '@/rules/catalogue';
 import type { Language } from '@/rules/language';
-import { loadedPack, loadPack } from '@/toykit/languagePack';
-import { Rehearsal } from '@/toykit/Rehearsal';
-import type { Keepsake } from '@/toykit/toy';
-import { ToyStage } from '@/toykit/ToyStage';
+import { Rehearsal } from '@/toykit/host/Rehearsal';
+import { ToyStage } from '@/toykit/host/ToyStage';
+import { loadedPack, loadPack } from '@/toykit/speech/languagePack';
+import type { Keepsake } from '@/toykit/stage/toy';
 
 import { toys } from './toys';
 

@@ -1,5 +1,5 @@
 import type { ToyId } from '@/rules/catalogue';
-import type { Toy } from '@/toykit/toy';
+import type { Toy } from '@/toykit/stage/toy';
 
 import { aquarium } from './aquarium/toy';
 import { bedtime } from './bedtime/toy';

@@ -1,6 +1,6 @@
 import { createLocalBilling } from '@/billing/localBilling';
-import { activeChild } from '@/state/appState';
-import { createAppStore } from '@/state/store';
+import { activeChild } from '@/store/appState';
+import { createAppStore } from '@/store/store';
 
 export const MIA = { name: 'Mia', birthYear: 2024, birthMonth: 7, avatarId: 'avatar_0' };
 export const LEO = { name: 'Leo', birthYear: 2025, birthMonth: 11, avatarId: 'avatar_3' };

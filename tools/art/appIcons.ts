@@ -1,6 +1,7 @@
 // Usage: npm run art:icons. Writes the launcher, splash and browser icons from the frog drawing.
 import { mkdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+
 import sharp from 'sharp';
 
 import { renderOnPaper } from './paper';

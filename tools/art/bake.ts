@@ -2,6 +2,7 @@
 import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+
 import sharp from 'sharp';
 
 import { renderOnPaper } from './paper';
@@ -19,7 +20,7 @@ function indexSource(set: string, sprites: Record<string, Baked>): string {
   const entries = Object.entries(sprites);
   return [
     '// Made by `npm run art`.',
-    "import type { Art } from '@/ui/Picture';",
+    "import type { Art } from '@/components/common/Picture';",
     `export type ${typeName} =`,
     ...entries.map(([name]) => `  | '${name}'`),
     `export const ${camel}Art: Record<${typeName}, Art> = {`,

@@ -1,9 +1,11 @@
 // Usage: npm run art:sheet -- set [name ...]. Writes out/<set>-<page>.png, every sprite labelled.
 import { mkdirSync } from 'node:fs';
 import path from 'node:path';
+
 import sharp from 'sharp';
 
-import { colours } from '../../src/ui/tokens';
+import { colours } from '../../src/constants/theme';
+
 import { BAKED, namesIn, SCRATCH } from './paths';
 
 const CELL = 180;

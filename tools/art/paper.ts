@@ -1,7 +1,7 @@
 import { Resvg } from '@resvg/resvg-js';
 import { DOMParser, XMLSerializer } from '@xmldom/xmldom';
 
-import { colours } from '../../src/ui/tokens';
+import { colours } from '../../src/constants/theme';
 
 const PIXELS_PER_UNIT = 3;
 const MAX_PIXELS = 1100;

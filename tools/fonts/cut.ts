@@ -1,6 +1,7 @@
-import { create, type Font } from 'fontkit';
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+
+import { create, type Font } from 'fontkit';
 import subsetFont from 'subset-font';
 
 import { charactersFor } from './characters';

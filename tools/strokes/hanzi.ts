@@ -2,8 +2,8 @@ import { copyFileSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { alphabets } from '@/i18n/alphabets';
-import { distance, type Point } from '@/touch/geometry';
 import { spans } from '@/toys/letter-sounds/strokes/curve';
+import { distance, type Point } from '@/utils/geometry';
 
 const SOURCE = path.resolve(__dirname, '../../node_modules/hanzi-writer-data');
 const TARGET = path.resolve(__dirname, '../../assets/strokes');

@@ -1,12 +1,13 @@
-import { Resvg } from '@resvg/resvg-js';
-import { openSync, type Font } from 'fontkit';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+
+import { Resvg } from '@resvg/resvg-js';
+import { openSync, type Font } from 'fontkit';
 
 import { alphabets } from '@/i18n/alphabets';
 import { pathOf } from '@/toys/letter-sounds/strokes/curve';
 import { BOARD, boundsOf, glyphOf, type Glyph } from '@/toys/letter-sounds/strokes/glyph';
-import type { Point } from '@/touch/geometry';
+import type { Point } from '@/utils/geometry';
 
 import { FACES } from '../fonts/faces';
 

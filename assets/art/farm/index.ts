@@ -1,5 +1,5 @@
 // Made by `npm run art`.
-import type { Art } from '@/ui/Picture';
+import type { Art } from '@/components/common/Picture';
 export type FarmArtName =
   | 'barn'
   | 'fence'

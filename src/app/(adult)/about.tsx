@@ -1,4 +1,4 @@
-import { adultScreen } from '@/screens/adultScreen';
-import { guarded } from '@/screens/guarded';
+import { adultScreen } from '@/navigation/adultScreen';
+import { guarded } from '@/navigation/guarded';
 
 export default guarded('about', adultScreen('AboutScreen'));

@@ -1,4 +1,4 @@
-import { guarded } from '@/screens/guarded';
-import { ShelfScreen } from '@/screens/shelf/ShelfScreen';
+import { ShelfScreen } from '@/components/screens/shelf/ShelfScreen';
+import { guarded } from '@/navigation/guarded';
 
 export default guarded('home', ShelfScreen);

@@ -1,4 +1,4 @@
-import { guarded } from '@/screens/guarded';
-import { PickerScreen } from '@/screens/picker/PickerScreen';
+import { PickerScreen } from '@/components/screens/picker/PickerScreen';
+import { guarded } from '@/navigation/guarded';
 
 export default guarded('picker', PickerScreen);

@@ -1,4 +1,4 @@
-import { guarded } from '@/screens/guarded';
-import { RestScreen } from '@/screens/rest/RestScreen';
+import { RestScreen } from '@/components/screens/rest/RestScreen';
+import { guarded } from '@/navigation/guarded';
 
 export default guarded('rest', RestScreen);

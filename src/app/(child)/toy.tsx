@@ -1,4 +1,4 @@
-import { guarded } from '@/screens/guarded';
-import { ToyScreen } from '@/screens/toy/ToyScreen';
+import { ToyScreen } from '@/components/screens/toy/ToyScreen';
+import { guarded } from '@/navigation/guarded';
 
 export default guarded('toy', ToyScreen);

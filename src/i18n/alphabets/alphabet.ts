@@ -11,7 +11,7 @@ export interface CardPicture {
   sound?: string;
 }
 
-export interface Card {
+export interface LetterCard {
   /** One character, or several that make one sound ("sch"). */
   text: string;
   kind: LetterKind;
@@ -43,6 +43,6 @@ export interface BuiltWord {
 
 /** All that the two letter toys know about one language. */
 export interface Alphabet {
-  cards: readonly Card[];
+  cards: readonly LetterCard[];
   words: readonly BuiltWord[];
 }

@@ -1,5 +1,5 @@
 // The shorthand that the alphabets are written in. docs/letters.md explains it.
-import type { BuiltWord, Card, CardPicture, LetterKind, Tile } from './alphabet';
+import type { BuiltWord, LetterCard, CardPicture, LetterKind, Tile } from './alphabet';
 
 /** Captions by word key, the card's part in brackets: `{ fox: 'fo[x]' }`. */
 type Captions = Record<string, string>;
@@ -13,7 +13,7 @@ function soundKey(name: string): string | undefined {
   return name === SILENT ? undefined : `sound_${name}`;
 }
 
-function card(kind: LetterKind, text: string, sound: string, captions: Captions): Card {
+function card(kind: LetterKind, text: string, sound: string, captions: Captions): LetterCard {
   const pictures = Object.entries(captions).map(([word, caption]): CardPicture => {
     const [before = '', bracketed = '', after = ''] = caption.split(/[[\]]/);
     const [marked = '', ownSound = sound] = bracketed.split(':');
@@ -22,16 +22,16 @@ function card(kind: LetterKind, text: string, sound: string, captions: Captions)
   return { text, kind, sound: soundKey(sound), pictures };
 }
 
-export function vowel(text: string, sound: string, captions: Captions): Card {
+export function vowel(text: string, sound: string, captions: Captions): LetterCard {
   return card('vowel', text, sound, captions);
 }
 
-export function consonant(text: string, sound: string, captions: Captions): Card {
+export function consonant(text: string, sound: string, captions: Captions): LetterCard {
   return card('consonant', text, sound, captions);
 }
 
 /** A Chinese card, written `text:sound:pinyin`, and the picture that turns into it. */
-export function character(written: string, origin: string, captions: Captions): Card {
+export function character(written: string, origin: string, captions: Captions): LetterCard {
   const [text = '', sound = '', pinyin] = written.split(':');
   return { ...card('syllable', text, sound, captions), origin, pinyin };
 }

@@ -1,8 +1,9 @@
+import fs from 'node:fs';
+import path from 'node:path';
+
 import { act, renderHook } from '@testing-library/react-native';
 import { getLocales } from 'expo-localization';
 import * as fc from 'fast-check';
-import fs from 'node:fs';
-import path from 'node:path';
 import { AppState } from 'react-native';
 
 import { AGE_BANDS, CATALOGUE } from '@/rules/catalogue';
@@ -49,7 +50,7 @@ const code = fs
   .map((file) => fs.readFileSync(path.join(SOURCE, file), 'utf8'))
   .join('\n');
 
-describe.each(['shelf', 'adult'])('%s strings', (set) => {
+describe.each(['shelf', 'adult', 'guards'])('%s strings', (set) => {
   const english = stringsOf(set, 'en');
   const placeholders = (text) => (text.match(/%\{\w*\}?/g) ?? []).sort();
   const outline = (strings) => strings.map(([key, text]) => [key, placeholders(text)]);

@@ -1,18 +1,18 @@
 import { Fragment, useState, type ReactElement } from 'react';
 
 import { aquariumArt } from '@/assets/art/aquarium';
-import { distance, least, nearestPointIn, offset, type Point } from '@/touch/geometry';
-import { Backdrop } from '@/toykit/Backdrop';
-import { Ground } from '@/toykit/Ground';
-import { Piece } from '@/toykit/Piece';
-import { band, type Sheet } from '@/toykit/sheets';
-import { Scenery, Sprite } from '@/toykit/Sprite';
-import { useStage, type Stage } from '@/toykit/stage';
-import { things } from '@/toykit/things';
-import { useTimers } from '@/toykit/timers';
-import { usePlay } from '@/toykit/toy';
-import { usePlaces } from '@/toykit/usePlaces';
-import { colours } from '@/ui/tokens';
+import { colours } from '@/constants/theme';
+import { Ground } from '@/toykit/pieces/Ground';
+import { Piece } from '@/toykit/pieces/Piece';
+import { Scenery, Sprite } from '@/toykit/pieces/Sprite';
+import { things } from '@/toykit/pieces/things';
+import { usePlaces } from '@/toykit/pieces/usePlaces';
+import { Backdrop } from '@/toykit/stage/Backdrop';
+import { band, type Sheet } from '@/toykit/stage/sheets';
+import { useStage, type Stage } from '@/toykit/stage/stage';
+import { usePlay } from '@/toykit/stage/toy';
+import { distance, least, nearestPointIn, offset, type Point } from '@/utils/geometry';
+import { useTimers } from '@/utils/timers';
 
 const SWIMMERS = {
   clownfish: { word: 'fish', art: things.fish, size: 88, start: [0.26, 0.26] },

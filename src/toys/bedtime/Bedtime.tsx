@@ -1,14 +1,14 @@
 import { useEffect, useState, type ReactElement } from 'react';
 
 import { bedtimeArt } from '@/assets/art/bedtime';
-import { offset, rectAround } from '@/touch/geometry';
-import { Backdrop } from '@/toykit/Backdrop';
-import { Piece, type PieceProps } from '@/toykit/Piece';
-import { Spot, spotAt } from '@/toykit/Spot';
-import { Scenery } from '@/toykit/Sprite';
-import { useStage } from '@/toykit/stage';
-import { things } from '@/toykit/things';
-import { usePlay } from '@/toykit/toy';
+import { Piece, type PieceProps } from '@/toykit/pieces/Piece';
+import { Spot, spotAt } from '@/toykit/pieces/Spot';
+import { Scenery } from '@/toykit/pieces/Sprite';
+import { things } from '@/toykit/pieces/things';
+import { Backdrop } from '@/toykit/stage/Backdrop';
+import { useStage } from '@/toykit/stage/stage';
+import { usePlay } from '@/toykit/stage/toy';
+import { offset, rectAround } from '@/utils/geometry';
 
 import { nursery, positionOf } from './layout';
 import { Night } from './Night';

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { effectsArt } from '@/assets/art/effects';
-import { offset, type Point } from '@/touch/geometry';
-import { Piece } from '@/toykit/Piece';
-import { Shade } from '@/toykit/Shade';
-import { Scenery } from '@/toykit/Sprite';
-import { useStage } from '@/toykit/stage';
-import { things } from '@/toykit/things';
+import { Piece } from '@/toykit/pieces/Piece';
+import { Shade } from '@/toykit/pieces/Shade';
+import { Scenery } from '@/toykit/pieces/Sprite';
+import { things } from '@/toykit/pieces/things';
+import { useStage } from '@/toykit/stage/stage';
+import { offset, type Point } from '@/utils/geometry';
 
 import { positionOf } from './layout';
 

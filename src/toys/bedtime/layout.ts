@@ -1,7 +1,7 @@
-import { offset, type Point } from '@/touch/geometry';
-import { band, card, oval, type Sheet } from '@/toykit/sheets';
-import type { Stage } from '@/toykit/stage';
-import { colours } from '@/ui/tokens';
+import { colours } from '@/constants/theme';
+import { band, card, oval, type Sheet } from '@/toykit/stage/sheets';
+import type { Stage } from '@/toykit/stage/stage';
+import { offset, type Point } from '@/utils/geometry';
 
 type Position = [across: number, down: number];
 

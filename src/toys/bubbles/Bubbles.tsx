@@ -1,17 +1,17 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 
-import { clamp, offset, type Point } from '@/touch/geometry';
-import { Backdrop } from '@/toykit/Backdrop';
-import { Figure } from '@/toykit/Figure';
-import { Ground } from '@/toykit/Ground';
-import { Piece } from '@/toykit/Piece';
-import { band, type Sheet } from '@/toykit/sheets';
-import { Scenery } from '@/toykit/Sprite';
-import { useStage, type Stage } from '@/toykit/stage';
-import { things } from '@/toykit/things';
-import { useTimers } from '@/toykit/timers';
-import { usePlay } from '@/toykit/toy';
-import { colours } from '@/ui/tokens';
+import { colours } from '@/constants/theme';
+import { Figure } from '@/toykit/pieces/Figure';
+import { Ground } from '@/toykit/pieces/Ground';
+import { Piece } from '@/toykit/pieces/Piece';
+import { Scenery } from '@/toykit/pieces/Sprite';
+import { things } from '@/toykit/pieces/things';
+import { Backdrop } from '@/toykit/stage/Backdrop';
+import { band, type Sheet } from '@/toykit/stage/sheets';
+import { useStage, type Stage } from '@/toykit/stage/stage';
+import { usePlay } from '@/toykit/stage/toy';
+import { clamp, offset, type Point } from '@/utils/geometry';
+import { useTimers } from '@/utils/timers';
 
 const RIDERS = ['duck', 'frog', 'cat', 'chick', 'pig'] as const;
 const FIRST_PLACES: Fractions[] = [

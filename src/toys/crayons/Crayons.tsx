@@ -1,17 +1,17 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 
 import { crayonsArt } from '@/assets/art/crayons';
+import { colours } from '@/constants/theme';
 import type { Grip } from '@/touch/fingers';
-import { distance, inset, offset, type Point, type Rect } from '@/touch/geometry';
-import { Backdrop } from '@/toykit/Backdrop';
-import { cellIn } from '@/toykit/grid';
-import { Ground } from '@/toykit/Ground';
-import { Piece } from '@/toykit/Piece';
-import { card, type Sheet } from '@/toykit/sheets';
-import { TOP_BAR, useStage, type Stage } from '@/toykit/stage';
-import { things } from '@/toykit/things';
-import { usePlay } from '@/toykit/toy';
-import { colours } from '@/ui/tokens';
+import { Ground } from '@/toykit/pieces/Ground';
+import { Piece } from '@/toykit/pieces/Piece';
+import { things } from '@/toykit/pieces/things';
+import { Backdrop } from '@/toykit/stage/Backdrop';
+import { cellIn } from '@/toykit/stage/grid';
+import { card, type Sheet } from '@/toykit/stage/sheets';
+import { TOP_BAR, useStage, type Stage } from '@/toykit/stage/stage';
+import { usePlay } from '@/toykit/stage/toy';
+import { distance, inset, offset, type Point, type Rect } from '@/utils/geometry';
 
 import { CRAYONS, onSheet } from './drawing';
 import { Ink } from './Ink';

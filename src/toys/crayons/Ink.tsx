@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useStore } from 'zustand';
 
-import type { Size } from '@/touch/geometry';
-import { placedAt } from '@/touch/placement';
-import { OWN_LAYER } from '@/toykit/ownLayer';
-import { useStage } from '@/toykit/stage';
+import { OWN_LAYER } from '@/toykit/motion/ownLayer';
+import { useStage } from '@/toykit/stage/stage';
+import type { Size } from '@/utils/geometry';
+import { placedAt } from '@/utils/placement';
 
 import { inkOf, pathOf, pointsOf, type Mark } from './drawing';
 import type { Sketchbook } from './sketchbook';

@@ -1,4 +1,4 @@
-import type { Point, Rect, Size } from '@/touch/geometry';
+import type { Point, Rect, Size } from '@/utils/geometry';
 
 export const CRAYONS = [
   { name: 'red', ink: '#D9624F' },

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand';
 
-import { Timers } from '@/toykit/timers';
-import type { Keepsake } from '@/toykit/toy';
+import type { Keepsake } from '@/toykit/stage/toy';
+import { Timers } from '@/utils/timers';
 
 import { fromText, toText, withinLimit, type Mark } from './drawing';
 

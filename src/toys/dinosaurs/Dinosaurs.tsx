@@ -1,18 +1,18 @@
 import { useEffect, useState, type ReactElement } from 'react';
 
 import { dinosaursArt } from '@/assets/art/dinosaurs';
-import { distance, least, offset, rectAround, type Point } from '@/touch/geometry';
-import { Backdrop } from '@/toykit/Backdrop';
-import { Piece } from '@/toykit/Piece';
-import { band, oval, type Sheet } from '@/toykit/sheets';
-import { Spot } from '@/toykit/Spot';
-import { Scenery, Sprite } from '@/toykit/Sprite';
-import { useStage, type Stage } from '@/toykit/stage';
-import { things } from '@/toykit/things';
-import { useTimers } from '@/toykit/timers';
-import { usePlay } from '@/toykit/toy';
-import { usePlaces } from '@/toykit/usePlaces';
-import { colours } from '@/ui/tokens';
+import { colours } from '@/constants/theme';
+import { Piece } from '@/toykit/pieces/Piece';
+import { Spot } from '@/toykit/pieces/Spot';
+import { Scenery, Sprite } from '@/toykit/pieces/Sprite';
+import { things } from '@/toykit/pieces/things';
+import { usePlaces } from '@/toykit/pieces/usePlaces';
+import { Backdrop } from '@/toykit/stage/Backdrop';
+import { band, oval, type Sheet } from '@/toykit/stage/sheets';
+import { useStage, type Stage } from '@/toykit/stage/stage';
+import { usePlay } from '@/toykit/stage/toy';
+import { distance, least, offset, rectAround, type Point } from '@/utils/geometry';
+import { useTimers } from '@/utils/timers';
 
 const HERD = {
   dinosaur: {

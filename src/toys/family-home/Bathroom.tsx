@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from 'react';
 
 import { familyHomeArt } from '@/assets/art/family_home';
-import { offset } from '@/touch/geometry';
-import { Piece } from '@/toykit/Piece';
-import { Scenery, Sprite } from '@/toykit/Sprite';
-import { useStage } from '@/toykit/stage';
-import { things } from '@/toykit/things';
-import { useTimers } from '@/toykit/timers';
-import { usePlay } from '@/toykit/toy';
-import { colours } from '@/ui/tokens';
+import { colours } from '@/constants/theme';
+import { Piece } from '@/toykit/pieces/Piece';
+import { Scenery, Sprite } from '@/toykit/pieces/Sprite';
+import { things } from '@/toykit/pieces/things';
+import { useStage } from '@/toykit/stage/stage';
+import { usePlay } from '@/toykit/stage/toy';
+import { offset } from '@/utils/geometry';
+import { useTimers } from '@/utils/timers';
 
 import type { Person } from './household';
 import { fittingAt } from './layout';

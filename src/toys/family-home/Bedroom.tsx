@@ -2,13 +2,13 @@ import { useState, type ReactElement } from 'react';
 
 import { effectsArt } from '@/assets/art/effects';
 import { familyHomeArt } from '@/assets/art/family_home';
-import { offset } from '@/touch/geometry';
-import { Piece } from '@/toykit/Piece';
-import { Shade } from '@/toykit/Shade';
-import { Scenery } from '@/toykit/Sprite';
-import { useStage } from '@/toykit/stage';
-import { things } from '@/toykit/things';
-import { usePlay } from '@/toykit/toy';
+import { Piece } from '@/toykit/pieces/Piece';
+import { Shade } from '@/toykit/pieces/Shade';
+import { Scenery } from '@/toykit/pieces/Sprite';
+import { things } from '@/toykit/pieces/things';
+import { useStage } from '@/toykit/stage/stage';
+import { usePlay } from '@/toykit/stage/toy';
+import { offset } from '@/utils/geometry';
 
 import type { Person } from './household';
 import { fittingAt, roomBox } from './layout';

@@ -3,16 +3,16 @@ import { View } from 'react-native';
 
 import { familyHomeArt } from '@/assets/art/family_home';
 import type { SoundName } from '@/assets/sounds';
-import { distance, least, rectAround, type Point } from '@/touch/geometry';
-import { Backdrop } from '@/toykit/Backdrop';
-import { Piece } from '@/toykit/Piece';
-import { Spot } from '@/toykit/Spot';
-import { Scenery } from '@/toykit/Sprite';
-import { useStage } from '@/toykit/stage';
-import { things } from '@/toykit/things';
-import { usePlay } from '@/toykit/toy';
-import { Picture } from '@/ui/Picture';
-import { colours } from '@/ui/tokens';
+import { Picture } from '@/components/common/Picture';
+import { colours } from '@/constants/theme';
+import { Piece } from '@/toykit/pieces/Piece';
+import { Spot } from '@/toykit/pieces/Spot';
+import { Scenery } from '@/toykit/pieces/Sprite';
+import { things } from '@/toykit/pieces/things';
+import { Backdrop } from '@/toykit/stage/Backdrop';
+import { useStage } from '@/toykit/stage/stage';
+import { usePlay } from '@/toykit/stage/toy';
+import { distance, least, rectAround, type Point } from '@/utils/geometry';
 
 import { Bathroom } from './Bathroom';
 import { Bedroom } from './Bedroom';

@@ -1,7 +1,7 @@
-import { inset, offset, type Point, type Rect } from '@/touch/geometry';
-import { band, card, cutOut, oval, type Sheet } from '@/toykit/sheets';
-import type { Stage } from '@/toykit/stage';
-import { colours } from '@/ui/tokens';
+import { colours } from '@/constants/theme';
+import { band, card, cutOut, oval, type Sheet } from '@/toykit/stage/sheets';
+import type { Stage } from '@/toykit/stage/stage';
+import { inset, offset, type Point, type Rect } from '@/utils/geometry';
 
 import { ROOMS, type Place, type Room } from './household';
 

@@ -1,16 +1,16 @@
 import { useState, type ReactElement } from 'react';
 
 import { farmArt } from '@/assets/art/farm';
-import { offset, type Point, type Rect } from '@/touch/geometry';
-import { Backdrop } from '@/toykit/Backdrop';
-import { Piece } from '@/toykit/Piece';
-import { band, oval, type Sheet } from '@/toykit/sheets';
-import { Scenery } from '@/toykit/Sprite';
-import { useStage, type Stage } from '@/toykit/stage';
-import { things } from '@/toykit/things';
-import { usePlay } from '@/toykit/toy';
-import { usePlaces } from '@/toykit/usePlaces';
-import { colours } from '@/ui/tokens';
+import { colours } from '@/constants/theme';
+import { Piece } from '@/toykit/pieces/Piece';
+import { Scenery } from '@/toykit/pieces/Sprite';
+import { things } from '@/toykit/pieces/things';
+import { usePlaces } from '@/toykit/pieces/usePlaces';
+import { Backdrop } from '@/toykit/stage/Backdrop';
+import { band, oval, type Sheet } from '@/toykit/stage/sheets';
+import { useStage, type Stage } from '@/toykit/stage/stage';
+import { usePlay } from '@/toykit/stage/toy';
+import { offset, type Point, type Rect } from '@/utils/geometry';
 
 import { Hatchling } from './Hatchling';
 

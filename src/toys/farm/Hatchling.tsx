@@ -1,11 +1,11 @@
 import { useEffect, useState, type ReactElement } from 'react';
 
-import { nearestPointIn, offset, type Point, type Rect } from '@/touch/geometry';
-import { Piece } from '@/toykit/Piece';
-import { things } from '@/toykit/things';
-import { useTimers } from '@/toykit/timers';
-import { usePlay } from '@/toykit/toy';
-import { colours } from '@/ui/tokens';
+import { colours } from '@/constants/theme';
+import { Piece } from '@/toykit/pieces/Piece';
+import { things } from '@/toykit/pieces/things';
+import { usePlay } from '@/toykit/stage/toy';
+import { nearestPointIn, offset, type Point, type Rect } from '@/utils/geometry';
+import { useTimers } from '@/utils/timers';
 
 const HATCHES_AFTER_MS = 6000;
 const BESIDE_THE_HEN = [

@@ -1,19 +1,19 @@
 import { useEffect, useState, type ReactElement } from 'react';
 
 import { fossilDigArt } from '@/assets/art/fossil_dig';
+import { colours } from '@/constants/theme';
 import type { Grip } from '@/touch/fingers';
-import { centreOf, inset, offset, type Point, type Rect } from '@/touch/geometry';
-import { Backdrop } from '@/toykit/Backdrop';
-import { cellIn } from '@/toykit/grid';
-import { Ground } from '@/toykit/Ground';
-import { Piece } from '@/toykit/Piece';
-import { card, type Sheet } from '@/toykit/sheets';
-import { Scenery } from '@/toykit/Sprite';
-import { TOP_BAR, useStage, type Stage } from '@/toykit/stage';
-import { things } from '@/toykit/things';
-import { useTimers } from '@/toykit/timers';
-import { usePlay } from '@/toykit/toy';
-import { colours } from '@/ui/tokens';
+import { Ground } from '@/toykit/pieces/Ground';
+import { Piece } from '@/toykit/pieces/Piece';
+import { Scenery } from '@/toykit/pieces/Sprite';
+import { things } from '@/toykit/pieces/things';
+import { Backdrop } from '@/toykit/stage/Backdrop';
+import { cellIn } from '@/toykit/stage/grid';
+import { card, type Sheet } from '@/toykit/stage/sheets';
+import { TOP_BAR, useStage, type Stage } from '@/toykit/stage/stage';
+import { usePlay } from '@/toykit/stage/toy';
+import { centreOf, inset, offset, type Point, type Rect } from '@/utils/geometry';
+import { useTimers } from '@/utils/timers';
 
 import { ALL_HEAPS, BONES, brushed, buriedAt, heapAt, heapSize, isUncovered } from './dig';
 

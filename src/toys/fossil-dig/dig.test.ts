@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { distance } from '@/touch/geometry';
+import { distance } from '@/utils/geometry';
 
 import { ALL_HEAPS, BONES, brushed, buriedAt, heapAt, isUncovered } from './dig';
 

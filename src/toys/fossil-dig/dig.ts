@@ -1,4 +1,4 @@
-import { distance, type Point, type Rect } from '@/touch/geometry';
+import { distance, type Point, type Rect } from '@/utils/geometry';
 
 /** The same heaps lie in any pit, so a resize keeps what has been dug. */
 const HEAPS = { short: 6, long: 8 };

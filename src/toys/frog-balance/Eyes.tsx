@@ -6,10 +6,10 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 
-import { rectAround, type Point } from '@/touch/geometry';
-import { placedAt } from '@/touch/placement';
-import { useTimers } from '@/toykit/timers';
-import { colours } from '@/ui/tokens';
+import { colours } from '@/constants/theme';
+import { rectAround, type Point } from '@/utils/geometry';
+import { placedAt } from '@/utils/placement';
+import { useTimers } from '@/utils/timers';
 
 // In the drawing's units: a frog is 100 wide.
 const EYES = [33, 67];

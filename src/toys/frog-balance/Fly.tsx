@@ -1,15 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import Animated, { css } from 'react-native-reanimated';
 
-import { distance, least, rectAround, type Point } from '@/touch/geometry';
-import { placedAt } from '@/touch/placement';
-import { Piece } from '@/toykit/Piece';
-import { stackingOf } from '@/toykit/Sprite';
-import { useStage } from '@/toykit/stage';
-import { things } from '@/toykit/things';
-import { useTimers } from '@/toykit/timers';
-import { usePlay } from '@/toykit/toy';
-import { colours } from '@/ui/tokens';
+import { colours } from '@/constants/theme';
+import { Piece } from '@/toykit/pieces/Piece';
+import { stackingOf } from '@/toykit/pieces/Sprite';
+import { things } from '@/toykit/pieces/things';
+import { useStage } from '@/toykit/stage/stage';
+import { usePlay } from '@/toykit/stage/toy';
+import { distance, least, rectAround, type Point } from '@/utils/geometry';
+import { placedAt } from '@/utils/placement';
+import { useTimers } from '@/utils/timers';
 
 import type { Gaze } from './useGaze';
 

@@ -1,12 +1,12 @@
 import { useCallback, useMemo, useReducer, useState, type ReactElement } from 'react';
 
-import { offset, type Point } from '@/touch/geometry';
-import { Backdrop } from '@/toykit/Backdrop';
-import { IdlePaused } from '@/toykit/Idle';
-import { band, oval, type Sheet } from '@/toykit/sheets';
-import { useStage, type Stage } from '@/toykit/stage';
-import { usePlay } from '@/toykit/toy';
-import { colours } from '@/ui/tokens';
+import { colours } from '@/constants/theme';
+import { IdlePaused } from '@/toykit/motion/Idle';
+import { Backdrop } from '@/toykit/stage/Backdrop';
+import { band, oval, type Sheet } from '@/toykit/stage/sheets';
+import { useStage, type Stage } from '@/toykit/stage/stage';
+import { usePlay } from '@/toykit/stage/toy';
+import { offset, type Point } from '@/utils/geometry';
 
 import { Fly } from './Fly';
 import type { Mood } from './FrogLook';

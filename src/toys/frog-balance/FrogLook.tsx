@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
 import { frogBalanceArt } from '@/assets/art/frog_balance';
-import { rectAround, type Point } from '@/touch/geometry';
-import { placedAt } from '@/touch/placement';
-import { useStage } from '@/toykit/stage';
-import { Picture } from '@/ui/Picture';
-import { colours } from '@/ui/tokens';
+import { Picture } from '@/components/common/Picture';
+import { colours } from '@/constants/theme';
+import { useStage } from '@/toykit/stage/stage';
+import { rectAround, type Point } from '@/utils/geometry';
+import { placedAt } from '@/utils/placement';
 
 import { Eyes } from './Eyes';
 import { Spots } from './Spots';

@@ -2,12 +2,12 @@ import { memo, useMemo, type ReactElement } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 
 import { frogBalanceArt } from '@/assets/art/frog_balance';
-import { offset, rectAround, type Point } from '@/touch/geometry';
-import { Piece } from '@/toykit/Piece';
-import { Spot } from '@/toykit/Spot';
-import { Sprite } from '@/toykit/Sprite';
-import { usePlay } from '@/toykit/toy';
-import { Writing } from '@/toykit/Writing';
+import { Piece } from '@/toykit/pieces/Piece';
+import { Spot } from '@/toykit/pieces/Spot';
+import { Sprite } from '@/toykit/pieces/Sprite';
+import { Writing } from '@/toykit/pieces/Writing';
+import { usePlay } from '@/toykit/stage/toy';
+import { offset, rectAround, type Point } from '@/utils/geometry';
 
 import { beamEnd, padCentre, SWAY_SHARE, type PondLayout } from './layout';
 import type { Side } from './pond';

@@ -2,15 +2,15 @@ import { memo, useCallback, useState, type ReactElement } from 'react';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { frogBalanceArt } from '@/assets/art/frog_balance';
-import { offset, rectAround, type Point } from '@/touch/geometry';
-import { placedAt } from '@/touch/placement';
-import { useLatest } from '@/touch/useLatest';
-import { OWN_LAYER } from '@/toykit/ownLayer';
-import { Piece } from '@/toykit/Piece';
-import { Scenery, stackingOf } from '@/toykit/Sprite';
-import { useStage } from '@/toykit/stage';
-import { usePlay } from '@/toykit/toy';
-import { Picture } from '@/ui/Picture';
+import { Picture } from '@/components/common/Picture';
+import { OWN_LAYER } from '@/toykit/motion/ownLayer';
+import { Piece } from '@/toykit/pieces/Piece';
+import { Scenery, stackingOf } from '@/toykit/pieces/Sprite';
+import { useStage } from '@/toykit/stage/stage';
+import { usePlay } from '@/toykit/stage/toy';
+import { offset, rectAround, type Point } from '@/utils/geometry';
+import { placedAt } from '@/utils/placement';
+import { useLatest } from '@/utils/useLatest';
 
 import { padCentre, type PondLayout } from './layout';
 import { Pad } from './Pad';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { rectAround, type Point } from '@/touch/geometry';
-import { placedAt } from '@/touch/placement';
-import { colours } from '@/ui/tokens';
+import { colours } from '@/constants/theme';
+import { rectAround, type Point } from '@/utils/geometry';
+import { placedAt } from '@/utils/placement';
 
 interface SpotsProps {
   count: number;

@@ -3,14 +3,14 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
 import type { SoundName } from '@/assets/sounds';
-import { offset, type Point } from '@/touch/geometry';
-import { useLatest } from '@/touch/useLatest';
-import { Piece } from '@/toykit/Piece';
-import { useStage } from '@/toykit/stage';
-import { things } from '@/toykit/things';
-import { useTimers } from '@/toykit/timers';
-import { usePlay } from '@/toykit/toy';
-import { colours } from '@/ui/tokens';
+import { colours } from '@/constants/theme';
+import { Piece } from '@/toykit/pieces/Piece';
+import { things } from '@/toykit/pieces/things';
+import { useStage } from '@/toykit/stage/stage';
+import { usePlay } from '@/toykit/stage/toy';
+import { offset, type Point } from '@/utils/geometry';
+import { useTimers } from '@/utils/timers';
+import { useLatest } from '@/utils/useLatest';
 
 import { FrogLook, type Mood } from './FrogLook';
 import { placeUnder, sizeOf, SWAY_SHARE, type PondLayout } from './layout';

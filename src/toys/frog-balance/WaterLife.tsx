@@ -1,15 +1,15 @@
 import { memo, useState, type ReactElement } from 'react';
 
 import { frogBalanceArt } from '@/assets/art/frog_balance';
-import { clamp, offset, type Point } from '@/touch/geometry';
-import { Ground } from '@/toykit/Ground';
-import { Piece } from '@/toykit/Piece';
-import { Scenery, Sprite } from '@/toykit/Sprite';
-import { useStage } from '@/toykit/stage';
-import { things } from '@/toykit/things';
-import { useTimers } from '@/toykit/timers';
-import { usePlay } from '@/toykit/toy';
-import { colours } from '@/ui/tokens';
+import { colours } from '@/constants/theme';
+import { Ground } from '@/toykit/pieces/Ground';
+import { Piece } from '@/toykit/pieces/Piece';
+import { Scenery, Sprite } from '@/toykit/pieces/Sprite';
+import { things } from '@/toykit/pieces/things';
+import { useStage } from '@/toykit/stage/stage';
+import { usePlay } from '@/toykit/stage/toy';
+import { clamp, offset, type Point } from '@/utils/geometry';
+import { useTimers } from '@/utils/timers';
 
 import type { PondLayout } from './layout';
 import type { Gaze } from './useGaze';

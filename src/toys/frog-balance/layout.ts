@@ -1,5 +1,5 @@
-import { offset, type Point } from '@/touch/geometry';
-import type { Stage } from '@/toykit/stage';
+import type { Stage } from '@/toykit/stage/stage';
+import { offset, type Point } from '@/utils/geometry';
 
 import { stackOn, type Place, type Pond, type Side, type Swimmer } from './pond';
 

@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 
 import { Fingers } from '@/touch/fingers';
-import { distance, offset, rectAround } from '@/touch/geometry';
-import { stageFor, TOP_BAR } from '@/toykit/stage';
+import { stageFor, TOP_BAR } from '@/toykit/stage/stage';
+import { distance, offset, rectAround } from '@/utils/geometry';
 
 import { layOut, seatOf, sizeOf, SWAY_SHARE } from './layout';
 import { difference, isBalanced, loadOn, play, pondFor, shownTotal } from './pond';

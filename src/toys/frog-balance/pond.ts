@@ -1,6 +1,6 @@
 export type Side = 'left' | 'right';
 export type Place = Side | 'water';
-export type Species = 'frog' | Visitor['species'];
+export type SwimmerKind = 'frog' | Visitor['species'];
 export type FrogWeight = 1 | 2 | 3;
 
 export const SIDES: readonly Side[] = ['left', 'right'];
@@ -16,7 +16,7 @@ type Visitor = (typeof VISITORS)[number];
 export interface Swimmer {
   /** As in `frog-2-0`: the first frog of weight 2. */
   id: string;
-  species: Species;
+  species: SwimmerKind;
   weight: number;
   /** A visitor's weight is hidden until frogs balance it. */
   weightShows: boolean;

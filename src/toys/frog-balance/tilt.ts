@@ -1,4 +1,4 @@
-import type { Point } from '@/touch/geometry';
+import type { Point } from '@/utils/geometry';
 
 const SOFT_STOP_DEGREES = 20;
 const HALFWAY_DIFFERENCE = 3.2;

@@ -6,9 +6,9 @@ import {
   type SharedValue,
 } from 'react-native-reanimated';
 
-import type { Point } from '@/touch/geometry';
-import { useTimers } from '@/toykit/timers';
-import { unhurried } from '@/toykit/unhurried';
+import { afterFrame } from '@/utils/afterFrame';
+import type { Point } from '@/utils/geometry';
+import { useTimers } from '@/utils/timers';
 
 import { restingAngle, swayAt } from './tilt';
 
@@ -36,7 +36,7 @@ export function useBeam(difference: number, arm: number): { beam: Beam; rocking:
     const push = (direction: number): void => {
       const velocity = direction * LANDING_KICK;
       angle.set(withSpring(restingAngle(resting.current), { ...SPRING, velocity }));
-      unhurried(() => setRocking(true));
+      afterFrame(() => setRocking(true));
       timers.after(SETTLES_IN_MS, () => setRocking(false), 'rocking');
     };
     const nudge = (direction: number): void => {

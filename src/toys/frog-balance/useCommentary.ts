@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { useTimers } from '@/toykit/timers';
-import { usePlay } from '@/toykit/toy';
-import type { Line } from '@/toykit/voice';
+import type { Line } from '@/toykit/speech/voice';
+import { usePlay } from '@/toykit/stage/toy';
+import { useTimers } from '@/utils/timers';
 
 import { isBalanced, loadOn, shownTotal, SIDES, sittingOn, type Pond, type Side } from './pond';
 

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 
-import type { Point } from '@/touch/geometry';
-import { useTimers } from '@/toykit/timers';
+import type { Point } from '@/utils/geometry';
+import { useTimers } from '@/utils/timers';
 
 const INTEREST_MS = 2500;
 /** Eyes move in small jumps, as real ones do, which spares most frames eight updates. */

@@ -1,17 +1,17 @@
 import { useEffect, useState, type ReactElement } from 'react';
 
 import { kitchenArt } from '@/assets/art/kitchen';
-import { offset, rectAround, type Point } from '@/touch/geometry';
-import { useLatest } from '@/touch/useLatest';
-import { Figure } from '@/toykit/Figure';
-import { Piece } from '@/toykit/Piece';
-import { Spot } from '@/toykit/Spot';
-import { Scenery, Sprite } from '@/toykit/Sprite';
-import { things } from '@/toykit/things';
-import { useTimers } from '@/toykit/timers';
-import { usePlay } from '@/toykit/toy';
-import type { Art } from '@/ui/Picture';
-import { colours } from '@/ui/tokens';
+import type { Art } from '@/components/common/Picture';
+import { colours } from '@/constants/theme';
+import { Figure } from '@/toykit/pieces/Figure';
+import { Piece } from '@/toykit/pieces/Piece';
+import { Spot } from '@/toykit/pieces/Spot';
+import { Scenery, Sprite } from '@/toykit/pieces/Sprite';
+import { things } from '@/toykit/pieces/things';
+import { usePlay } from '@/toykit/stage/toy';
+import { offset, rectAround, type Point } from '@/utils/geometry';
+import { useTimers } from '@/utils/timers';
+import { useLatest } from '@/utils/useLatest';
 
 export const FOODS = ['egg', 'pancake', 'carrot', 'corn'] as const;
 export const GUESTS = [

@@ -1,19 +1,19 @@
 import { useState, type ReactElement } from 'react';
 
 import { kitchenArt } from '@/assets/art/kitchen';
-import { distance, least, offset, rectAround, type Point } from '@/touch/geometry';
-import { Backdrop } from '@/toykit/Backdrop';
-import { cellIn } from '@/toykit/grid';
-import { Ingredient } from '@/toykit/Ingredient';
-import { Piece } from '@/toykit/Piece';
-import { band, card, type Sheet } from '@/toykit/sheets';
-import { Spot } from '@/toykit/Spot';
-import { Scenery } from '@/toykit/Sprite';
-import { useStage, type Stage } from '@/toykit/stage';
-import { things } from '@/toykit/things';
-import { useTimers } from '@/toykit/timers';
-import { usePlay } from '@/toykit/toy';
-import { colours } from '@/ui/tokens';
+import { colours } from '@/constants/theme';
+import { Ingredient } from '@/toykit/pieces/Ingredient';
+import { Piece } from '@/toykit/pieces/Piece';
+import { Spot } from '@/toykit/pieces/Spot';
+import { Scenery } from '@/toykit/pieces/Sprite';
+import { things } from '@/toykit/pieces/things';
+import { Backdrop } from '@/toykit/stage/Backdrop';
+import { cellIn } from '@/toykit/stage/grid';
+import { band, card, type Sheet } from '@/toykit/stage/sheets';
+import { useStage, type Stage } from '@/toykit/stage/stage';
+import { usePlay } from '@/toykit/stage/toy';
+import { distance, least, offset, rectAround, type Point } from '@/utils/geometry';
+import { useTimers } from '@/utils/timers';
 
 import { cookedArt, FOODS, Guest, GUESTS, type Food, type GuestName, type Serving } from './Guest';
 

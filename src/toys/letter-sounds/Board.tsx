@@ -4,15 +4,15 @@ import Animated, { css } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import { lettersArt } from '@/assets/art/letters';
-import type { Card } from '@/i18n/alphabets/alphabet';
+import { Picture } from '@/components/common/Picture';
+import type { LetterCard } from '@/i18n/alphabets/alphabet';
 import { assistiveButton } from '@/touch/assistive';
-import { centreOf, offset, type Point } from '@/touch/geometry';
-import { placedAt } from '@/touch/placement';
-import { Sprite } from '@/toykit/Sprite';
-import { useStage } from '@/toykit/stage';
-import { useTimers } from '@/toykit/timers';
-import { useStageTarget } from '@/toykit/useStageTarget';
-import { Picture } from '@/ui/Picture';
+import { Sprite } from '@/toykit/pieces/Sprite';
+import { useStage } from '@/toykit/stage/stage';
+import { useStageTarget } from '@/toykit/stage/useStageTarget';
+import { centreOf, offset, type Point } from '@/utils/geometry';
+import { placedAt } from '@/utils/placement';
+import { useTimers } from '@/utils/timers';
 
 import { Face } from './Face';
 import { GrowingStrokes, TURNING_MS } from './GrowingStrokes';
@@ -29,7 +29,7 @@ const FIRST_HINT_MS = 650;
 const ROOM_FOR_PINYIN = 18;
 
 interface BoardProps {
-  card: Card;
+  card: LetterCard;
   /** Its place in the tray. */
   from?: Point;
   layout: Layout;

@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 import Animated, { css } from 'react-native-reanimated';
 
 import { lettersArt } from '@/assets/art/letters';
-import { clamp, rectAround } from '@/touch/geometry';
-import { placedAt } from '@/touch/placement';
-import { Picture } from '@/ui/Picture';
+import { Picture } from '@/components/common/Picture';
+import { clamp, rectAround } from '@/utils/geometry';
+import { placedAt } from '@/utils/placement';
 
 import { crownOf } from './route';
 import type { Glyph } from './strokes/glyph';

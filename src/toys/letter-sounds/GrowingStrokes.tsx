@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 
-import { useTimers } from '@/toykit/timers';
-import { colours } from '@/ui/tokens';
+import { colours } from '@/constants/theme';
+import { useTimers } from '@/utils/timers';
 
 import { Layer, Lines } from './Lines';
 import type { Glyph } from './strokes/glyph';

@@ -8,10 +8,10 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { lettersArt } from '@/assets/art/letters';
-import { clamp, rectAround } from '@/touch/geometry';
-import { placedAt } from '@/touch/placement';
-import { OWN_LAYER } from '@/toykit/ownLayer';
-import { Picture } from '@/ui/Picture';
+import { Picture } from '@/components/common/Picture';
+import { OWN_LAYER } from '@/toykit/motion/ownLayer';
+import { clamp, rectAround } from '@/utils/geometry';
+import { placedAt } from '@/utils/placement';
 
 import type { Pose } from './route';
 import type { Tracer } from './Tracer';

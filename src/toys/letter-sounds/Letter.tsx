@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { colours } from '@/ui/tokens';
+import { colours } from '@/constants/theme';
 
 import { Layer, Lines } from './Lines';
 import { dotsOf } from './route';

@@ -1,16 +1,16 @@
 import { Fragment, useEffect, useMemo, useState, type ReactElement } from 'react';
 
 import { lettersArt } from '@/assets/art/letters';
+import { colours } from '@/constants/theme';
 import { alphabets } from '@/i18n/alphabets';
-import type { Card } from '@/i18n/alphabets/alphabet';
-import { centreOf, type Point } from '@/touch/geometry';
-import { Backdrop } from '@/toykit/Backdrop';
-import { band, type Sheet } from '@/toykit/sheets';
-import { Scenery } from '@/toykit/Sprite';
-import { useStage, type Stage } from '@/toykit/stage';
-import { usePlay } from '@/toykit/toy';
-import { unhurried } from '@/toykit/unhurried';
-import { colours } from '@/ui/tokens';
+import type { LetterCard } from '@/i18n/alphabets/alphabet';
+import { Scenery } from '@/toykit/pieces/Sprite';
+import { Backdrop } from '@/toykit/stage/Backdrop';
+import { band, type Sheet } from '@/toykit/stage/sheets';
+import { useStage, type Stage } from '@/toykit/stage/stage';
+import { usePlay } from '@/toykit/stage/toy';
+import { afterFrame } from '@/utils/afterFrame';
+import { centreOf, type Point } from '@/utils/geometry';
 
 import { Board } from './Board';
 import { layoutFor } from './layout';
@@ -22,7 +22,7 @@ import { Tray } from './Tray';
 const FIRST_CARDS = 6;
 
 interface Laying {
-  card?: Card;
+  card?: LetterCard;
   from?: Point;
   /** Laying the same card again starts it afresh. */
   turn: number;
@@ -44,8 +44,8 @@ export function LetterSounds(): ReactElement | null {
   }, [cards, voice]);
   if (!card) return null;
 
-  const lay = (next: Card, place: Point): void =>
-    unhurried(() => {
+  const lay = (next: LetterCard, place: Point): void =>
+    afterFrame(() => {
       setLaying((last) => ({ card: next, from: place, turn: last.turn + 1 }));
       setCheers(0);
     });

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path, type PathProps } from 'react-native-svg';
 
-import type { Point } from '@/touch/geometry';
+import type { Point } from '@/utils/geometry';
 
 import { pathOf } from './strokes/curve';
 import { BOARD } from './strokes/glyph';

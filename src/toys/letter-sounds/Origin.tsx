@@ -1,10 +1,10 @@
 import { useEffect, useState, type ReactElement } from 'react';
 
-import { centreOf, offset, type Point } from '@/touch/geometry';
-import { Scenery, Sprite } from '@/toykit/Sprite';
-import { things, type Thing } from '@/toykit/things';
-import { useTimers } from '@/toykit/timers';
-import { Writing } from '@/toykit/Writing';
+import { Scenery, Sprite } from '@/toykit/pieces/Sprite';
+import { things, type Thing } from '@/toykit/pieces/things';
+import { Writing } from '@/toykit/pieces/Writing';
+import { centreOf, offset, type Point } from '@/utils/geometry';
+import { useTimers } from '@/utils/timers';
 
 import { GROWING_MS, PICTURE_ALONE_MS } from './GrowingStrokes';
 import type { Layout } from './layout';

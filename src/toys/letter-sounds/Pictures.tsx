@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import Animated, { css } from 'react-native-reanimated';
 
-import type { Card, CardPicture } from '@/i18n/alphabets/alphabet';
-import { offset, rectAround } from '@/touch/geometry';
-import { placedAt } from '@/touch/placement';
-import { Piece } from '@/toykit/Piece';
-import type { Reaction } from '@/toykit/reaction';
-import { useStage } from '@/toykit/stage';
-import { things, type Thing } from '@/toykit/things';
-import { usePlay } from '@/toykit/toy';
-import { Writing } from '@/toykit/Writing';
+import type { LetterCard, CardPicture } from '@/i18n/alphabets/alphabet';
+import type { Reaction } from '@/toykit/motion/reaction';
+import { Piece } from '@/toykit/pieces/Piece';
+import { things, type Thing } from '@/toykit/pieces/things';
+import { Writing } from '@/toykit/pieces/Writing';
+import { useStage } from '@/toykit/stage/stage';
+import { usePlay } from '@/toykit/stage/toy';
+import { offset, rectAround } from '@/utils/geometry';
+import { placedAt } from '@/utils/placement';
 
 import { CAPTION_HEIGHT, picturePlaces, type Layout } from './layout';
 import { MarkedWord } from './MarkedWord';
@@ -19,7 +19,7 @@ const LARGEST_TEXT = 26;
 const LATIN_LETTER_WIDTH = 0.58;
 
 interface PicturesProps {
-  card: Card;
+  card: LetterCard;
   layout: Layout;
   /** They all move whenever this changes. */
   cheers: number;

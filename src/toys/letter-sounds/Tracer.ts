@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import type { Grip } from '@/touch/fingers';
-import { distance, least, type Point } from '@/touch/geometry';
-import { Timers } from '@/toykit/timers';
+import { distance, least, type Point } from '@/utils/geometry';
+import { Timers } from '@/utils/timers';
 
 import { posesAlong, routeAlong, type Pose } from './route';
 import type { Glyph } from './strokes/glyph';

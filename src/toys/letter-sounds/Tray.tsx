@@ -3,15 +3,15 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { lettersArt } from '@/assets/art/letters';
-import type { Card } from '@/i18n/alphabets/alphabet';
+import type { LetterCard } from '@/i18n/alphabets/alphabet';
 import { useMenuText } from '@/i18n/menus/useMenuText';
-import { clamp, inset, type Point, type Rect } from '@/touch/geometry';
-import { placedAt } from '@/touch/placement';
-import { useLatest } from '@/touch/useLatest';
-import { OWN_LAYER } from '@/toykit/ownLayer';
-import { Piece } from '@/toykit/Piece';
-import { useStage } from '@/toykit/stage';
-import { useStageTarget } from '@/toykit/useStageTarget';
+import { OWN_LAYER } from '@/toykit/motion/ownLayer';
+import { Piece } from '@/toykit/pieces/Piece';
+import { useStage } from '@/toykit/stage/stage';
+import { useStageTarget } from '@/toykit/stage/useStageTarget';
+import { clamp, inset, type Point, type Rect } from '@/utils/geometry';
+import { placedAt } from '@/utils/placement';
+import { useLatest } from '@/utils/useLatest';
 
 import { CARD_HEIGHT, TrayCard } from './TrayCard';
 import { ARROW_WIDTH, cardAt, cardsInView, PITCH } from './trayRules';
@@ -21,12 +21,12 @@ const CARD_TOP = 12;
 
 interface TrayProps {
   box: Rect;
-  cards: readonly Card[];
+  cards: readonly LetterCard[];
   /** The card on the board. */
-  chosen: Card;
+  chosen: LetterCard;
   /** On touch-down, which may yet turn into a swipe. */
-  onTouch: (card: Card) => void;
-  onChoose: (card: Card, from: Point) => void;
+  onTouch: (card: LetterCard) => void;
+  onChoose: (card: LetterCard, from: Point) => void;
 }
 
 /** The row of cards. It moves by a swipe or by the arrow at either end. */
@@ -35,10 +35,10 @@ export function Tray({ box, cards, chosen, onTouch, onChoose }: TrayProps): Reac
   const t = useMenuText();
   const inView = cardsInView(box.width);
   const { first, position, slideBy, grip } = useTray(inView);
-  const [touched, setTouched] = useState<Card>();
+  const [touched, setTouched] = useState<LetterCard>();
   const left = (box.width - inView * PITCH) / 2;
   const middle = box.y + CARD_TOP + CARD_HEIGHT / 2;
-  const cardIn = (slot: number): Card => cards[cardAt(slot, cards.length)] ?? chosen;
+  const cardIn = (slot: number): LetterCard => cards[cardAt(slot, cards.length)] ?? chosen;
   const choose = (slot: number): void =>
     onChoose(cardIn(slot), { x: left + (slot - first + 0.5) * PITCH, y: middle });
 

@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { lettersArt } from '@/assets/art/letters';
-import type { Card } from '@/i18n/alphabets/alphabet';
+import { Picture } from '@/components/common/Picture';
+import type { LetterCard } from '@/i18n/alphabets/alphabet';
 import { assistiveButton } from '@/touch/assistive';
-import { placedAt } from '@/touch/placement';
-import { useStage } from '@/toykit/stage';
-import { usePlay } from '@/toykit/toy';
-import { Writing } from '@/toykit/Writing';
-import { Picture } from '@/ui/Picture';
+import { Writing } from '@/toykit/pieces/Writing';
+import { useStage } from '@/toykit/stage/stage';
+import { usePlay } from '@/toykit/stage/toy';
+import { placedAt } from '@/utils/placement';
 
 import { PITCH } from './trayRules';
 
@@ -19,7 +19,7 @@ const SIZE_BY_LENGTH = [54, 42, 33];
 const SIZE_OF_A_SQUARE_CHARACTER = 48;
 
 interface TrayCardProps {
-  card: Card;
+  card: LetterCard;
   index: number;
   slot: number;
   isInView: boolean;

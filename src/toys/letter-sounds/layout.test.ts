@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { rectAround } from '@/touch/geometry';
+import { rectAround } from '@/utils/geometry';
 
 import { CAPTION_HEIGHT, layoutFor, picturePlaces } from './layout';
 

@@ -1,5 +1,5 @@
-import { clamp, offset, rectAround, type Point, type Rect } from '@/touch/geometry';
-import { TOP_BAR, type Stage } from '@/toykit/stage';
+import { TOP_BAR, type Stage } from '@/toykit/stage/stage';
+import { clamp, offset, rectAround, type Point, type Rect } from '@/utils/geometry';
 
 /** The board's frame and the large card in it, in board units. */
 export const FRAME = { width: 334, height: 364 };

@@ -1,4 +1,4 @@
-import { distance, least, type Point } from '@/touch/geometry';
+import { distance, least, type Point } from '@/utils/geometry';
 
 import { between, spans } from './strokes/curve';
 import { BOARD, type Glyph } from './strokes/glyph';

@@ -1,4 +1,4 @@
-import type { Toy } from '@/toykit/toy';
+import type { Toy } from '@/toykit/stage/toy';
 
 import { LetterSounds } from './LetterSounds';
 

@@ -1,4 +1,4 @@
-import { distance, least, type Point } from '@/touch/geometry';
+import { distance, least, type Point } from '@/utils/geometry';
 
 import { spaceEvenly } from './strokes/curve';
 import { STEP, type Glyph } from './strokes/glyph';

@@ -1,4 +1,4 @@
-import { clamp } from '@/touch/geometry';
+import { clamp } from '@/utils/geometry';
 
 /** From one card's middle to the next, in stage units. */
 export const PITCH = 72;

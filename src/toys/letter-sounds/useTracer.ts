@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
 
 import { lettersArt } from '@/assets/art/letters';
-import type { Card } from '@/i18n/alphabets/alphabet';
-import type { Point } from '@/touch/geometry';
-import { useLatest } from '@/touch/useLatest';
-import { useTimers } from '@/toykit/timers';
-import { usePlay } from '@/toykit/toy';
+import type { LetterCard } from '@/i18n/alphabets/alphabet';
+import { usePlay } from '@/toykit/stage/toy';
+import type { Point } from '@/utils/geometry';
+import { useTimers } from '@/utils/timers';
+import { useLatest } from '@/utils/useLatest';
 
 import { linesFor } from './speech';
 import { glyphOf } from './strokes/glyph';
@@ -22,7 +22,7 @@ export interface Performance {
 }
 
 /** A card's tracer, with the sounds and stars that answer it. */
-export function useTracer(card: Card, middle: Point, onWake: () => void): Performance {
+export function useTracer(card: LetterCard, middle: Point, onWake: () => void): Performance {
   const { voice, sparks } = usePlay();
   const timers = useTimers();
   const latest = useLatest({ middle, onWake });

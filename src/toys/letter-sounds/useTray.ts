@@ -8,8 +8,8 @@ import {
 } from 'react-native-reanimated';
 
 import type { Grip } from '@/touch/fingers';
-import type { Point } from '@/touch/geometry';
-import { useTimers } from '@/toykit/timers';
+import type { Point } from '@/utils/geometry';
+import { useTimers } from '@/utils/timers';
 
 import { PITCH, restingSlot } from './trayRules';
 

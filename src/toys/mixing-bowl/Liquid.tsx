@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import Animated from 'react-native-reanimated';
 import Svg, { Ellipse } from 'react-native-svg';
 
-import { useStage } from '@/toykit/stage';
+import { useStage } from '@/toykit/stage/stage';
 
 import { mix, type Food } from './mixing';
 

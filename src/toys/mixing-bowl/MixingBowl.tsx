@@ -1,6 +1,16 @@
 import { useRef, useState, type ReactElement } from 'react';
 
 import { kitchenArt } from '@/assets/art/kitchen';
+import { colours } from '@/constants/theme';
+import { Ingredient } from '@/toykit/pieces/Ingredient';
+import { Piece } from '@/toykit/pieces/Piece';
+import { Spot } from '@/toykit/pieces/Spot';
+import { things } from '@/toykit/pieces/things';
+import { Backdrop } from '@/toykit/stage/Backdrop';
+import { cellIn } from '@/toykit/stage/grid';
+import { band, card, oval, type Sheet } from '@/toykit/stage/sheets';
+import { useStage, type Stage } from '@/toykit/stage/stage';
+import { usePlay } from '@/toykit/stage/toy';
 import {
   centreOf,
   distance,
@@ -10,18 +20,8 @@ import {
   rectAround,
   type Point,
   type Rect,
-} from '@/touch/geometry';
-import { Backdrop } from '@/toykit/Backdrop';
-import { cellIn } from '@/toykit/grid';
-import { Ingredient } from '@/toykit/Ingredient';
-import { Piece } from '@/toykit/Piece';
-import { band, card, oval, type Sheet } from '@/toykit/sheets';
-import { Spot } from '@/toykit/Spot';
-import { useStage, type Stage } from '@/toykit/stage';
-import { things } from '@/toykit/things';
-import { useTimers } from '@/toykit/timers';
-import { usePlay } from '@/toykit/toy';
-import { colours } from '@/ui/tokens';
+} from '@/utils/geometry';
+import { useTimers } from '@/utils/timers';
 
 import { Batter, Drink } from './Liquid';
 import { FOODS, mix, type Food, type Mixture } from './mixing';

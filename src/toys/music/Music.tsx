@@ -1,19 +1,19 @@
 import { Fragment, useRef, useState, type ReactElement } from 'react';
 
 import { musicArt } from '@/assets/art/music';
+import { colours } from '@/constants/theme';
 import type { Grip } from '@/touch/fingers';
-import { centreOf, inset, offset, type Point, type Rect } from '@/touch/geometry';
-import { Backdrop } from '@/toykit/Backdrop';
-import { cellIn } from '@/toykit/grid';
-import { Ground } from '@/toykit/Ground';
-import { Piece } from '@/toykit/Piece';
-import { band, card, type Sheet } from '@/toykit/sheets';
-import { Scenery, Sprite } from '@/toykit/Sprite';
-import { useStage, type Stage } from '@/toykit/stage';
-import { things } from '@/toykit/things';
-import { useTimers } from '@/toykit/timers';
-import { usePlay } from '@/toykit/toy';
-import { colours } from '@/ui/tokens';
+import { Ground } from '@/toykit/pieces/Ground';
+import { Piece } from '@/toykit/pieces/Piece';
+import { Scenery, Sprite } from '@/toykit/pieces/Sprite';
+import { things } from '@/toykit/pieces/things';
+import { Backdrop } from '@/toykit/stage/Backdrop';
+import { cellIn } from '@/toykit/stage/grid';
+import { band, card, type Sheet } from '@/toykit/stage/sheets';
+import { useStage, type Stage } from '@/toykit/stage/stage';
+import { usePlay } from '@/toykit/stage/toy';
+import { centreOf, inset, offset, type Point, type Rect } from '@/utils/geometry';
+import { useTimers } from '@/utils/timers';
 
 import { barBox, frameOf, noteAt, NOTES, notesCrossed, type Note } from './xylophone';
 

@@ -1,5 +1,5 @@
-import { clamp, type Point, type Rect } from '@/touch/geometry';
-import { TOP_BAR, type Stage } from '@/toykit/stage';
+import { TOP_BAR, type Stage } from '@/toykit/stage/stage';
+import { clamp, type Point, type Rect } from '@/utils/geometry';
 
 export const NOTES = [0, 1, 2, 3, 4, 5, 6, 7] as const;
 

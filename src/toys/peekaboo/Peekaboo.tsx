@@ -2,18 +2,18 @@ import { useRef, useState, type ReactElement } from 'react';
 import Animated from 'react-native-reanimated';
 
 import { shellArt } from '@/assets/art/shell';
-import { rectAround, type Point } from '@/touch/geometry';
-import { Backdrop } from '@/toykit/Backdrop';
-import { Figure } from '@/toykit/Figure';
-import { cellIn } from '@/toykit/grid';
-import { Piece } from '@/toykit/Piece';
-import { band, card, type Sheet } from '@/toykit/sheets';
-import { Sprite } from '@/toykit/Sprite';
-import { TOP_BAR, useStage, type Stage } from '@/toykit/stage';
-import { things } from '@/toykit/things';
-import { useTimers } from '@/toykit/timers';
-import { usePlay } from '@/toykit/toy';
-import { colours } from '@/ui/tokens';
+import { colours } from '@/constants/theme';
+import { Figure } from '@/toykit/pieces/Figure';
+import { Piece } from '@/toykit/pieces/Piece';
+import { Sprite } from '@/toykit/pieces/Sprite';
+import { things } from '@/toykit/pieces/things';
+import { Backdrop } from '@/toykit/stage/Backdrop';
+import { cellIn } from '@/toykit/stage/grid';
+import { band, card, type Sheet } from '@/toykit/stage/sheets';
+import { TOP_BAR, useStage, type Stage } from '@/toykit/stage/stage';
+import { usePlay } from '@/toykit/stage/toy';
+import { rectAround, type Point } from '@/utils/geometry';
+import { useTimers } from '@/utils/timers';
 
 const FLAPS = [
   { picture: 'house', paper: 'card_yellow' },

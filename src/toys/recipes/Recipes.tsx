@@ -1,19 +1,19 @@
 import { useState, type ReactElement } from 'react';
 
 import { kitchenArt } from '@/assets/art/kitchen';
-import { centreOf, gapTo, inset, offset, rectAround, type Rect } from '@/touch/geometry';
-import { Backdrop } from '@/toykit/Backdrop';
-import { cellIn } from '@/toykit/grid';
-import { Ingredient } from '@/toykit/Ingredient';
-import { Piece } from '@/toykit/Piece';
-import { band, card, type Sheet } from '@/toykit/sheets';
-import { Spot } from '@/toykit/Spot';
-import { Scenery } from '@/toykit/Sprite';
-import { useStage, type Stage } from '@/toykit/stage';
-import { things } from '@/toykit/things';
-import { useTimers } from '@/toykit/timers';
-import { usePlay } from '@/toykit/toy';
-import { colours } from '@/ui/tokens';
+import { colours } from '@/constants/theme';
+import { Ingredient } from '@/toykit/pieces/Ingredient';
+import { Piece } from '@/toykit/pieces/Piece';
+import { Spot } from '@/toykit/pieces/Spot';
+import { Scenery } from '@/toykit/pieces/Sprite';
+import { things } from '@/toykit/pieces/things';
+import { Backdrop } from '@/toykit/stage/Backdrop';
+import { cellIn } from '@/toykit/stage/grid';
+import { band, card, type Sheet } from '@/toykit/stage/sheets';
+import { useStage, type Stage } from '@/toykit/stage/stage';
+import { usePlay } from '@/toykit/stage/toy';
+import { centreOf, gapTo, inset, offset, rectAround, type Rect } from '@/utils/geometry';
+import { useTimers } from '@/utils/timers';
 
 import {
   bake,
@@ -22,7 +22,7 @@ import {
   RECIPES,
   type Dish,
   type Food,
-  type Recipe,
+  type RecipeName,
 } from './cookbook';
 
 const BAKING_MS = 2200;
@@ -62,7 +62,7 @@ export function Recipes(): ReactElement {
   const stage = useStage();
   const { voice, sparks, pack } = usePlay();
   const timers = useTimers();
-  const [open, setOpen] = useState<Recipe>('cake');
+  const [open, setOpen] = useState<RecipeName>('cake');
   const [bowl, setBowl] = useState<Food[]>([]);
   const [baking, setBaking] = useState(false);
   const [served, setServed] = useState<{ dish: Dish; bites: number } | null>(null);

@@ -11,17 +11,18 @@ export const INGREDIENTS = [
 export const RECIPE_NAMES = ['cake', 'cookie', 'pizza'] as const;
 
 export type Food = (typeof INGREDIENTS)[number];
-export type Recipe = (typeof RECIPE_NAMES)[number];
-export type Dish = Recipe | 'pancake';
+export type RecipeName = (typeof RECIPE_NAMES)[number];
+export type Dish = RecipeName | 'pancake';
 
-export const RECIPES: Record<Recipe, readonly Food[]> = {
+export const RECIPES: Record<RecipeName, readonly Food[]> = {
   cake: ['flour', 'egg', 'milk', 'strawberry'],
   cookie: ['flour', 'butter', 'chocolate'],
   pizza: ['flour', 'tomato', 'cheese'],
 };
 
 /** Order and extras never matter, and nothing fails: what is no recipe makes pancakes. */
-export function bake(bowl: readonly Food[], open: Recipe): Dish {
-  const isMade = (recipe: Recipe): boolean => RECIPES[recipe].every((food) => bowl.includes(food));
+export function bake(bowl: readonly Food[], open: RecipeName): Dish {
+  const isMade = (recipe: RecipeName): boolean =>
+    RECIPES[recipe].every((food) => bowl.includes(food));
   return [open, ...RECIPE_NAMES].find(isMade) ?? 'pancake';
 }

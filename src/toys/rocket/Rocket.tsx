@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { rocketArt } from '@/assets/art/rocket';
-import { offset, rectAround } from '@/touch/geometry';
-import { Piece } from '@/toykit/Piece';
-import { Spot, spotAt } from '@/toykit/Spot';
-import { Scenery } from '@/toykit/Sprite';
-import { useStage } from '@/toykit/stage';
-import { things } from '@/toykit/things';
-import { usePlay } from '@/toykit/toy';
+import { Piece } from '@/toykit/pieces/Piece';
+import { Spot, spotAt } from '@/toykit/pieces/Spot';
+import { Scenery } from '@/toykit/pieces/Sprite';
+import { things } from '@/toykit/pieces/things';
+import { useStage } from '@/toykit/stage/stage';
+import { usePlay } from '@/toykit/stage/toy';
+import { offset, rectAround } from '@/utils/geometry';
 
 import { padAt, SHIP_WIDTH, standingAt } from './layout';
 import { Ship } from './Ship';

@@ -1,9 +1,9 @@
 import type { Dispatch, ReactElement } from 'react';
 
 import { rocketArt } from '@/assets/art/rocket';
-import { Piece } from '@/toykit/Piece';
-import { useStage } from '@/toykit/stage';
-import { things } from '@/toykit/things';
+import { Piece } from '@/toykit/pieces/Piece';
+import { things } from '@/toykit/pieces/things';
+import { useStage } from '@/toykit/stage/stage';
 
 import { orbitOf, SCENE_CHANGE_MS } from './layout';
 import { isGrounded, type Step, type Voyage } from './voyage';

@@ -4,13 +4,13 @@ import Animated from 'react-native-reanimated';
 
 import { effectsArt } from '@/assets/art/effects';
 import { rocketArt } from '@/assets/art/rocket';
-import { offset } from '@/touch/geometry';
-import { Backdrop } from '@/toykit/Backdrop';
-import { Piece } from '@/toykit/Piece';
-import { Scenery } from '@/toykit/Sprite';
-import { useStage } from '@/toykit/stage';
-import { things } from '@/toykit/things';
-import { colours } from '@/ui/tokens';
+import { colours } from '@/constants/theme';
+import { Piece } from '@/toykit/pieces/Piece';
+import { Scenery } from '@/toykit/pieces/Sprite';
+import { things } from '@/toykit/pieces/things';
+import { Backdrop } from '@/toykit/stage/Backdrop';
+import { useStage } from '@/toykit/stage/stage';
+import { offset } from '@/utils/geometry';
 
 import { launchSite, moonscape, nebula, padAt, SCENE_CHANGE_MS } from './layout';
 import type { World } from './voyage';

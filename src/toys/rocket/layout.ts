@@ -1,7 +1,7 @@
-import { offset, type Point, type Rect } from '@/touch/geometry';
-import { band, oval, type Sheet } from '@/toykit/sheets';
-import { TOP_BAR, type Stage } from '@/toykit/stage';
-import { colours } from '@/ui/tokens';
+import { colours } from '@/constants/theme';
+import { band, oval, type Sheet } from '@/toykit/stage/sheets';
+import { TOP_BAR, type Stage } from '@/toykit/stage/stage';
+import { offset, type Point, type Rect } from '@/utils/geometry';
 
 import type { Member, World } from './voyage';
 

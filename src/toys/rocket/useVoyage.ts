@@ -1,7 +1,7 @@
 import { useEffect, useReducer, type Dispatch } from 'react';
 
-import { Timers } from '@/toykit/timers';
-import { usePlay } from '@/toykit/toy';
+import { usePlay } from '@/toykit/stage/toy';
+import { Timers } from '@/utils/timers';
 
 import { advance, ON_THE_PAD, type Step, type Voyage } from './voyage';
 

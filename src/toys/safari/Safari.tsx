@@ -1,6 +1,17 @@
 import { useState, type ReactElement } from 'react';
 
 import { safariArt } from '@/assets/art/safari';
+import { colours } from '@/constants/theme';
+import { travelTime } from '@/toykit/motion/trip';
+import { Piece } from '@/toykit/pieces/Piece';
+import { Spot } from '@/toykit/pieces/Spot';
+import { Scenery, Sprite } from '@/toykit/pieces/Sprite';
+import { things } from '@/toykit/pieces/things';
+import { usePlaces } from '@/toykit/pieces/usePlaces';
+import { Backdrop } from '@/toykit/stage/Backdrop';
+import { band, oval, type Sheet } from '@/toykit/stage/sheets';
+import { useStage, type Stage } from '@/toykit/stage/stage';
+import { usePlay } from '@/toykit/stage/toy';
 import {
   centreOf,
   distance,
@@ -9,19 +20,8 @@ import {
   rectAround,
   type Point,
   type Rect,
-} from '@/touch/geometry';
-import { Backdrop } from '@/toykit/Backdrop';
-import { Piece } from '@/toykit/Piece';
-import { band, oval, type Sheet } from '@/toykit/sheets';
-import { Spot } from '@/toykit/Spot';
-import { Scenery, Sprite } from '@/toykit/Sprite';
-import { useStage, type Stage } from '@/toykit/stage';
-import { things } from '@/toykit/things';
-import { useTimers } from '@/toykit/timers';
-import { usePlay } from '@/toykit/toy';
-import { travelTime } from '@/toykit/trip';
-import { usePlaces } from '@/toykit/usePlaces';
-import { colours } from '@/ui/tokens';
+} from '@/utils/geometry';
+import { useTimers } from '@/utils/timers';
 
 // `bank` is where it stands to drink, from the middle of the water.
 const ANIMALS = [

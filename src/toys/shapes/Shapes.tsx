@@ -1,18 +1,18 @@
 import { Fragment, useEffect, useState, type ReactElement } from 'react';
 
 import { shapesArt } from '@/assets/art/shapes';
-import { distance, gapTo, offset, rectAround, type Point, type Rect } from '@/touch/geometry';
-import { useLatest } from '@/touch/useLatest';
-import { Backdrop } from '@/toykit/Backdrop';
-import { cellIn } from '@/toykit/grid';
-import { Piece } from '@/toykit/Piece';
-import { band, card, type Sheet } from '@/toykit/sheets';
-import { Spot } from '@/toykit/Spot';
-import { Scenery } from '@/toykit/Sprite';
-import { useStage, type Stage } from '@/toykit/stage';
-import { useTimers } from '@/toykit/timers';
-import { usePlay } from '@/toykit/toy';
-import { colours } from '@/ui/tokens';
+import { colours } from '@/constants/theme';
+import { Piece } from '@/toykit/pieces/Piece';
+import { Spot } from '@/toykit/pieces/Spot';
+import { Scenery } from '@/toykit/pieces/Sprite';
+import { Backdrop } from '@/toykit/stage/Backdrop';
+import { cellIn } from '@/toykit/stage/grid';
+import { band, card, type Sheet } from '@/toykit/stage/sheets';
+import { useStage, type Stage } from '@/toykit/stage/stage';
+import { usePlay } from '@/toykit/stage/toy';
+import { distance, gapTo, offset, rectAround, type Point, type Rect } from '@/utils/geometry';
+import { useTimers } from '@/utils/timers';
+import { useLatest } from '@/utils/useLatest';
 
 // From the centre of the box's drawing.
 const HOLES = {

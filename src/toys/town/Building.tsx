@@ -3,12 +3,12 @@ import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { townArt } from '@/assets/art/town';
-import { offset, type Point } from '@/touch/geometry';
-import { Piece } from '@/toykit/Piece';
-import { useStage } from '@/toykit/stage';
-import { things } from '@/toykit/things';
-import { usePlay } from '@/toykit/toy';
-import { Picture } from '@/ui/Picture';
+import { Picture } from '@/components/common/Picture';
+import { Piece } from '@/toykit/pieces/Piece';
+import { things } from '@/toykit/pieces/things';
+import { useStage } from '@/toykit/stage/stage';
+import { usePlay } from '@/toykit/stage/toy';
+import { offset, type Point } from '@/utils/geometry';
 
 const RESIDENTS = { house: 'cat', shop: 'dog', school: 'owl' } as const;
 

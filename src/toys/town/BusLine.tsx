@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from 'react';
 
 import { townArt } from '@/assets/art/town';
-import type { Point } from '@/touch/geometry';
-import { Face } from '@/toykit/Face';
-import { Piece } from '@/toykit/Piece';
-import { Scenery } from '@/toykit/Sprite';
-import { useStage } from '@/toykit/stage';
-import { things } from '@/toykit/things';
-import { useTimers } from '@/toykit/timers';
-import { usePlay } from '@/toykit/toy';
+import { Face } from '@/toykit/pieces/Face';
+import { Piece } from '@/toykit/pieces/Piece';
+import { Scenery } from '@/toykit/pieces/Sprite';
+import { things } from '@/toykit/pieces/things';
+import { useStage } from '@/toykit/stage/stage';
+import { usePlay } from '@/toykit/stage/toy';
+import type { Point } from '@/utils/geometry';
+import { useTimers } from '@/utils/timers';
 
 import { callAt, PEOPLE, stopBeside, WAITING, type Stop } from './busRoute';
 import { laneOf, levelsOf } from './layout';

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 
-import { Backdrop } from '@/toykit/Backdrop';
-import { Piece } from '@/toykit/Piece';
-import { Scenery } from '@/toykit/Sprite';
-import { useStage } from '@/toykit/stage';
-import { things } from '@/toykit/things';
-import { colours } from '@/ui/tokens';
+import { colours } from '@/constants/theme';
+import { Piece } from '@/toykit/pieces/Piece';
+import { Scenery } from '@/toykit/pieces/Sprite';
+import { things } from '@/toykit/pieces/things';
+import { Backdrop } from '@/toykit/stage/Backdrop';
+import { useStage } from '@/toykit/stage/stage';
 
 import { Building } from './Building';
 import { BusLine } from './BusLine';

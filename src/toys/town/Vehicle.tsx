@@ -2,10 +2,10 @@ import { useRef, useState, type ReactElement } from 'react';
 
 import type { SoundName } from '@/assets/sounds';
 import type { ToyWord } from '@/i18n/playWords';
-import type { Point } from '@/touch/geometry';
-import type { Look } from '@/toykit/Figure';
-import { Piece } from '@/toykit/Piece';
-import { usePlay } from '@/toykit/toy';
+import type { Look } from '@/toykit/pieces/Figure';
+import { Piece } from '@/toykit/pieces/Piece';
+import { usePlay } from '@/toykit/stage/toy';
+import type { Point } from '@/utils/geometry';
 
 import type { Lane } from './layout';
 

@@ -1,7 +1,7 @@
-import { clamp, type Point } from '@/touch/geometry';
-import { band, card, type Sheet } from '@/toykit/sheets';
-import type { Stage } from '@/toykit/stage';
-import { colours } from '@/ui/tokens';
+import { colours } from '@/constants/theme';
+import { band, card, type Sheet } from '@/toykit/stage/sheets';
+import type { Stage } from '@/toykit/stage/stage';
+import { clamp, type Point } from '@/utils/geometry';
 
 const DASH_EVERY = 64;
 const SKYLINE = [150, 196, 128, 176, 210, 140];

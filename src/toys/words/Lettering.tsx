@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Tile } from '@/i18n/alphabets/alphabet';
-import { useStage } from '@/toykit/stage';
-import { Writing } from '@/toykit/Writing';
+import { Writing } from '@/toykit/pieces/Writing';
+import { useStage } from '@/toykit/stage/stage';
 
 interface LetteringProps {
   tile: Tile;

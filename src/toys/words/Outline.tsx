@@ -2,9 +2,9 @@ import { Fragment, type ReactElement } from 'react';
 
 import { wordsArt } from '@/assets/art/words';
 import type { Tile } from '@/i18n/alphabets/alphabet';
-import { centreOf } from '@/touch/geometry';
-import { Spot } from '@/toykit/Spot';
-import { Scenery } from '@/toykit/Sprite';
+import { Spot } from '@/toykit/pieces/Spot';
+import { Scenery } from '@/toykit/pieces/Sprite';
+import { centreOf } from '@/utils/geometry';
 
 import type { Row } from './layout';
 import { Lettering } from './Lettering';

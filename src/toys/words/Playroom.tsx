@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { inset, offset, rectAround, type Point, type Rect } from '@/touch/geometry';
-import { Backdrop } from '@/toykit/Backdrop';
-import { band, card, cutOut, type Sheet } from '@/toykit/sheets';
-import { TOP_BAR, type Stage } from '@/toykit/stage';
-import { colours } from '@/ui/tokens';
+import { colours } from '@/constants/theme';
+import { Backdrop } from '@/toykit/stage/Backdrop';
+import { band, card, cutOut, type Sheet } from '@/toykit/stage/sheets';
+import { TOP_BAR, type Stage } from '@/toykit/stage/stage';
+import { inset, offset, rectAround, type Point, type Rect } from '@/utils/geometry';
 
 import { roomFor } from './layout';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import type { BuiltWord } from '@/i18n/alphabets/alphabet';
-import type { Point } from '@/touch/geometry';
-import { spotAt } from '@/toykit/Spot';
+import { spotAt } from '@/toykit/pieces/Spot';
+import type { Point } from '@/utils/geometry';
 
 import { carryTo, openSlots, walkHome, type Seat } from './building';
 import { rowFor, type Room } from './layout';

@@ -10,14 +10,14 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { wordsArt } from '@/assets/art/words';
-import { placedAt } from '@/touch/placement';
-import { Figure } from '@/toykit/Figure';
-import { OWN_LAYER } from '@/toykit/ownLayer';
-import { flourishAt } from '@/toykit/reaction';
-import { useStage } from '@/toykit/stage';
-import { things, type Thing } from '@/toykit/things';
-import { useMotion } from '@/toykit/useMotion';
-import { Picture } from '@/ui/Picture';
+import { Picture } from '@/components/common/Picture';
+import { OWN_LAYER } from '@/toykit/motion/ownLayer';
+import { flourishAt } from '@/toykit/motion/reaction';
+import { useMotion } from '@/toykit/motion/useMotion';
+import { Figure } from '@/toykit/pieces/Figure';
+import { things, type Thing } from '@/toykit/pieces/things';
+import { useStage } from '@/toykit/stage/stage';
+import { placedAt } from '@/utils/placement';
 
 import { ACT_MS, poseAt } from './acts';
 import { roleOf } from './cast';

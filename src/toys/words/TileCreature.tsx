@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { wordsArt } from '@/assets/art/words';
+import { Picture } from '@/components/common/Picture';
+import { colours } from '@/constants/theme';
 import type { Tile } from '@/i18n/alphabets/alphabet';
-import { useStage } from '@/toykit/stage';
-import { colours } from '@/ui/tokens';
-import { Picture } from '@/ui/Picture';
+import { useStage } from '@/toykit/stage/stage';
 
 import { TILE_TALLNESS, type Row } from './layout';
 import { Lettering } from './Lettering';

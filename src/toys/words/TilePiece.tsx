@@ -2,11 +2,11 @@ import { useEffect, useState, type ReactElement } from 'react';
 
 import { wordsArt } from '@/assets/art/words';
 import type { Tile } from '@/i18n/alphabets/alphabet';
-import { centreOf, type Point } from '@/touch/geometry';
-import { Piece } from '@/toykit/Piece';
-import { useTimers } from '@/toykit/timers';
-import { usePlay } from '@/toykit/toy';
-import type { Voice } from '@/toykit/voice';
+import { Piece } from '@/toykit/pieces/Piece';
+import type { Voice } from '@/toykit/speech/voice';
+import { usePlay } from '@/toykit/stage/toy';
+import { centreOf, type Point } from '@/utils/geometry';
+import { useTimers } from '@/utils/timers';
 
 import type { Seat } from './building';
 import { TILE_TALLNESS, type Row } from './layout';

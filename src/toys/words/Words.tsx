@@ -3,11 +3,11 @@ import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { wordsArt } from '@/assets/art/words';
 import { alphabets } from '@/i18n/alphabets';
 import { useMenuText } from '@/i18n/menus/useMenuText';
-import { centreOf, offset } from '@/touch/geometry';
-import { Piece } from '@/toykit/Piece';
-import { TOP_BAR, useStage } from '@/toykit/stage';
-import { useTimers } from '@/toykit/timers';
-import { usePlay } from '@/toykit/toy';
+import { Piece } from '@/toykit/pieces/Piece';
+import { TOP_BAR, useStage } from '@/toykit/stage/stage';
+import { usePlay } from '@/toykit/stage/toy';
+import { centreOf, offset } from '@/utils/geometry';
+import { useTimers } from '@/utils/timers';
 
 import { isWhole, scatter, type Seat } from './building';
 import { deal, outlinesFade, wordsFor, type Deck } from './choosing';

@@ -1,5 +1,5 @@
 import { sounds, type SoundName } from '@/assets/sounds';
-import type { Thing } from '@/toykit/things';
+import type { Thing } from '@/toykit/pieces/things';
 
 import type { Act } from './acts';
 

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { alphabets } from '@/i18n/alphabets';
-import { rectAround } from '@/touch/geometry';
+import { rectAround } from '@/utils/geometry';
 
 import { roomFor, rowFor, TILE_TALLNESS } from './layout';
 

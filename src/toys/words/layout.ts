@@ -1,6 +1,6 @@
 import type { Tile } from '@/i18n/alphabets/alphabet';
-import { centreOf, clamp, rectAround, type Point, type Rect } from '@/touch/geometry';
-import { TOP_BAR, type Stage } from '@/toykit/stage';
+import { TOP_BAR, type Stage } from '@/toykit/stage/stage';
+import { centreOf, clamp, rectAround, type Point, type Rect } from '@/utils/geometry';
 
 export const TILE_TALLNESS = 84 / 72;
 const THEATRE = { width: 340, height: 280 };

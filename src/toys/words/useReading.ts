@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 
 import type { BuiltWord } from '@/i18n/alphabets/alphabet';
-import { Timers } from '@/toykit/timers';
-import { usePlay } from '@/toykit/toy';
+import { usePlay } from '@/toykit/stage/toy';
+import { Timers } from '@/utils/timers';
 
 import { SLIDE_MS } from './TileCreature';
 import { ARRIVAL_MS, sayTile } from './TilePiece';

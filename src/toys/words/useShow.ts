@@ -1,11 +1,11 @@
 import { useEffect, useRef, useState } from 'react';
 
 import { wordsArt } from '@/assets/art/words';
-import { centreOf, offset, type Rect } from '@/touch/geometry';
-import { useLatest } from '@/touch/useLatest';
-import { things } from '@/toykit/things';
-import { Timers } from '@/toykit/timers';
-import { usePlay } from '@/toykit/toy';
+import { things } from '@/toykit/pieces/things';
+import { usePlay } from '@/toykit/stage/toy';
+import { centreOf, offset, type Rect } from '@/utils/geometry';
+import { Timers } from '@/utils/timers';
+import { useLatest } from '@/utils/useLatest';
 
 import { ACT_MS } from './acts';
 import { roleOf } from './cast';

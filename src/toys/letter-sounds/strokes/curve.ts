@@ -1,4 +1,4 @@
-import { distance, type Point } from '@/touch/geometry';
+import { distance, type Point } from '@/utils/geometry';
 
 const PIECES_PER_SPAN = 8;
 // A little over a third of the span, so that eight points make a true circle.

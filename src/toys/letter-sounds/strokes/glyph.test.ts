@@ -1,5 +1,5 @@
 import { alphabets } from '@/i18n/alphabets';
-import { distance } from '@/touch/geometry';
+import { distance } from '@/utils/geometry';
 
 import { spans } from './curve';
 import { BOARD, glyphOf, STEP } from './glyph';

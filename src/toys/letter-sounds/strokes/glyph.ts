@@ -1,5 +1,5 @@
 import hanzi from '@/assets/strokes/hanzi.json';
-import type { Point, Rect } from '@/touch/geometry';
+import type { Point, Rect } from '@/utils/geometry';
 
 import { centreLine, spaceEvenly } from './curve';
 import { hangul } from './hangul';

@@ -1,0 +1,49 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+
+import { size } from '@/constants/theme';
+
+import { onKeys } from './keys';
+
+export interface TouchableProps {
+  label: string;
+  onPress: () => void;
+  role?: 'button' | 'link' | 'radio' | 'switch';
+  checked?: boolean;
+  disabled?: boolean;
+  testID?: string;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** Everything a grown-up can press: labelled, thumb-sized and reachable by keyboard. */
+export function Touchable({
+  label,
+  role = 'button',
+  checked,
+  style,
+  ...rest
+}: TouchableProps): ReactElement {
+  return (
+    <Pressable
+      accessibilityRole={role}
+      aria-label={label}
+      aria-checked={checked}
+      // The space bar works by itself only on buttons.
+      {...(checked === undefined ? null : onKeys({ ' ': rest.onPress }))}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        rest.disabled && styles.disabled,
+      ]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: size.target, minWidth: size.target, justifyContent: 'center' },
+  pressed: { opacity: 0.65 },
+  disabled: { opacity: 0.45 },
+});

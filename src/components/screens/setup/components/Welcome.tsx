@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { iconsArt } from '@/assets/art/icons';
+import { Copy } from '@/components/common/Copy';
+import { Glyph } from '@/components/common/Glyph';
+import { PageFrame } from '@/components/common/PageFrame';
+import { Panel } from '@/components/common/Panel';
+import { Picture } from '@/components/common/Picture';
+import { Points } from '@/components/common/Points';
+import { colours, space } from '@/constants/theme';
+import { useAdultText } from '@/i18n/menus/useAdultText';
+import { HoldButton } from '@/touch/HoldButton';
+import { TouchSurface } from '@/touch/TouchSurface';
+
+const SETUP_HOLD_MS = 1000;
+
+export function Welcome({ onHeld }: { onHeld: () => void }): ReactElement {
+  const t = useAdultText();
+  const { width, height } = useWindowDimensions();
+  const label = t('setup.hold');
+
+  const hold = (
+    <View style={styles.hold}>
+      <Copy kind="strong" style={styles.instruction}>
+        {label}
+      </Copy>
+      <TouchSurface style={styles.surface}>
+        <HoldButton ms={SETUP_HOLD_MS} label={label} testID="setup-hold" onHeld={onHeld}>
+          <View style={styles.disc}>
+            <Glyph name="forward" size={32} colour={colours.card} />
+          </View>
+        </HoldButton>
+      </TouchSurface>
+    </View>
+  );
+
+  return (
+    <PageFrame testID="screen-setup" title={t('setup.welcome')} footer={hold}>
+      <View style={styles.middle}>
+        <View style={styles.hero}>
+          <Picture art={iconsArt.welcome} width={Math.min(400, width - 48, height * 0.36)} />
+          <Copy kind="hero" centred maxFontSizeMultiplier={1.5} style={styles.pitch}>
+            {t('setup.pitch')}
+          </Copy>
+        </View>
+        <Panel>
+          <Points points={[t('setup.calm'), t('setup.offline'), t('setup.private')]} />
+        </Panel>
+      </View>
+    </PageFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  middle: { flexGrow: 1, justifyContent: 'center', gap: space.gutter },
+  hero: { alignItems: 'center', gap: space.small },
+  pitch: { maxWidth: 310 },
+  hold: { flexDirection: 'row', alignItems: 'center', gap: space.medium },
+  instruction: { flex: 1 },
+  surface: { width: 84, height: 84 },
+  disc: {
+    width: 66,
+    height: 66,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 33,
+    backgroundColor: colours.pine,
+  },
+});

@@ -1,0 +1,66 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+
+import { shellArt } from '@/assets/art/shell';
+import { colours } from '@/constants/theme';
+import { TapTarget } from '@/touch/TapTarget';
+import type { Rect } from '@/utils/geometry';
+
+import { Sheet } from './Sheet';
+import { shelfLayout, type Slot } from './shelfLayout';
+
+/** The longest toy name, in character widths. */
+const LONGEST_NAME = 8.3;
+
+export interface ShelfItem {
+  testID: string;
+  name: string;
+  /** For a screen reader. */
+  label: string;
+  onTouch: () => void;
+  draw: (card: Slot['card']) => ReactNode;
+}
+
+function Standing({ item, slot }: { item: ShelfItem; slot: Slot }): ReactElement {
+  const { box, card, labelHeight } = slot;
+  const fontSize = Math.max(12, Math.min(labelHeight * 0.58, box.width / LONGEST_NAME));
+  return (
+    <TapTarget box={box} label={item.label} testID={item.testID} onTouch={item.onTouch}>
+      <View style={[styles.centred, card, { top: card.height * 0.04 }]}>{item.draw(card)}</View>
+      <View style={[styles.centred, { width: box.width, height: labelHeight }]}>
+        <Text
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.2}
+          style={[styles.name, { fontSize }]}
+        >
+          {item.name}
+        </Text>
+      </View>
+    </TapTarget>
+  );
+}
+
+/** Named things on wooden planks, all in view at once. */
+export function Shelves({ area, items }: { area: Rect; items: ShelfItem[] }): ReactElement {
+  const { planks, slots } = shelfLayout(area, items.length);
+  return (
+    <>
+      {planks.map(({ x, y, width, height }, row) => (
+        <Sheet
+          key={row}
+          art={shellArt.plank}
+          style={{ position: 'absolute', left: x, top: y, width, height }}
+        />
+      ))}
+      {items.map((item, index) => (
+        <Standing key={item.testID} item={item} slot={slots[index]!} />
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  centred: { alignItems: 'center', justifyContent: 'center' },
+  name: { maxWidth: '98%', color: colours.ink, fontWeight: '700' },
+});

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { sounds } from '@/assets/sounds';
+import { mixer } from '@/audio/mixer';
+import { Grain } from '@/components/common/Grain';
+import { GrownupsHold } from '@/components/screens/shared/GrownupsHold';
+import { roomLayout } from '@/components/screens/shared/shelfLayout';
+import { type ShelfItem, Shelves } from '@/components/screens/shared/Shelves';
+import { useViewport } from '@/hooks/useViewport';
+import { useMenuText } from '@/i18n/menus/useMenuText';
+import type { ToyId } from '@/rules/catalogue';
+import { activeChild } from '@/store/appState';
+import { useApp } from '@/store/store';
+
+import { EmptyShelf } from './components/EmptyShelf';
+import { ShelfOwner } from './components/ShelfOwner';
+import { ToyCard } from './components/ToyCard';
+import { WarmUp } from './components/WarmUp';
+
+export function ShelfScreen(): ReactElement | null {
+  const t = useMenuText();
+  const room = roomLayout(useViewport());
+  const child = useApp(activeChild);
+  const unlocked = useApp((state) => state.unlocked);
+  const openToy = useApp((state) => state.openToy);
+  if (!child) return null;
+
+  function itemFor(toyId: ToyId): ShelfItem {
+    const name = t(`toys.${toyId}`);
+    return {
+      testID: `toy-${toyId}`,
+      name,
+      label: unlocked ? name : t('shelf.locked', { toy: name }),
+      onTouch: () => mixer.effect(openToy(toyId) ? sounds.tap : sounds.lock_chime),
+      draw: ({ height }) => <ToyCard toyId={toyId} height={height} locked={!unlocked} />,
+    };
+  }
+
+  const items = child.rotation.lastShownIds.map(itemFor);
+  return (
+    <View testID="screen-home" role="main" style={StyleSheet.absoluteFill}>
+      <Grain />
+      <ShelfOwner profile={child.profile} room={room} />
+      <GrownupsHold errand="grownups" />
+      {items.length > 0 ? (
+        <Shelves area={room.shelves} items={items} />
+      ) : (
+        <EmptyShelf room={room} />
+      )}
+      <WarmUp unlocked={unlocked} />
+    </View>
+  );
+}

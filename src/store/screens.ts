@@ -1,0 +1,27 @@
+export const GROWNUP_PAGES = [
+  'profiles',
+  'toys',
+  'language',
+  'sound',
+  'playtime',
+  'plans',
+  'about',
+] as const;
+
+export type GrownupPage = (typeof GROWNUP_PAGES)[number];
+
+export type ScreenName =
+  'setup' | 'picker' | 'home' | 'toy' | 'rest' | 'gate' | 'grownups' | GrownupPage;
+
+/** Being on one of these screens is the pass: there is no other to keep or lose. */
+export function isBehindGate(screen: ScreenName | null): boolean {
+  return screen === 'grownups' || GROWNUP_PAGES.some((page) => page === screen);
+}
+
+export function isForAdults(screen: ScreenName | null): boolean {
+  return screen === 'setup' || screen === 'gate' || isBehindGate(screen);
+}
+
+export function pathOf(screen: ScreenName): '/' | `/${Exclude<ScreenName, 'home'>}` {
+  return screen === 'home' ? '/' : `/${screen}`;
+}

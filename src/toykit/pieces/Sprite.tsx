@@ -1,0 +1,64 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useMotion, type MotionProps } from '@/toykit/motion/useMotion';
+import { useStage } from '@/toykit/stage/stage';
+import { rectAround, type Point } from '@/utils/geometry';
+import { placedAt } from '@/utils/placement';
+
+import { Figure, heightOf, lookOf, type Look } from './Figure';
+import { Moving } from './Moving';
+
+const DEPTHS_IN_A_LAYER = 4000;
+
+export interface Placing extends Pick<MotionProps, 'at'> {
+  /** A higher layer is drawn in front and wins touches. */
+  layer?: number;
+  /** The order within a layer. By default, what stands lower on the stage is in front. */
+  depth?: number;
+  testID?: string;
+}
+
+export type SpriteProps = Look & Placing & MotionProps;
+
+export function stackingOf(props: Look & Placing): number {
+  const { layer = 0, at, depth = at.y + heightOf(props) / 2 } = props;
+  return (layer + 10) * DEPTHS_IN_A_LAYER + Math.round(depth);
+}
+
+/** A picture that can travel and react, but not be touched. */
+export function Sprite(props: SpriteProps): ReactElement {
+  const motion = useMotion(props);
+  return (
+    <Moving
+      {...lookOf(props)}
+      motion={motion}
+      rides={!!props.swayShare}
+      zIndex={stackingOf(props)}
+      testID={props.testID}
+    />
+  );
+}
+
+/** A picture that stays where it is. It is much cheaper than a `Sprite`. */
+export function Scenery(props: Look & Placing): ReactElement {
+  const { at, testID } = props;
+  return (
+    <Standing {...lookOf(props)} x={at.x} y={at.y} zIndex={stackingOf(props)} testID={testID} />
+  );
+}
+
+const Standing = memo(function Standing({
+  x,
+  y,
+  zIndex,
+  testID,
+  ...look
+}: Look & Point & { zIndex: number; testID?: string }): ReactElement {
+  const box = useStage().toWindow(rectAround({ x, y }, look.size, heightOf(look)));
+  return (
+    <View testID={testID} style={[placedAt(box), { zIndex }]}>
+      <Figure {...look} />
+    </View>
+  );
+});
