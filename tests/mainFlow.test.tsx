@@ -36,9 +36,9 @@ async function touch(id, ms = 50) {
         .at(-1)
         .props[handler]({ nativeEvent: { changedTouches: [finger], touches } }),
     );
-  await send('onResponderStart', [finger]);
+  await send('onTouchStart', [finger]);
   await pass(ms);
-  await send('onResponderRelease', []);
+  await send('onTouchEnd', []);
   await pass(50);
 }
 

@@ -13,15 +13,14 @@ import {
   StyleSheet,
   useWindowDimensions,
   View,
-  type GestureResponderEvent,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
 
-import type { Point } from '@/utils/geometry';
 import { useLatest } from '@/utils/useLatest';
 
 import { claimTouches } from './claimTouches';
+import { fingerEvents } from './fingerEvents';
 import { Fingers, type Target } from './fingers';
 
 const FingersContext = createContext<Fingers | null>(null);
@@ -31,16 +30,6 @@ export function useTarget(target: Target): void {
   const fingers = useContext(FingersContext);
   const latest = useLatest(target);
   useLayoutEffect(() => fingers?.add(latest), [fingers, latest]);
-}
-
-function forEachFinger(
-  handle: (finger: number, point: Point) => void,
-): (event: GestureResponderEvent) => void {
-  // Android measures locationX from the first finger's view, so only page coordinates are sound.
-  return ({ nativeEvent }) =>
-    nativeEvent.changedTouches.forEach((touch) =>
-      handle(Number(touch.identifier), { x: touch.pageX, y: touch.pageY }),
-    );
 }
 
 interface TouchSurfaceProps {
@@ -65,12 +54,6 @@ export function TouchSurface({ children, style, idle }: TouchSurfaceProps): Reac
     return () => listener.remove();
   }, [fingers]);
 
-  // A cancelled touch also reports an end, just before it terminates, and must not count as a lift.
-  // So the last finger lifts on release instead.
-  const liftFingers = forEachFinger((finger, point) => fingers.up(finger, point));
-  const endFingers = (event: GestureResponderEvent): void => {
-    if (event.nativeEvent.touches.length > 0) liftFingers(event);
-  };
   return (
     <View
       ref={view}
@@ -78,11 +61,7 @@ export function TouchSurface({ children, style, idle }: TouchSurfaceProps): Reac
       style={[style ?? styles.fill, !idle && styles.surface]}
       onStartShouldSetResponder={() => !idle}
       onResponderTerminationRequest={() => false}
-      onResponderStart={forEachFinger((finger, point) => fingers.down(finger, point))}
-      onResponderMove={forEachFinger((finger, point) => fingers.move(finger, point))}
-      onResponderEnd={endFingers}
-      onResponderRelease={liftFingers}
-      onResponderTerminate={() => fingers.cancelAll()}
+      {...fingerEvents(fingers, idle)}
     >
       <FingersContext value={fingers}>{children}</FingersContext>
     </View>

@@ -7,7 +7,7 @@ import path from 'node:path';
 
 import { LANGUAGES } from '../../src/rules/language';
 
-const ALLOWED_PERMISSIONS = ['INTERNET', 'MODIFY_AUDIO_SETTINGS'];
+const ALLOWED_PERMISSIONS = ['INTERNET', 'MODIFY_AUDIO_SETTINGS', 'VIBRATE'];
 // Libraries add these when Gradle merges manifests, unless the app's own removes them.
 const REMOVED_PERMISSIONS = [
   'RECORD_AUDIO',
