@@ -19,7 +19,8 @@ const codeUnder = (...folders) =>
 
 const media = filesUnder('assets').filter((file) => /\.(mp3|webp|ttf)$/.test(file));
 const appCode = codeUnder('src/toys', 'src/toykit', 'src/components', 'src/rules');
-const alphabetOf = (language) => read(`src/i18n/alphabets/${language}.ts`);
+const alphabetOf = (language) =>
+  read(`src/i18n/alphabets/${language}.ts`) + read(`src/i18n/spellings/${language}.ts`);
 
 /** Written out, or built from a prefix as in `number_${total}`, or from a suffix. */
 function isNamed(name, code) {

@@ -1,12 +1,10 @@
-import { alphabets } from '../../src/i18n/alphabets';
+import { spellings } from '../../src/i18n/spellings';
 import { expect, test } from '../support/test';
 
 /** The word on show, found by the name that a screen reader is given for its picture. */
 async function wordOn(page, language) {
   const label = await page.getByTestId('piece-picture-0').getAttribute('aria-label');
-  return alphabets[language].words.find(
-    ({ tiles }) => tiles.map(({ text }) => text).join('') === label,
-  );
+  return spellings[language].find(({ tiles }) => tiles.map(({ text }) => text).join('') === label);
 }
 
 async function expectAt(hands, place, point) {

@@ -4,7 +4,7 @@ import path from 'node:path';
 import type { Face } from './faces';
 
 const I18N = path.resolve(__dirname, '../../src/i18n');
-const TOY_TEXT = /^(play|phonics|alphabets)[\\/](?:.*[\\/])?([a-z]{2})\.(?:json|ts)$/;
+const TOY_TEXT = /^(play|phonics|alphabets|spellings)[\\/](?:.*[\\/])?([a-z]{2})\.(?:json|ts)$/;
 // Phonetic symbols and the punctuation of source code are in these files but never on screen.
 const SHOWN = /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}\p{Script=Hangul}ー、。！？]/gu;
 const SHOWN_IN_LATIN = /[a-zA-Z\u00a1\u00bf-\u00ff\u0152\u0153’!?,.]/g;

@@ -25,24 +25,7 @@ export interface LetterCard {
   pinyin?: string;
 }
 
-export interface Tile {
-  text: string;
-  kind: LetterKind;
-  /** The phonics key of the sound it has in this word. A silent tile has none. */
-  sound?: string;
-  /** Chinese: the small caption, with its tone mark. */
-  pinyin?: string;
-}
-
-export interface BuiltWord {
-  /** The key of the play word, of its clip and of its picture. */
-  word: string;
-  /** Two to five, in reading order. */
-  tiles: readonly Tile[];
-}
-
-/** All that the two letter toys know about one language. */
+/** All that the letter toy knows about one language. */
 export interface Alphabet {
   cards: readonly LetterCard[];
-  words: readonly BuiltWord[];
 }

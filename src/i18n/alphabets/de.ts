@@ -1,5 +1,5 @@
 import type { Alphabet } from './alphabet';
-import { bySounds, consonant, vowel } from './notation';
+import { consonant, vowel } from './notation';
 
 /** German. Nouns keep their capital; e, i, o and u have their long sounds on the cards. */
 export const alphabet: Alphabet = {
@@ -38,36 +38,4 @@ export const alphabet: Alphabet = {
     vowel('ei', 'ei', { egg: '[Ei]', ice_cream: '[Ei]s', squirrel: '[Ei]chhörnchen' }),
     vowel('au', 'au', { car: '[Au]to', eye: '[Au]ge' }),
   ],
-  words: bySounds({
-    grandma: 'O:o_long m a',
-    bus: 'B u s',
-    mouse: 'M au s',
-    fish: 'F i sch',
-    cow: 'K uh:u_long',
-    ball: 'B a ll:l',
-    ice_cream: 'Ei s',
-    house: 'H au s',
-    hat: 'H u:u_long t',
-    whale: 'W a:a_long l',
-    grandpa: 'O:o_long p a',
-    tree: 'B au m',
-    sheep: 'Sch a:a_long f',
-    bed: 'B e tt:t',
-    book: 'B u:u_long ch:ach',
-    shoe: 'Sch uh:u_long',
-    car: 'Au t o:o_long',
-    mum: 'M a m a',
-    dad: 'P a p a',
-    sofa: 'S:s_voiced o:o_long f a',
-    rabbit: 'H a:a_long s:s_voiced e:schwa',
-    nose: 'N a:a_long s:s_voiced e:schwa',
-    moon: 'M o:o_long n d:t',
-    dog: 'H u n d:t',
-    milk: 'M i l ch:ich',
-    sun: 'S:s_voiced o nn:n e:schwa',
-    frog: 'F r o sch',
-    lion: 'L ö:oe w e:schwa',
-    lamp: 'L a m p e:schwa',
-    zebra: 'Z e:e_long b r a',
-  }),
 };

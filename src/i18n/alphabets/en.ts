@@ -1,5 +1,5 @@
 import type { Alphabet } from './alphabet';
-import { bySounds, consonant, vowel } from './notation';
+import { consonant, vowel } from './notation';
 
 /** American English. Vowels have their short sounds, and c and g their hard ones. */
 export const alphabet: Alphabet = {
@@ -34,36 +34,4 @@ export const alphabet: Alphabet = {
     consonant('ch', 'ch', { cheese: '[ch]eese', chair: '[ch]air', chick: '[ch]ick' }),
     consonant('th', 'th', { thumb: '[th]umb' }),
   ],
-  words: bySounds({
-    sun: 's u n',
-    cat: 'c:k a t',
-    pig: 'p i g',
-    bus: 'b u s',
-    dog: 'd o g',
-    hat: 'h a t',
-    fish: 'f i sh',
-    duck: 'd u ck:k',
-    bed: 'b e d',
-    hen: 'h e n',
-    cup: 'c:k u p',
-    fox: 'f o x:ks',
-    bee: 'b ee',
-    cow: 'c:k ow',
-    egg: 'e gg:g',
-    moon: 'm oo n',
-    sock: 's o ck:k',
-    ant: 'a n t',
-    jam: 'j a m',
-    sheep: 'sh ee p',
-    boat: 'b oa t',
-    chick: 'ch i ck:k',
-    frog: 'f r o g',
-    milk: 'm i l k',
-    nest: 'n e s t',
-    drum: 'd r u m',
-    spoon: 's p oo n',
-    snail: 's n ai l',
-    crab: 'c:k r a b',
-    robot: 'r o:oa b o t',
-  }),
 };

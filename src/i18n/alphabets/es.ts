@@ -1,5 +1,5 @@
 import type { Alphabet } from './alphabet';
-import { bySyllables, consonant, SILENT, vowel } from './notation';
+import { consonant, SILENT, vowel } from './notation';
 
 /** Latin American Spanish: z sounds as s, ll as y, and v as b. */
 export const alphabet: Alphabet = {
@@ -34,34 +34,4 @@ export const alphabet: Alphabet = {
     consonant('ch', 'ch', { chocolate: '[ch]ocolate', mushroom: '[ch]ampiñón' }),
     consonant('ll', 'y', { key: '[ll]ave', rain: '[ll]uvia' }),
   ],
-  words: bySyllables({
-    hand: 'ma no',
-    cat: 'ga to',
-    duck: 'pa to',
-    cow: 'va:ba ca:ka',
-    house: 'ca:ka sa',
-    moon: 'lu na',
-    bear: 'o so',
-    monkey: 'mo no',
-    bed: 'ca:ka ma',
-    frog: 'ra:rra na',
-    cloud: 'nu be',
-    cup: 'ta za:sa',
-    mum: 'ma má:ma',
-    dad: 'pa pá:pa',
-    mouth: 'bo ca:ka',
-    dice: 'da do',
-    dog: 'pe rro',
-    ball: 'pe lo ta',
-    tomato: 'to ma te',
-    rabbit: 'co:ko ne jo',
-    shoe: 'za:sa pa to',
-    sheep: 'o ve:be ja',
-    horse: 'ca:ka ba llo:yo',
-    ice_cream: 'he:e la do',
-    giraffe: 'ji ra fa',
-    butterfly: 'ma ri po sa',
-    elephant: 'e le fan te',
-    hippo: 'hi:i po pó:po ta mo',
-  }),
 };

@@ -1,5 +1,5 @@
 import type { Alphabet } from './alphabet';
-import { bySounds, consonant, SILENT, vowel } from './notation';
+import { consonant, SILENT, vowel } from './notation';
 
 /** French. A silent letter keeps a tile of its own, pale and mute. */
 export const alphabet: Alphabet = {
@@ -35,36 +35,4 @@ export const alphabet: Alphabet = {
     vowel('ou', 'ou', { bear: '[ou]rs' }),
     vowel('on', 'on', { ball: 'ball[on]', sheep: 'mout[on]', pig: 'coch[on]' }),
   ],
-  words: bySounds({
-    bus: 'b u s',
-    cat: 'ch a t:-',
-    bed: 'l i t:-',
-    bag: 's a c:k',
-    wolf: 'l ou p:-',
-    bear: 'ou r s',
-    hand: 'm ain:in',
-    dice: 'd é:e_acute',
-    nest: 'n i d:-',
-    rooster: 'c:k o:o_open q:k',
-    milk: 'l ai t:-',
-    bread: 'p ain:in',
-    bowl: 'b o:o_open l',
-    fire: 'f eu',
-    juice: 'j u s:-',
-    rice: 'r i z:-',
-    moon: 'l u n e:-',
-    bicycle: 'v é:e_acute l o',
-    dad: 'p a p a',
-    baby: 'b é:e_acute b é:e_acute',
-    hen: 'p ou l e:-',
-    cow: 'v a ch e:-',
-    apple: 'p o:o_open mm:m e:-',
-    pig: 'c:k o:o_open ch on',
-    boat: 'b a t eau:o',
-    rabbit: 'l a p in',
-    sheep: 'm ou t on',
-    mouse: 's ou r i s:-',
-    plane: 'a v i:y on',
-    robot: 'r o:o_open b o t:-',
-  }),
 };

@@ -1,5 +1,5 @@
 import type { Alphabet } from './alphabet';
-import { bySyllables, consonant, vowel } from './notation';
+import { consonant, vowel } from './notation';
 
 /** Japanese, in hiragana alone: no card or word is written in katakana. */
 export const alphabet: Alphabet = {
@@ -51,35 +51,4 @@ export const alphabet: Alphabet = {
     vowel('を', 'o', { wash_hands: 'て[を]あらう' }),
     consonant('ん', 'n', { giraffe: 'きり[ん]', orange: 'みか[ん]', book: 'えほ[ん]' }),
   ],
-  words: bySyllables({
-    cat: 'ね:ne こ:ko',
-    dog: 'い:i ぬ:nu',
-    cow: 'う:u し:shi',
-    bear: 'く:ku ま:ma',
-    monkey: 'さ:sa る:ru',
-    crab: 'か:ka に:ni',
-    octopus: 'た:ta こ:ko',
-    star: 'ほ:ho し:shi',
-    flower: 'は:ha な:na',
-    umbrella: 'か:ka さ:sa',
-    shoe: 'く:ku つ:tsu',
-    boat: 'ふ:fu ね:ne',
-    peach: 'も:mo も:mo',
-    pig: 'ぶ:bu た:ta',
-    horse: 'う:u ま:ma',
-    moon: 'つ:tsu き:ki',
-    strawberry: 'い:i ち:chi ご:go',
-    apple: 'り:ri ん:n ご:go',
-    rabbit: 'う:u さ:sa ぎ:gi',
-    fish: 'さ:sa か:ka な:na',
-    car: 'く:ku る:ru ま:ma',
-    giraffe: 'き:ki り:ri ん:n',
-    chick: 'ひ:hi よ:yo こ:ko',
-    watermelon: 'す:su い:i か:ka',
-    hen: 'に:ni わ:wa と:to り:ri',
-    zebra: 'し:shi ま:ma う:u ま:ma',
-    rice_ball: 'お:o に:ni ぎ:gi り:ri',
-    snail: 'か:ka た:ta つ:tsu む:mu り:ri',
-    snowman: 'ゆ:yu き:ki だ:da る:ru ま:ma',
-  }),
 };

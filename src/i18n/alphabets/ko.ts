@@ -1,5 +1,5 @@
 import type { Alphabet } from './alphabet';
-import { bySyllables, consonant, vowel } from './notation';
+import { consonant, vowel } from './notation';
 
 /** Korean. A letter is heard in a syllable, and each picture is announced by its own first one. */
 export const alphabet: Alphabet = {
@@ -29,34 +29,4 @@ export const alphabet: Alphabet = {
     vowel('ㅡ', 'eu', { bus: '버[스:seu]', cheese: '치[즈:jeu]', heart: '하[트:teu]' }),
     vowel('ㅣ', 'i', { igloo: '[이]글루', doll: '[인:in]형' }),
   ],
-  words: bySyllables({
-    butterfly: '나:na 비:bi',
-    duck: '오:o 리:ri',
-    lion: '사:sa 자:ja',
-    hippo: '하:ha 마:ma',
-    rabbit: '토:to 끼:kki',
-    milk: '우:u 유:yu',
-    baby: '아:a 기:gi',
-    mum: '엄:eom 마:ma',
-    dad: '아:a 빠:ppa',
-    hat: '모:mo 자:ja',
-    apple: '사:sa 과:gwa',
-    grapes: '포:po 도:do',
-    train: '기:gi 차:cha',
-    tree: '나:na 무:mu',
-    bus: '버:beo 스:seu',
-    bag: '가:ga 방:bang',
-    umbrella: '우:u 산:san',
-    fox: '여:yeo 우:u',
-    banana: '바:ba 나:na 나:na',
-    tomato: '토:to 마:ma 토:to',
-    elephant: '코:ko 끼:kki 리:ri',
-    cat: '고:go 양:yang 이:i',
-    dog: '강:gang 아:a 지:ji',
-    plane: '비:bi 행:haeng 기:gi',
-    car: '자:ja 동:dong 차:cha',
-    rainbow: '무:mu 지:ji 개:gae',
-    grandpa: '할:hal 아:a 버:beo 지:ji',
-    ice_cream: '아:a 이:i 스:seu 크:keu 림:rim',
-  }),
 };

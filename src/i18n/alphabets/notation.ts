@@ -1,5 +1,5 @@
 // The shorthand that the alphabets are written in. docs/letters.md explains it.
-import type { BuiltWord, LetterCard, CardPicture, LetterKind, Tile } from './alphabet';
+import type { LetterCard, CardPicture, LetterKind } from './alphabet';
 
 /** Captions by word key, the card's part in brackets: `{ fox: 'fo[x]' }`. */
 type Captions = Record<string, string>;
@@ -7,9 +7,7 @@ type Captions = Record<string, string>;
 /** Stands in place of a sound for a letter that has none. */
 export const SILENT = '-';
 
-const STARTS_WITH_VOWEL = /^[aeiouäöüé]/i;
-
-function soundKey(name: string): string | undefined {
+export function soundKey(name: string): string | undefined {
   return name === SILENT ? undefined : `sound_${name}`;
 }
 
@@ -34,27 +32,4 @@ export function consonant(text: string, sound: string, captions: Captions): Lett
 export function character(written: string, origin: string, captions: Captions): LetterCard {
   const [text = '', sound = '', pinyin] = written.split(':');
   return { ...card('syllable', text, sound, captions), origin, pinyin };
-}
-
-function words(
-  spellings: Record<string, string>,
-  kindOf: (text: string) => LetterKind,
-): BuiltWord[] {
-  return Object.entries(spellings).map(([word, spelling]) => ({
-    word,
-    tiles: spelling.split(' ').map((written): Tile => {
-      const [text = '', sound = text.toLowerCase(), pinyin] = written.split(':');
-      return { text, kind: kindOf(text), sound: soundKey(sound), pinyin };
-    }),
-  }));
-}
-
-/** Words built sound by sound. A tile is `text`, or `text:sound` where they differ. */
-export function bySounds(spellings: Record<string, string>): BuiltWord[] {
-  return words(spellings, (text) => (STARTS_WITH_VOWEL.test(text) ? 'vowel' : 'consonant'));
-}
-
-/** Words built from syllables, beats or characters. A tile is `text:sound:pinyin` at its longest. */
-export function bySyllables(spellings: Record<string, string>): BuiltWord[] {
-  return words(spellings, () => 'syllable');
 }

@@ -1,5 +1,5 @@
 import type { Alphabet } from './alphabet';
-import { bySyllables, consonant, SILENT, vowel } from './notation';
+import { consonant, SILENT, vowel } from './notation';
 
 /** Brazilian Portuguese. A final o sounds as u, and a final te as tchi. */
 export const alphabet: Alphabet = {
@@ -35,34 +35,4 @@ export const alphabet: Alphabet = {
     consonant('lh', 'lh', { bee: 'abe[lh]a', rabbit: 'coe[lh]o', leaf: 'fo[lh]a' }),
     consonant('nh', 'nh', { hen: 'gali[nh]a', spider: 'ara[nh]a', worm: 'mi[nh]oca' }),
   ],
-  words: bySyllables({
-    ball: 'bo:bo_open la',
-    cat: 'ga to:tu',
-    duck: 'pa to:tu',
-    cow: 'va ca:ka',
-    house: 'ca:ka sa:za',
-    frog: 'sa po:pu',
-    moon: 'lu a',
-    egg: 'o vo:vu',
-    cake: 'bo lo:lu',
-    bed: 'ca:ka_closed ma',
-    dice: 'da do:du',
-    mouse: 'ra:rra to:tu',
-    baby: 'be bê:be',
-    grapes: 'u va',
-    juice: 'su co:ku',
-    mouth: 'bo ca:ka',
-    candle: 've:ve_open la',
-    monkey: 'ma ca:ka co:ku',
-    horse: 'ca:ka va lo:lu',
-    banana: 'ba na:na_closed na',
-    shoe: 'sa pa to:tu',
-    tomato: 'to ma te:tchi',
-    doll: 'bo ne:ne_open ca:ka',
-    window: 'ja ne:ne_open la',
-    elephant: 'e le fan te:tchi',
-    butterfly: 'bor bo le ta',
-    turtle: 'tar ta ru ga',
-    hippo: 'hi:i po pó:po_open ta mo:mu',
-  }),
 };

@@ -1,5 +1,5 @@
 import type { Alphabet } from './alphabet';
-import { bySyllables, character } from './notation';
+import { character } from './notation';
 
 /** Mandarin, simplified. Built words avoid neutral and changed tones, which a lone tile cannot say. */
 export const alphabet: Alphabet = {
@@ -40,34 +40,4 @@ export const alphabet: Alphabet = {
     character('门:men2:mén', 'door', { door: '大[门]' }),
     character('书:shu1:shū', 'book', { book: '[书]本', bag: '[书]包' }),
   ],
-  words: bySyllables({
-    volcano: '火:huo3:huǒ 山:shan1:shān',
-    train: '火:huo3:huǒ 车:che1:chē',
-    goat: '山:shan1:shān 羊:yang2:yáng',
-    rocking_horse: '木:mu4:mù 马:ma3:mǎ',
-    snowman: '雪:xue3:xuě 人:ren2:rén',
-    milk: '牛:niu2:niú 奶:nai3:nǎi',
-    elephant: '大:da4:dà 象:xiang4:xiàng',
-    fish: '小:xiao3:xiǎo 鱼:yu2:yú',
-    cat: '小:xiao3:xiǎo 猫:mao1:māo',
-    cup: '水:shui3:shuǐ 杯:bei1:bēi',
-    rice: '米:mi3:mǐ 饭:fan4:fàn',
-    watermelon: '西:xi1:xī 瓜:gua1:guā',
-    bag: '书:shu1:shū 包:bao1:bāo',
-    plane: '飞:fei1:fēi 机:ji1:jī',
-    car: '汽:qi4:qì 车:che1:chē',
-    balloon: '气:qi4:qì 球:qiu2:qiú',
-    apple: '苹:ping2:píng 果:guo3:guǒ',
-    glove: '手:shou3:shǒu 套:tao4:tào',
-    toothbrush: '牙:ya2:yá 刷:shua1:shuā',
-    sun: '太:tai4:tài 阳:yang2:yáng',
-    hippo: '河:he2:hé 马:ma3:mǎ',
-    panda: '熊:xiong2:xióng 猫:mao1:māo',
-    rocket: '火:huo3:huǒ 箭:jian4:jiàn',
-    frog: '青:qing1:qīng 蛙:wa1:wā',
-    robot: '机:ji1:jī 器:qi4:qì 人:ren2:rén',
-    bicycle: '自:zi4:zì 行:xing2:xíng 车:che1:chē',
-    giraffe: '长:chang2:cháng 颈:jing3:jǐng 鹿:lu4:lù',
-    sunflower: '向:xiang4:xiàng 日:ri4:rì 葵:kui2:kuí',
-  }),
 };

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { Tile } from '@/i18n/alphabets/alphabet';
+import type { Tile } from '@/i18n/spellings/spelling';
 import { Writing } from '@/toykit/pieces/Writing';
 import { useStage } from '@/toykit/stage/stage';
 

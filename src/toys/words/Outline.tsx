@@ -1,7 +1,7 @@
 import { Fragment, type ReactElement } from 'react';
 
 import { wordsArt } from '@/assets/art/words';
-import type { Tile } from '@/i18n/alphabets/alphabet';
+import type { Tile } from '@/i18n/spellings/spelling';
 import { Spot } from '@/toykit/pieces/Spot';
 import { Scenery } from '@/toykit/pieces/Sprite';
 import { centreOf } from '@/utils/geometry';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { BuiltWord } from '@/i18n/alphabets/alphabet';
+import type { BuiltWord } from '@/i18n/spellings/spelling';
 import { spotAt } from '@/toykit/pieces/Spot';
 import type { Point } from '@/utils/geometry';
 

@@ -5,7 +5,7 @@ import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { wordsArt } from '@/assets/art/words';
 import { Picture } from '@/components/common/Picture';
 import { colours } from '@/constants/theme';
-import type { Tile } from '@/i18n/alphabets/alphabet';
+import type { Tile } from '@/i18n/spellings/spelling';
 import { useStage } from '@/toykit/stage/stage';
 
 import { TILE_TALLNESS, type Row } from './layout';

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 
 import { wordsArt } from '@/assets/art/words';
-import type { Tile } from '@/i18n/alphabets/alphabet';
+import type { Tile } from '@/i18n/spellings/spelling';
 import { Piece } from '@/toykit/pieces/Piece';
 import type { Voice } from '@/toykit/speech/voice';
 import { usePlay } from '@/toykit/stage/toy';

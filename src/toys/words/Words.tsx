@@ -1,8 +1,8 @@
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 
 import { wordsArt } from '@/assets/art/words';
-import { alphabets } from '@/i18n/alphabets';
 import { useMenuText } from '@/i18n/menus/useMenuText';
+import { spellings } from '@/i18n/spellings';
 import { Piece } from '@/toykit/pieces/Piece';
 import { TOP_BAR, useStage } from '@/toykit/stage/stage';
 import { usePlay } from '@/toykit/stage/toy';
@@ -36,10 +36,7 @@ export function Words(): ReactElement {
   const t = useMenuText();
   const timers = useTimers();
   const { voice, pack, language, ageMonths } = usePlay();
-  const words = useMemo(
-    () => wordsFor(alphabets[language].words, ageMonths),
-    [language, ageMonths],
-  );
+  const words = useMemo(() => wordsFor(spellings[language], ageMonths), [language, ageMonths]);
   const [{ deck, seats }, setTurn] = useState(() => turnWith(deal(words, Math.random())));
   const [curtained, setCurtained] = useState(false);
   const [nudges, setNudges] = useState(0);

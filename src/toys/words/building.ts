@@ -1,4 +1,4 @@
-import type { Tile } from '@/i18n/alphabets/alphabet';
+import type { Tile } from '@/i18n/spellings/spelling';
 
 import { pick } from './choosing';
 

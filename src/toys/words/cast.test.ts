@@ -1,9 +1,9 @@
-import { alphabets } from '@/i18n/alphabets';
+import { spellings } from '@/i18n/spellings';
 
 import { poseAt } from './acts';
 import { roleOf } from './cast';
 
-const words = [...new Set(Object.values(alphabets).flatMap((one) => one.words.map((w) => w.word)))];
+const words = [...new Set(Object.values(spellings).flatMap((one) => one.map((w) => w.word)))];
 
 it('gives every word a role', () => {
   expect(() => words.forEach(roleOf)).not.toThrow();

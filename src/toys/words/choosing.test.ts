@@ -1,12 +1,12 @@
 import * as fc from 'fast-check';
 
-import { alphabets } from '@/i18n/alphabets';
+import { spellings } from '@/i18n/spellings';
 
 import { deal, outlinesFade, wordsFor } from './choosing';
 
 const chance = fc.double({ min: 0, max: 1, maxExcluded: true, noNaN: true });
 
-it.each(Object.entries(alphabets))('keeps to three tiles under 36 months in %s', (_, { words }) => {
+it.each(Object.entries(spellings))('keeps to three tiles under 36 months in %s', (_, words) => {
   expect(Math.max(...wordsFor(words, 35).map(({ tiles }) => tiles.length))).toBe(3);
   expect(wordsFor(words, 36)).toEqual(words);
 });
@@ -16,7 +16,7 @@ it('fades the outlines from 48 months', () => {
 });
 
 it('deals every word before any returns, and none twice running', () => {
-  const words = alphabets.en.words.slice(0, 5);
+  const words = spellings.en.slice(0, 5);
   fc.assert(
     fc.property(fc.array(chance, { minLength: 15, maxLength: 15 }), (rolls) => {
       let deck;

@@ -1,4 +1,4 @@
-import type { BuiltWord } from '@/i18n/alphabets/alphabet';
+import type { BuiltWord } from '@/i18n/spellings/spelling';
 
 const LONGER_WORDS_FROM_MONTHS = 36;
 const OUTLINES_FADE_FROM_MONTHS = 48;

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { alphabets } from '@/i18n/alphabets';
+import { spellings } from '@/i18n/spellings';
 import { rectAround } from '@/utils/geometry';
 
 import { roomFor, rowFor, TILE_TALLNESS } from './layout';
@@ -13,7 +13,7 @@ const anyStage = fc.oneof(
   between(480, 720).map((height) => ({ width: 720, height, wide: true })),
   between(720, 1200).map((width) => ({ width, height: 480, wide: true })),
 );
-const anyWord = fc.constantFrom(...Object.values(alphabets).flatMap(({ words }) => words));
+const anyWord = fc.constantFrom(...Object.values(spellings).flatMap((words) => words));
 const overlap = (a, b) =>
   Math.min(a.x + a.width, b.x + b.width) - Math.max(a.x, b.x) > 0.01 &&
   Math.min(a.y + a.height, b.y + b.height) - Math.max(a.y, b.y) > 0.01;

@@ -1,4 +1,4 @@
-import type { Tile } from '@/i18n/alphabets/alphabet';
+import type { Tile } from '@/i18n/spellings/spelling';
 import { TOP_BAR, type Stage } from '@/toykit/stage/stage';
 import { centreOf, clamp, rectAround, type Point, type Rect } from '@/utils/geometry';
 

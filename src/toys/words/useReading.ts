@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import type { BuiltWord } from '@/i18n/alphabets/alphabet';
+import type { BuiltWord } from '@/i18n/spellings/spelling';
 import { usePlay } from '@/toykit/stage/toy';
 import { Timers } from '@/utils/timers';
 
