@@ -1,4 +1,3 @@
-import type { ToyId } from '@/rules/catalogue';
 import { isNewOpening } from '@/rules/rotation';
 import { text } from '@/rules/shape';
 
@@ -19,7 +18,7 @@ export interface LifecycleSlice extends StorageHealth {
   enterBackground(): void;
   returnToApp(): void;
   retrySaving(): Promise<void>;
-  keepsakeFor(profileId: string, toyId: ToyId): Keepsake;
+  keepsakeFor(profileId: string, name: string): Keepsake;
 }
 
 export function lifecycleSlice(store: AppStore, disk: Disk): LifecycleSlice {
@@ -66,8 +65,8 @@ export function lifecycleSlice(store: AppStore, disk: Disk): LifecycleSlice {
 
     retrySaving: vault.flush,
 
-    keepsakeFor(profileId, toyId) {
-      const key = keepsakeKey(profileId, toyId);
+    keepsakeFor(profileId, name) {
+      const key = keepsakeKey(profileId, name);
       return {
         load: () => vault.read(key, text),
         save(keepsake) {

@@ -45,8 +45,8 @@ const KEYS = {
 const CHILD_KEY = /^toyroom\/profile\/[^.]+$/;
 const childKey = (profileId: string): string => `toyroom/profile/${profileId}`;
 
-export function keepsakeKey(profileId: string, toyId: ToyId): string {
-  return `toyroom/keepsake/${profileId}/${toyId}`;
+export function keepsakeKey(profileId: string, name: string): string {
+  return `toyroom/keepsake/${profileId}/${name}`;
 }
 
 const toyIds = setOf(oneOf(TOY_IDS));

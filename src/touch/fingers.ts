@@ -14,6 +14,8 @@ export interface Target {
   /** In window points. Null while the target cannot be touched. */
   box: () => Rect | null;
   press: (point: Point) => Grip | void;
+  /** Whether anything of it is drawn at a point in its box. A finger goes through its gaps. */
+  isDrawnAt?: (point: Point) => boolean;
   /** The higher layer wins an overlap. Within a layer, the nearer centre does. */
   layer?: number;
   /** How wide a miss still counts, if not `REACH`. */
@@ -99,7 +101,9 @@ export class Fingers {
     });
     const pieces = near.filter(({ ref }) => !ref.current.ground);
     const candidates = pieces.length > 0 ? pieces : near;
-    const hit = topmost(candidates.filter(({ gap }) => gap === 0));
+    const under = candidates.filter(({ gap }) => gap === 0);
+    const seen = under.filter(({ ref }) => ref.current.isDrawnAt?.(point) ?? true);
+    const hit = topmost(seen) ?? least(under, ({ toCentre }) => toCentre);
     return (hit ?? least(candidates, ({ gap }) => gap))?.ref;
   }
 }

@@ -2,40 +2,56 @@ import { useEffect, useState, type ReactElement } from 'react';
 
 import type { ToyId } from '@/rules/catalogue';
 import type { Language } from '@/rules/language';
-import { Rehearsal } from '@/toykit/host/Rehearsal';
 import { ToyStage } from '@/toykit/host/ToyStage';
-import { loadedPack, loadPack } from '@/toykit/speech/languagePack';
-import type { Keepsake } from '@/toykit/stage/toy';
+import { openMemory, type Keepsake, type Memory } from '@/toykit/memory/memory';
+import { loadedPack, loadPack, type LanguagePack } from '@/toykit/speech/languagePack';
 
 import { toys } from './toys';
 
 export interface ToyPlayerProps {
   toyId: ToyId;
   ageMonths: number;
+  childName: string;
   language: Language;
-  keepsake: Keepsake;
+  /** Opens one of this child's stored texts. */
+  keepsakeFor: (name: string) => Keepsake;
 }
 
-/** Loads what every toy needs. Mount the result, and the first toy opens nearly as fast as the rest. */
-export async function prepareToys(language: Language): Promise<ReactElement> {
-  return <Rehearsal pack={await loadPack(language)} />;
+interface Loaded {
+  pack: LanguagePack;
+  memory?: Memory<unknown>;
 }
 
-export function ToyPlayer({ toyId, language, ...child }: ToyPlayerProps): ReactElement | null {
-  const [pack, setPack] = useState(() => loadedPack(language));
+/** Loads what every toy needs. */
+export async function prepareToys(language: Language): Promise<void> {
+  await loadPack(language);
+}
+
+async function load({ toyId, language, keepsakeFor }: ToyPlayerProps): Promise<Loaded> {
+  const shape = toys[toyId]().memory;
+  const name = shape?.forEachLanguage ? `${toyId}/${language}` : toyId;
+  const [pack, memory] = await Promise.all([
+    loadedPack(language) ?? loadPack(language),
+    shape && openMemory(shape, keepsakeFor(name)),
+  ]);
+  return { pack, memory };
+}
+
+/** Opens a toy once its language and its memory are at hand. Its props are read once. */
+export function ToyPlayer(props: ToyPlayerProps): ReactElement | null {
+  const [opening] = useState(props);
+  const [loaded, setLoaded] = useState<Loaded>();
 
   useEffect(() => {
-    if (pack) return;
     // Thrown from a state update, a failure reaches the host's error boundary.
-    loadPack(language).then(setPack, (error: unknown) =>
-      setPack(() => {
+    load(opening).then(setLoaded, (error: unknown) =>
+      setLoaded(() => {
         throw error;
       }),
     );
-  }, [pack, language]);
+  }, [opening]);
 
-  const toy = toys[toyId]();
-  return pack ? (
-    <ToyStage key={toyId} toy={toy} language={language} pack={pack} {...child} />
-  ) : null;
+  const { toyId, ageMonths, childName, language } = opening;
+  if (!loaded) return null;
+  return <ToyStage toy={toys[toyId]()} {...{ ageMonths, childName, language }} {...loaded} />;
 }

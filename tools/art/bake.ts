@@ -7,6 +7,7 @@ import sharp from 'sharp';
 
 import { renderOnPaper } from './paper';
 import { BAKED, DRAWINGS, namesIn } from './paths';
+import { silhouetteOf } from './silhouette';
 
 interface Baked {
   hash: string;
@@ -14,20 +15,23 @@ interface Baked {
   height: number;
 }
 
-function indexSource(set: string, sprites: Record<string, Baked>): string {
+async function indexSource(set: string, sprites: Record<string, Baked>): Promise<string> {
   const camel = set.replace(/_(\w)/g, (_, letter: string) => letter.toUpperCase());
   const typeName = `${camel.charAt(0).toUpperCase()}${camel.slice(1)}ArtName`;
   const entries = Object.entries(sprites);
+  // A getter, so that only the pictures on screen cost their module's start.
+  const rows = entries.map(async ([name, { width, height }]) => {
+    const silhouette = await silhouetteOf(path.join(BAKED, set, `${name}.webp`));
+    const source = `get source() { return require('./${name}.webp'); }`;
+    return `  ${name}: { width: ${width}, height: ${height}, silhouette: '${silhouette}', ${source} },`;
+  });
   return [
     '// Made by `npm run art`.',
     "import type { Art } from '@/components/common/Picture';",
     `export type ${typeName} =`,
     ...entries.map(([name]) => `  | '${name}'`),
     `export const ${camel}Art: Record<${typeName}, Art> = {`,
-    ...entries.map(
-      ([name, { width, height }]) =>
-        `  ${name}: { source: require('./${name}.webp'), width: ${width}, height: ${height} },`,
-    ),
+    ...(await Promise.all(rows)),
     '};\n',
   ].join('\n');
 }
@@ -61,7 +65,7 @@ async function bakeSet(set: string): Promise<void> {
     rmSync(path.join(target, `${name}.webp`));
   }
   writeFileSync(ledger, `${JSON.stringify(sprites, null, 2)}\n`);
-  writeFileSync(path.join(target, 'index.ts'), indexSource(set, sprites));
+  writeFileSync(path.join(target, 'index.ts'), await indexSource(set, sprites));
 }
 
 async function main(): Promise<void> {

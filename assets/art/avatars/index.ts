@@ -14,16 +14,16 @@ export type AvatarsArtName =
   | 'avatar_8'
   | 'avatar_9'
 export const avatarsArt: Record<AvatarsArtName, Art> = {
-  avatar_0: { source: require('./avatar_0.webp'), width: 96, height: 96 },
-  avatar_1: { source: require('./avatar_1.webp'), width: 96, height: 96 },
-  avatar_10: { source: require('./avatar_10.webp'), width: 96, height: 96 },
-  avatar_11: { source: require('./avatar_11.webp'), width: 96, height: 96 },
-  avatar_2: { source: require('./avatar_2.webp'), width: 96, height: 96 },
-  avatar_3: { source: require('./avatar_3.webp'), width: 96, height: 96 },
-  avatar_4: { source: require('./avatar_4.webp'), width: 96, height: 96 },
-  avatar_5: { source: require('./avatar_5.webp'), width: 96, height: 96 },
-  avatar_6: { source: require('./avatar_6.webp'), width: 96, height: 96 },
-  avatar_7: { source: require('./avatar_7.webp'), width: 96, height: 96 },
-  avatar_8: { source: require('./avatar_8.webp'), width: 96, height: 96 },
-  avatar_9: { source: require('./avatar_9.webp'), width: 96, height: 96 },
+  avatar_0: { width: 96, height: 96, silhouette: '3c7effffffff7e3c', get source() { return require('./avatar_0.webp'); } },
+  avatar_1: { width: 96, height: 96, silhouette: '3c7effffffff7e3c', get source() { return require('./avatar_1.webp'); } },
+  avatar_10: { width: 96, height: 96, silhouette: '3c7effffffff7e3c', get source() { return require('./avatar_10.webp'); } },
+  avatar_11: { width: 96, height: 96, silhouette: '3c7effffffff7e3c', get source() { return require('./avatar_11.webp'); } },
+  avatar_2: { width: 96, height: 96, silhouette: '3c7effffffff7e3c', get source() { return require('./avatar_2.webp'); } },
+  avatar_3: { width: 96, height: 96, silhouette: '3c7effffffff7e3c', get source() { return require('./avatar_3.webp'); } },
+  avatar_4: { width: 96, height: 96, silhouette: '3c7effffffff7e3c', get source() { return require('./avatar_4.webp'); } },
+  avatar_5: { width: 96, height: 96, silhouette: '3c7effffffff7e3c', get source() { return require('./avatar_5.webp'); } },
+  avatar_6: { width: 96, height: 96, silhouette: '3c7effffffff7e3c', get source() { return require('./avatar_6.webp'); } },
+  avatar_7: { width: 96, height: 96, silhouette: '3c7effffffff7e3c', get source() { return require('./avatar_7.webp'); } },
+  avatar_8: { width: 96, height: 96, silhouette: '3c7effffffff7e3c', get source() { return require('./avatar_8.webp'); } },
+  avatar_9: { width: 96, height: 96, silhouette: '3c7effffffff7e3c', get source() { return require('./avatar_9.webp'); } },
 };

@@ -10,12 +10,12 @@ export type BedtimeArtName =
   | 'footboard'
   | 'window'
 export const bedtimeArt: Record<BedtimeArtName, Art> = {
-  bed: { source: require('./bed.webp'), width: 220, height: 220 },
-  blanket_folded: { source: require('./blanket_folded.webp'), width: 100, height: 76 },
-  blanket_spread: { source: require('./blanket_spread.webp'), width: 200, height: 90 },
-  bunting: { source: require('./bunting.webp'), width: 170, height: 70 },
-  doll_asleep: { source: require('./doll_asleep.webp'), width: 120, height: 120 },
-  drawers: { source: require('./drawers.webp'), width: 96, height: 96 },
-  footboard: { source: require('./footboard.webp'), width: 220, height: 60 },
-  window: { source: require('./window.webp'), width: 160, height: 140 },
+  bed: { width: 220, height: 220, silhouette: 'bdffffffffffff00', get source() { return require('./bed.webp'); } },
+  blanket_folded: { width: 100, height: 76, silhouette: '7effffffffffff7e', get source() { return require('./blanket_folded.webp'); } },
+  blanket_spread: { width: 200, height: 90, silhouette: 'ffffffffffffffff', get source() { return require('./blanket_spread.webp'); } },
+  bunting: { width: 170, height: 70, silhouette: '0000c3ffff3c0000', get source() { return require('./bunting.webp'); } },
+  doll_asleep: { width: 120, height: 120, silhouette: '183c3c7e3e3c3c18', get source() { return require('./doll_asleep.webp'); } },
+  drawers: { width: 96, height: 96, silhouette: 'ffff7f7f7e7e7e62', get source() { return require('./drawers.webp'); } },
+  footboard: { width: 220, height: 60, silhouette: '008181ffffffff81', get source() { return require('./footboard.webp'); } },
+  window: { width: 160, height: 140, silhouette: 'ffffffffffffffff', get source() { return require('./window.webp'); } },
 };

@@ -10,12 +10,12 @@ export type CrayonsArtName =
   | 'red'
   | 'yellow'
 export const crayonsArt: Record<CrayonsArtName, Art> = {
-  blue: { source: require('./blue.webp'), width: 64, height: 96 },
-  fresh_sheet: { source: require('./fresh_sheet.webp'), width: 72, height: 72 },
-  green: { source: require('./green.webp'), width: 64, height: 96 },
-  orange: { source: require('./orange.webp'), width: 64, height: 96 },
-  purple: { source: require('./purple.webp'), width: 64, height: 96 },
-  rainbow: { source: require('./rainbow.webp'), width: 64, height: 96 },
-  red: { source: require('./red.webp'), width: 64, height: 96 },
-  yellow: { source: require('./yellow.webp'), width: 64, height: 96 },
+  blue: { width: 64, height: 96, silhouette: '183c7e7e7e7e7e7e', get source() { return require('./blue.webp'); } },
+  fresh_sheet: { width: 72, height: 72, silhouette: '007e7e7e7e7e7e30', get source() { return require('./fresh_sheet.webp'); } },
+  green: { width: 64, height: 96, silhouette: '183c7e7e7e7e7e7e', get source() { return require('./green.webp'); } },
+  orange: { width: 64, height: 96, silhouette: '183c7e7e7e7e7e7e', get source() { return require('./orange.webp'); } },
+  purple: { width: 64, height: 96, silhouette: '183c7e7e7e7e7e7e', get source() { return require('./purple.webp'); } },
+  rainbow: { width: 64, height: 96, silhouette: '183c7e7e7e7e7e7e', get source() { return require('./rainbow.webp'); } },
+  red: { width: 64, height: 96, silhouette: '183c7e7e7e7e7e7e', get source() { return require('./red.webp'); } },
+  yellow: { width: 64, height: 96, silhouette: '183c7e7e7e7e7e7e', get source() { return require('./yellow.webp'); } },
 };

@@ -10,12 +10,12 @@ export type DinosaursArtName =
   | 't_rex'
   | 'triceratops'
 export const dinosaursArt: Record<DinosaursArtName, Art> = {
-  egg_0: { source: require('./egg_0.webp'), width: 100, height: 100 },
-  egg_1: { source: require('./egg_1.webp'), width: 100, height: 100 },
-  egg_2: { source: require('./egg_2.webp'), width: 100, height: 100 },
-  egg_3: { source: require('./egg_3.webp'), width: 100, height: 100 },
-  palm: { source: require('./palm.webp'), width: 130, height: 190 },
-  stegosaurus: { source: require('./stegosaurus.webp'), width: 150, height: 110 },
-  t_rex: { source: require('./t_rex.webp'), width: 140, height: 140 },
-  triceratops: { source: require('./triceratops.webp'), width: 150, height: 110 },
+  egg_0: { width: 100, height: 100, silhouette: '083c3c3e7e3e7e7e', get source() { return require('./egg_0.webp'); } },
+  egg_1: { width: 100, height: 100, silhouette: '083c3c3e7e3e7e7e', get source() { return require('./egg_1.webp'); } },
+  egg_2: { width: 100, height: 100, silhouette: '083c3c3e7e3e7e7e', get source() { return require('./egg_2.webp'); } },
+  egg_3: { width: 100, height: 100, silhouette: '183c7c3c3c7e7e7e', get source() { return require('./egg_3.webp'); } },
+  palm: { width: 130, height: 190, silhouette: '083c7e1c18181818', get source() { return require('./palm.webp'); } },
+  stegosaurus: { width: 150, height: 110, silhouette: '000c1e3effff7e3e', get source() { return require('./stegosaurus.webp'); } },
+  t_rex: { width: 140, height: 140, silhouette: '30f8f87c3e3f1e1c', get source() { return require('./t_rex.webp'); } },
+  triceratops: { width: 150, height: 110, silhouette: '00707cfeffff1e1e', get source() { return require('./triceratops.webp'); } },
 };

@@ -4,6 +4,6 @@ export type EffectsArtName =
   | 'glow'
   | 'starfield'
 export const effectsArt: Record<EffectsArtName, Art> = {
-  glow: { source: require('./glow.webp'), width: 120, height: 120 },
-  starfield: { source: require('./starfield.webp'), width: 360, height: 240 },
+  glow: { width: 120, height: 120, silhouette: '003c7e7e7e7e3c00', get source() { return require('./glow.webp'); } },
+  starfield: { width: 360, height: 240, silhouette: '0000000000000000', get source() { return require('./starfield.webp'); } },
 };

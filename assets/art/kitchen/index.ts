@@ -11,13 +11,13 @@ export type KitchenArtName =
   | 'thought'
   | 'window'
 export const kitchenArt: Record<KitchenArtName, Art> = {
-  big_bowl: { source: require('./big_bowl.webp'), width: 240, height: 170 },
-  fried_egg: { source: require('./fried_egg.webp'), width: 120, height: 120 },
-  glass: { source: require('./glass.webp'), width: 70, height: 96 },
-  hob: { source: require('./hob.webp'), width: 220, height: 120 },
-  oven: { source: require('./oven.webp'), width: 160, height: 168 },
-  oven_hot: { source: require('./oven_hot.webp'), width: 160, height: 168 },
-  plate: { source: require('./plate.webp'), width: 100, height: 44 },
-  thought: { source: require('./thought.webp'), width: 80, height: 80 },
-  window: { source: require('./window.webp'), width: 140, height: 110 },
+  big_bowl: { width: 240, height: 170, silhouette: '3cffffffff7e7e3c', get source() { return require('./big_bowl.webp'); } },
+  fried_egg: { width: 120, height: 120, silhouette: '00087e7e7e7e1800', get source() { return require('./fried_egg.webp'); } },
+  glass: { width: 70, height: 96, silhouette: '060c7e7e7e7e7e7e', get source() { return require('./glass.webp'); } },
+  hob: { width: 220, height: 120, silhouette: 'ffffffffffffffff', get source() { return require('./hob.webp'); } },
+  oven: { width: 160, height: 168, silhouette: '7effffffffffff7e', get source() { return require('./oven.webp'); } },
+  oven_hot: { width: 160, height: 168, silhouette: '7effffffffffff7e', get source() { return require('./oven_hot.webp'); } },
+  plate: { width: 100, height: 44, silhouette: '003c7effff7e3c00', get source() { return require('./plate.webp'); } },
+  thought: { width: 80, height: 80, silhouette: '1c3e7e7f7e3e7c60', get source() { return require('./thought.webp'); } },
+  window: { width: 140, height: 110, silhouette: 'ffffffffffffff00', get source() { return require('./window.webp'); } },
 };

@@ -12,14 +12,14 @@ export type MusicArtName =
   | 'branch'
   | 'note'
 export const musicArt: Record<MusicArtName, Art> = {
-  bar_0: { source: require('./bar_0.webp'), width: 236, height: 62 },
-  bar_1: { source: require('./bar_1.webp'), width: 224, height: 62 },
-  bar_2: { source: require('./bar_2.webp'), width: 212, height: 62 },
-  bar_3: { source: require('./bar_3.webp'), width: 200, height: 62 },
-  bar_4: { source: require('./bar_4.webp'), width: 188, height: 62 },
-  bar_5: { source: require('./bar_5.webp'), width: 176, height: 62 },
-  bar_6: { source: require('./bar_6.webp'), width: 164, height: 62 },
-  bar_7: { source: require('./bar_7.webp'), width: 152, height: 62 },
-  branch: { source: require('./branch.webp'), width: 120, height: 40 },
-  note: { source: require('./note.webp'), width: 40, height: 40 },
+  bar_0: { width: 236, height: 62, silhouette: '7effffffffffff7e', get source() { return require('./bar_0.webp'); } },
+  bar_1: { width: 224, height: 62, silhouette: '7effffffffffff7e', get source() { return require('./bar_1.webp'); } },
+  bar_2: { width: 212, height: 62, silhouette: '7effffffffffff7e', get source() { return require('./bar_2.webp'); } },
+  bar_3: { width: 200, height: 62, silhouette: '7effffffffffff7e', get source() { return require('./bar_3.webp'); } },
+  bar_4: { width: 188, height: 62, silhouette: '7effffffffffff7e', get source() { return require('./bar_4.webp'); } },
+  bar_5: { width: 176, height: 62, silhouette: '7effffffffffff7e', get source() { return require('./bar_5.webp'); } },
+  bar_6: { width: 164, height: 62, silhouette: '7effffffffffff7e', get source() { return require('./bar_6.webp'); } },
+  bar_7: { width: 152, height: 62, silhouette: '7effffffffffff7e', get source() { return require('./bar_7.webp'); } },
+  branch: { width: 120, height: 40, silhouette: '0000c0ff7f434300', get source() { return require('./branch.webp'); } },
+  note: { width: 40, height: 40, silhouette: '000c0e0a38787830', get source() { return require('./note.webp'); } },
 };

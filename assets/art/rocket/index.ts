@@ -9,11 +9,11 @@ export type RocketArtName =
   | 'moon'
   | 'ship'
 export const rocketArt: Record<RocketArtName, Art> = {
-  crater: { source: require('./crater.webp'), width: 120, height: 56 },
-  dome: { source: require('./dome.webp'), width: 100, height: 90 },
-  feelers: { source: require('./feelers.webp'), width: 60, height: 44 },
-  flame: { source: require('./flame.webp'), width: 60, height: 80 },
-  gantry: { source: require('./gantry.webp'), width: 70, height: 200 },
-  moon: { source: require('./moon.webp'), width: 120, height: 120 },
-  ship: { source: require('./ship.webp'), width: 130, height: 210 },
+  crater: { width: 120, height: 56, silhouette: '003c7e7e7e7effff', get source() { return require('./crater.webp'); } },
+  dome: { width: 100, height: 90, silhouette: '1818183c7e7fffff', get source() { return require('./dome.webp'); } },
+  feelers: { width: 60, height: 44, silhouette: '0066662624242404', get source() { return require('./feelers.webp'); } },
+  flame: { width: 60, height: 80, silhouette: '3e7e7e7e7e3c1c08', get source() { return require('./flame.webp'); } },
+  gantry: { width: 70, height: 200, silhouette: '7e6c4c6c7c6c4c6c', get source() { return require('./gantry.webp'); } },
+  moon: { width: 120, height: 120, silhouette: '3c7e7fffffff7e3c', get source() { return require('./moon.webp'); } },
+  ship: { width: 130, height: 210, silhouette: '183c3c7e7e7effdb', get source() { return require('./ship.webp'); } },
 };

@@ -4,6 +4,6 @@ export type SafariArtName =
   | 'acacia'
   | 'tuft'
 export const safariArt: Record<SafariArtName, Art> = {
-  acacia: { source: require('./acacia.webp'), width: 180, height: 150 },
-  tuft: { source: require('./tuft.webp'), width: 60, height: 50 },
+  acacia: { width: 180, height: 150, silhouette: '3c7eff3c18181818', get source() { return require('./acacia.webp'); } },
+  tuft: { width: 60, height: 50, silhouette: '0008185a7e7e7e3e', get source() { return require('./tuft.webp'); } },
 };

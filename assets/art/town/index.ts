@@ -8,10 +8,10 @@ export type TownArtName =
   | 'shop'
   | 'stop'
 export const townArt: Record<TownArtName, Art> = {
-  bus: { source: require('./bus.webp'), width: 170, height: 104 },
-  door: { source: require('./door.webp'), width: 48, height: 62 },
-  house: { source: require('./house.webp'), width: 120, height: 150 },
-  school: { source: require('./school.webp'), width: 120, height: 150 },
-  shop: { source: require('./shop.webp'), width: 120, height: 150 },
-  stop: { source: require('./stop.webp'), width: 44, height: 110 },
+  bus: { width: 170, height: 104, silhouette: '7fffffffffffff42', get source() { return require('./bus.webp'); } },
+  door: { width: 48, height: 62, silhouette: 'ffffffffffffffff', get source() { return require('./door.webp'); } },
+  house: { width: 120, height: 150, silhouette: '1c3eff7f7e7e7fff', get source() { return require('./house.webp'); } },
+  school: { width: 120, height: 150, silhouette: '08187effffffffff', get source() { return require('./school.webp'); } },
+  shop: { width: 120, height: 150, silhouette: '3cffffffffffffff', get source() { return require('./shop.webp'); } },
+  stop: { width: 44, height: 110, silhouette: '3c7e7e1818181818', get source() { return require('./stop.webp'); } },
 };

@@ -7,6 +7,8 @@ export interface Art {
   source: number;
   width: number;
   height: number;
+  /** Where it has paper, for `hasPaperAt`. */
+  silhouette: string;
 }
 
 interface PictureProps {

@@ -1,12 +1,12 @@
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AppState, StyleSheet, View } from 'react-native';
 
 import { music } from '@/assets/music';
 import { sounds } from '@/assets/sounds';
-import type { Channels } from '@/audio/channels';
 import { mixer } from '@/audio/mixer';
 import { useViewport } from '@/hooks/useViewport';
 import { Voice } from '@/toykit/speech/voice';
+import { createPicking } from '@/toykit/stage/choosing';
 import { Sparks } from '@/toykit/stage/sparks';
 import { StageContext, stageFor, useStage } from '@/toykit/stage/stage';
 import { PlayContext, usePlay, type Play } from '@/toykit/stage/toy';
@@ -32,35 +32,47 @@ function BareGround(): null {
   return null;
 }
 
-function useToyAudio({ toy, voice, sparks }: Play, channels: Channels): void {
+function useToyAudio({ toy, voice, sparks }: Play): void {
   useEffect(() => {
     // Making a dozen players can wait until the toy has been drawn.
     const timer = setTimeout(() => {
       voice.warm(toy.words ?? []);
-      channels.warm(toy.sounds.map((name) => sounds[name]));
-      if (!toy.withoutMusic) channels.playMusic(music.room);
+      mixer.warm(toy.sounds.map((name) => sounds[name]));
+      if (!toy.withoutMusic) mixer.playMusic(music.room);
     });
     return () => {
       clearTimeout(timer);
       voice.close();
       sparks.close();
     };
-  }, [toy, voice, sparks, channels]);
+  }, [toy, voice, sparks]);
 }
 
-type ToyStageProps = Omit<Play, 'voice' | 'sparks'> & { channels?: Channels };
+function useSaving({ memory }: Play): void {
+  useEffect(() => {
+    const listener = AppState.addEventListener('change', () => memory?.saveNow());
+    return () => {
+      listener.remove();
+      memory?.saveNow();
+    };
+  }, [memory]);
+}
+
+type ToyStageProps = Omit<Play, 'voice' | 'sparks' | 'picking'>;
 
 /** Gives one toy its stage, voice and caption. Its props are read once, as it opens. */
-export function ToyStage({ channels = mixer, ...opening }: ToyStageProps): ReactElement {
+export function ToyStage(opening: ToyStageProps): ReactElement {
   const viewport = useViewport();
   const stage = useMemo(() => stageFor(viewport), [viewport]);
   const [play] = useState<Play>(() => ({
     ...opening,
-    voice: new Voice(channels, opening.pack),
+    voice: new Voice(mixer, opening.pack),
     sparks: new Sparks(),
+    picking: createPicking(),
   }));
   const scene = useMemo(() => <play.toy.View />, [play]);
-  useToyAudio(play, channels);
+  useToyAudio(play);
+  useSaving(play);
 
   return (
     <PlayContext value={play}>

@@ -24,6 +24,8 @@ export interface MotionProps {
   /** For riding on something that moves by itself: `sway` times `swayShare` is added to `at`. */
   sway?: SharedValue<Point>;
   swayShare?: number;
+  /** Where `sway` comes to rest. Touches go by this, since reading `sway` waits for the UI thread. */
+  swayRest?: Point;
   reaction?: Reaction;
   /** The reaction plays whenever this changes to something truthy. */
   cue?: unknown;
@@ -83,7 +85,11 @@ export function useMotion(props: MotionProps, hand?: Hand): SpriteMotion {
     const where = (): Point => {
       const { trip: going, startedAt } = current.current;
       const elapsed = performance.now() - startedAt;
-      return pointAlong(going, elapsed >= going.ms ? 1 : elapsed / going.ms, sway?.get());
+      return pointAlong(
+        going,
+        elapsed >= going.ms ? 1 : elapsed / going.ms,
+        latest.current.swayRest,
+      );
     };
     const goTo = (to: Point, share: number): void => {
       const { gait = 'glide', travelMs } = latest.current;

@@ -5,6 +5,8 @@ import Animated from 'react-native-reanimated';
 import { Picture, type Art } from '@/components/common/Picture';
 import { Idle, type IdleKind } from '@/toykit/motion/Idle';
 import { useStage } from '@/toykit/stage/stage';
+import type { Point } from '@/utils/geometry';
+import { hasPaperAt } from '@/utils/silhouette';
 
 export interface Look {
   art?: Art;
@@ -25,6 +27,15 @@ export interface Look {
 
 export function heightOf({ art, size, height }: Look): number {
   return height ?? (art ? (size * art.height) / art.width : size);
+}
+
+/** Whether a figure at `centre` shows at `point`. One that is more than its art fills its box. */
+export function isDrawnAt(look: Look, centre: Point, point: Point): boolean {
+  const { art, children, size, flipped, turn } = look;
+  if (!art || children || turn) return true;
+  const across = (point.x - centre.x) / size;
+  const down = (point.y - centre.y) / heightOf(look);
+  return hasPaperAt(art.silhouette, 0.5 + (flipped ? -across : across), 0.5 + down);
 }
 
 export function lookOf(props: Look): Look {

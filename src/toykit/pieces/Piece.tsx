@@ -4,6 +4,8 @@ import type { SoundName } from '@/assets/sounds';
 import type { ToyWord } from '@/i18n/playWords';
 import { REACH, type Grip } from '@/touch/fingers';
 import { useMotion, type Hand } from '@/toykit/motion/useMotion';
+import { CHOOSES_FROM_MONTHS } from '@/toykit/stage/choosing';
+import { orderOf } from '@/toykit/stage/layers';
 import { useStage } from '@/toykit/stage/stage';
 import { usePlay } from '@/toykit/stage/toy';
 import { useStageTarget } from '@/toykit/stage/useStageTarget';
@@ -12,13 +14,15 @@ import { gapTo, rectAround, type Point, type Rect } from '@/utils/geometry';
 import { useLatest } from '@/utils/useLatest';
 
 import { dragFrom } from './drag';
-import { heightOf, lookOf } from './Figure';
+import { heightOf, isDrawnAt, lookOf } from './Figure';
 import { Moving } from './Moving';
 import { stackingOf, type SpriteProps } from './Sprite';
+import { usePicking } from './usePicking';
 
 /** The least width and height of anything a child touches, in stage units. */
 export const SMALLEST_TARGET = 64;
-const IN_HAND = 900_000;
+/** Above every spot, so that a picked piece can always be touched again. */
+const IN_HAND = orderOf('hand', 1);
 
 interface Handling {
   /** Its test id is `piece-<name>`. */
@@ -31,6 +35,8 @@ interface Handling {
   onDrop?: (centre: Point) => void;
   /** A draggable piece was let go without being moved. It should do the job of a drag. */
   onTap?: () => void;
+  /** From 36 months a tap picks it, in place of `onTap`, and a touch on a `Spot` drops it there. */
+  picks?: boolean;
   onDrag?: (centre: Point) => void;
   /** Where it is shown while a finger pulls it to `centre`, for a piece that keeps to a track. */
   keepTo?: (centre: Point) => Point;
@@ -46,13 +52,22 @@ export type PieceProps = Omit<SpriteProps, 'testID'> & Handling & Naming;
 
 /** A thing to touch. It answers on touch-down with its reaction, sound and word. */
 export function Piece(props: PieceProps): ReactElement {
-  const { name, word, sound, layer, disabled, reaction = 'hop' } = props;
-  const { voice, sparks, pack, toy } = usePlay();
+  const { name, word, sound, disabled, reaction = 'hop' } = props;
+  const { voice, sparks, pack, toy, ageMonths } = usePlay();
   const { unit } = useStage();
   const latest = useLatest(props);
   const [hand, setHand] = useState<Hand>({ held: false });
   const { held } = hand;
   const motion = useMotion(props, hand);
+  const { picked, pick, putDown } = usePicking((point) =>
+    afterFrame(() => latest.current.onDrop?.(point)),
+  );
+  const tap = (): void => {
+    const { picks, onTap } = latest.current;
+    if (picks && ageMonths >= CHOOSES_FROM_MONTHS) pick();
+    else onTap?.();
+  };
+  const order = held || picked ? IN_HAND : stackingOf(props);
   const width = Math.max(props.size, SMALLEST_TARGET);
   const height = Math.max(heightOf(props), SMALLEST_TARGET);
   const box = (): Rect => rectAround(motion.where(), width, height);
@@ -82,15 +97,20 @@ export function Piece(props: PieceProps): ReactElement {
         motion.putAt(latest.current.keepTo?.(point) ?? point);
         afterFrame(() => latest.current.onDrag?.(point));
       },
-      drop: (point) => hold(false, () => latest.current.onDrop?.(point)),
-      tap: () => hold(false, latest.current.onTap),
+      drop: (point) =>
+        hold(false, () => {
+          putDown();
+          latest.current.onDrop?.(point);
+        }),
+      tap: () => hold(false, tap),
       cancel: () => hold(false),
     });
   };
 
   useStageTarget({
     box: () => (disabled ? null : box()),
-    layer,
+    isDrawnAt: (point) => isDrawnAt(props, motion.where(), point),
+    layer: order,
     reach: toy.answersSlaps ? Infinity : undefined,
     press: (finger) => {
       const fromAfar = gapTo(box(), finger) * unit > REACH + 1;
@@ -100,20 +120,20 @@ export function Piece(props: PieceProps): ReactElement {
     },
   });
 
-  const latestAnswer = useLatest(answer);
-  const activate = useCallback(() => {
-    latestAnswer.current(motion.where());
-    afterFrame(() => latest.current.onTap?.());
-  }, [latestAnswer, latest, motion]);
+  const touchAndTap = useLatest(() => {
+    answer(motion.where());
+    afterFrame(tap);
+  });
+  const activate = useCallback(() => touchAndTap.current(), [touchAndTap]);
   const label = props.label ?? pack.text(word ?? '');
 
   return (
     <Moving
       {...lookOf(props)}
       motion={motion}
-      zIndex={held ? IN_HAND : stackingOf(props)}
+      zIndex={order}
       smallest={SMALLEST_TARGET}
-      lifted={held}
+      lifted={held || picked}
       rides={!!props.swayShare}
       {...(!disabled && { testID: `piece-${name}`, label, onActivate: activate })}
     />

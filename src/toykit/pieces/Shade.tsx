@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { Layer } from '@/toykit/stage/layers';
 import { centreOf, type Rect } from '@/utils/geometry';
 
 import { Scenery } from './Sprite';
@@ -9,7 +10,7 @@ interface ShadeProps {
   box: Rect;
   dark: boolean;
   /** What is on a higher layer stays bright. */
-  layer: number;
+  layer: Layer | number;
 }
 
 /** Dusk that falls over part of the stage. It takes no touch. */

@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useMotion, type MotionProps } from '@/toykit/motion/useMotion';
+import { orderOf, type Layer } from '@/toykit/stage/layers';
 import { useStage } from '@/toykit/stage/stage';
 import { rectAround, type Point } from '@/utils/geometry';
 import { placedAt } from '@/utils/placement';
@@ -9,11 +10,9 @@ import { placedAt } from '@/utils/placement';
 import { Figure, heightOf, lookOf, type Look } from './Figure';
 import { Moving } from './Moving';
 
-const DEPTHS_IN_A_LAYER = 4000;
-
 export interface Placing extends Pick<MotionProps, 'at'> {
   /** A higher layer is drawn in front and wins touches. */
-  layer?: number;
+  layer?: Layer | number;
   /** The order within a layer. By default, what stands lower on the stage is in front. */
   depth?: number;
   testID?: string;
@@ -22,8 +21,8 @@ export interface Placing extends Pick<MotionProps, 'at'> {
 export type SpriteProps = Look & Placing & MotionProps;
 
 export function stackingOf(props: Look & Placing): number {
-  const { layer = 0, at, depth = at.y + heightOf(props) / 2 } = props;
-  return (layer + 10) * DEPTHS_IN_A_LAYER + Math.round(depth);
+  const { layer, at, depth = at.y + heightOf(props) / 2 } = props;
+  return orderOf(layer, depth);
 }
 
 /** A picture that can travel and react, but not be touched. */

@@ -4,7 +4,7 @@ import { useTarget } from '@/touch/TouchSurface';
 import { useStage } from './stage';
 
 /** A touch target whose box and points are all in stage units. */
-export function useStageTarget({ box, press, ...rules }: Target): void {
+export function useStageTarget({ box, press, isDrawnAt, ...rules }: Target): void {
   const { toWindow, fromWindow } = useStage();
   useTarget({
     ...rules,
@@ -12,6 +12,7 @@ export function useStageTarget({ box, press, ...rules }: Target): void {
       const rect = box();
       return rect && toWindow(rect);
     },
+    isDrawnAt: isDrawnAt && ((point) => isDrawnAt(fromWindow(point))),
     press: (start): Grip | undefined => {
       const grip = press(fromWindow(start));
       if (!grip) return undefined;

@@ -10,12 +10,12 @@ import { Backdrop } from '@/toykit/stage/Backdrop';
 import { cellIn } from '@/toykit/stage/grid';
 import { card, type Sheet } from '@/toykit/stage/sheets';
 import { TOP_BAR, useStage, type Stage } from '@/toykit/stage/stage';
-import { usePlay } from '@/toykit/stage/toy';
+import { useMemory, usePlay } from '@/toykit/stage/toy';
 import { distance, inset, offset, type Point, type Rect } from '@/utils/geometry';
 
 import { CRAYONS, onSheet } from './drawing';
 import { Ink } from './Ink';
-import { Sketchbook } from './sketchbook';
+import { DRAWING, Sketchbook } from './sketchbook';
 
 const RAINBOW = CRAYONS.length;
 const SMALLEST_STEP = 4;
@@ -41,8 +41,9 @@ function desk(stage: Stage): Sheet[] {
 
 export function Crayons(): ReactElement {
   const stage = useStage();
-  const { voice, sparks, pack, keepsake } = usePlay();
-  const [book] = useState(() => new Sketchbook(keepsake));
+  const { voice, sparks, pack } = usePlay();
+  const memory = useMemory(DRAWING);
+  const [book] = useState(() => new Sketchbook(memory));
   const [chosen, setChosen] = useState(0);
   const [rainbowFound, setRainbowFound] = useState(false);
   const fingers = useRef(0);

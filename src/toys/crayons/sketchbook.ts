@@ -1,9 +1,11 @@
 import { createStore } from 'zustand';
 
-import type { Keepsake } from '@/toykit/stage/toy';
+import type { Memory, MemoryShape } from '@/toykit/memory/memory';
 import { Timers } from '@/utils/timers';
 
 import { fromText, toText, withinLimit, type Mark } from './drawing';
+
+export const DRAWING: MemoryShape<unknown> = { version: 1, read: (stored) => stored ?? [] };
 
 const MOST_RECENT = 48;
 const SAVE_EVERY_MS = 1000;
@@ -19,14 +21,11 @@ export interface Page {
 export class Sketchbook {
   readonly page = createStore<Page>(() => ({ settled: [], recent: [], live: new Map() }));
   private readonly timers = new Timers();
-  private readonly opened: Promise<void>;
   private putAside: Mark[] = [];
   private unsaved = false;
 
-  constructor(private readonly keepsake: Keepsake) {
-    this.opened = keepsake.load().then((text) => {
-      this.page.setState(({ settled }) => ({ settled: [...fromText(text), ...settled] }));
-    });
+  constructor(private readonly memory: Memory<unknown>) {
+    this.page.setState({ settled: fromText(JSON.stringify(memory.value)) });
   }
 
   draw(finger: number, mark: Mark): void {
@@ -59,8 +58,7 @@ export class Sketchbook {
     if (!this.unsaved) return;
     this.unsaved = false;
     this.timers.clear();
-    // Saving before the old drawing has loaded would replace it.
-    void this.opened.then(() => this.keepsake.save(toText(this.marks())));
+    this.memory.keep(JSON.parse(toText(this.marks())));
   }
 
   private marks(): Mark[] {

@@ -23,9 +23,16 @@ function Toy({ toyId, profile }: { toyId: ToyId; profile: Profile }): ReactEleme
   const ToyPlayer = toyChunk.useModule()?.ToyPlayer;
   const language = usePlayLanguage();
   const [ageMonths] = useState(() => playAgeMonths(profile, new Date()));
-  const [keepsake] = useState(() => useApp.getState().keepsakeFor(profile.id, toyId));
   if (!ToyPlayer) return null;
-  return <ToyPlayer toyId={toyId} ageMonths={ageMonths} language={language} keepsake={keepsake} />;
+  return (
+    <ToyPlayer
+      toyId={toyId}
+      ageMonths={ageMonths}
+      language={language}
+      childName={profile.name}
+      keepsakeFor={(name) => useApp.getState().keepsakeFor(profile.id, name)}
+    />
+  );
 }
 
 /** Everything that every toy needs around it. */

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect } from 'react';
 
 import { sounds } from '@/assets/sounds';
 import { mixer } from '@/audio/mixer';
@@ -9,9 +9,8 @@ import { usePlayLanguage } from '@/hooks/usePlayLanguage';
 const WARM_AFTER_MS = 250;
 
 /** Readies whatever the first touch on a tile will need. It shows nothing. */
-export function WarmUp({ unlocked }: { unlocked: boolean }): ReactElement | undefined {
+export function WarmUp({ unlocked }: { unlocked: boolean }): null {
   const language = usePlayLanguage();
-  const [rehearsal, setRehearsal] = useState<ReactElement>();
 
   useEffect(() => {
     const timer = setTimeout(() => {
@@ -21,10 +20,10 @@ export function WarmUp({ unlocked }: { unlocked: boolean }): ReactElement | unde
         toyChunk
           .warm()
           .then((toys) => toys?.prepareToys(language))
-          .then(setRehearsal, () => undefined);
+          .catch(() => undefined);
     }, WARM_AFTER_MS);
     return () => clearTimeout(timer);
   }, [unlocked, language]);
 
-  return rehearsal;
+  return null;
 }
