@@ -1,4 +1,5 @@
 /** @jest-environment node */
+import { readdirSync, readFileSync } from 'node:fs';
 import { TextDecoder } from 'node:util';
 
 import { charactersFor } from '../tools/fonts/characters';
@@ -8,17 +9,44 @@ import { FACES } from '../tools/fonts/faces';
 global.TextDecoder = TextDecoder;
 const { openSync } = jest.requireActual('fontkit');
 
-describe.each(Object.entries(FACES))('the %s font', (name, face) => {
-  const font = openSync(`assets/fonts/${name}.ttf`);
-  const lacking = (text) =>
-    [...new Set(text)].filter((character) => !font.hasGlyphForCodePoint(character.codePointAt(0)));
+const open = (name) => openSync(`assets/fonts/${name}.ttf`);
+const lacking = (name, text) => {
+  const font = open(name);
+  return [...new Set(text)].filter((letter) => !font.hasGlyphForCodePoint(letter.codePointAt(0)));
+};
 
-  it('has every character of its words, sounds and cards (or run `npm run fonts`)', () => {
-    expect(lacking(charactersFor(face))).toEqual([]);
-  });
+const SCHOOLBOOK = Object.keys(FACES).filter((name) => FACES[name].languages.length > 0);
+const MENU = Object.keys(FACES).filter((name) => !SCHOOLBOOK.includes(name));
 
-  it('does not carry the name of the font it was cut from', () => {
-    expect([font.familyName, font.postscriptName]).toEqual([`ToyRoom-${name}`, `ToyRoom-${name}`]);
-    expect(font.copyright).toMatch(/copyright/i);
+it.each(Object.keys(FACES))('the %s font has lost the name that it was cut from', (name) => {
+  const font = open(name);
+  expect([font.familyName, font.postscriptName]).toEqual([`ToyRoom-${name}`, `ToyRoom-${name}`]);
+  expect(font.copyright).toMatch(/copyright/i);
+});
+
+it.each(SCHOOLBOOK)('the %s font has all its words and cards (or run `npm run fonts`)', (name) => {
+  expect(lacking(name, charactersFor(FACES[name]))).toEqual([]);
+});
+
+it('the schoolbook Latin font has a capital for every letter', () => {
+  const capitals = charactersFor(FACES.latin).filter((letter) => /[a-zà-öø-þœ]/.test(letter));
+  expect(lacking('latin', capitals.join('').toUpperCase())).toEqual([]);
+});
+
+it('iOS clips no schoolbook Latin letter in a line 1.35 ems high', () => {
+  const font = open('latin');
+  // iOS keeps the whole descent, and the letters get what is left of the line.
+  const headroom = Math.min(font.ascent, 1.35 * font.unitsPerEm + font.descent);
+  const clipped = charactersFor(FACES.latin).filter((letter) => {
+    const { minY, maxY } = font.glyphForCodePoint(letter.codePointAt(0)).bbox;
+    return maxY > headroom || minY < font.descent;
   });
+  expect(clipped).toEqual([]);
+});
+
+it.each(MENU)('the %s font has every character of the menus in Latin letters', (name) => {
+  const menus = readdirSync('src/i18n/menus', { recursive: true })
+    .filter((file) => /\b(en|pt|es|fr|de)\.json$/.test(file))
+    .map((file) => readFileSync(`src/i18n/menus/${file}`, 'utf8').replaceAll('\n', ''));
+  expect(lacking(name, menus.join(''))).toEqual([]);
 });

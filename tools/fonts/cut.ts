@@ -6,6 +6,7 @@ import subsetFont from 'subset-font';
 
 import { charactersFor } from './characters';
 import { FACES, type Face } from './faces';
+import { setLineBox } from './lineBox';
 import { rename } from './rename';
 
 const ROOT = path.resolve(__dirname, '../..');
@@ -16,7 +17,9 @@ async function cut(name: string, face: Face): Promise<void> {
   const characters = charactersFor(face);
   const whole = readFileSync(path.join(ROOT, 'node_modules', face.file));
   const subset = await subsetFont(whole, characters.join(''), OPTIONS);
-  const font = rename(subset, `ToyRoom-${name}`, (create(subset) as Font).copyright);
+  const { copyright, unitsPerEm } = create(subset) as Font;
+  const font = rename(subset, `ToyRoom-${name}`, copyright);
+  if (face.lineBox) setLineBox(font, face.lineBox, unitsPerEm);
   writeFileSync(path.join(ROOT, 'assets/fonts', `${name}.ttf`), font);
   console.log(`${name}: ${characters.length} characters, ${Math.round(font.length / 1000)} kB`);
 }

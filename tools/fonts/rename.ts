@@ -1,7 +1,7 @@
 import { Buffer } from 'node:buffer';
 
-const DIRECTORY_START = 12;
-const DIRECTORY_ENTRY = 16;
+import { editTable, entryOf } from './tables';
+
 const NAME_RECORD = 12;
 const WINDOWS_UNICODE_ENGLISH = [3, 1, 0x409];
 
@@ -16,30 +16,17 @@ function nameTable(names: readonly string[]): Buffer {
   return Buffer.concat([numbers, ...texts]);
 }
 
-function checksum(table: Buffer): number {
-  let sum = 0;
-  for (let at = 0; at < table.length; at += 4) sum = (sum + table.readUInt32BE(at)) >>> 0;
-  return sum;
-}
-
 /**
  * Gives a TrueType font a new name table, keeping its copyright. The Open Font License forbids a
  * changed font its reserved name, and iOS needs each font's PostScript name to be unique.
  */
 export function rename(font: Buffer, family: string, copyright: string): Buffer {
   const table = nameTable([copyright, family, 'Regular', family, family, 'Version 1.0', family]);
-  const padded = Buffer.concat([table, Buffer.alloc(-table.length & 3)]);
-  const renamed = Buffer.concat([font, padded]);
-  const entry = Array.from(
-    { length: font.readUInt16BE(4) },
-    (_, index) => DIRECTORY_START + index * DIRECTORY_ENTRY,
-  ).find((at) => font.toString('latin1', at, at + 4) === 'name');
-  if (entry === undefined) throw new Error('The font has no name table.');
-
-  const oldStart = font.readUInt32BE(entry + 8);
-  renamed.fill(0, oldStart, oldStart + font.readUInt32BE(entry + 12));
-  renamed.writeUInt32BE(checksum(padded), entry + 4);
+  const renamed = Buffer.concat([font, Buffer.alloc(table.length + (-table.length & 3))]);
+  editTable(renamed, 'name', (old) => old.fill(0));
+  const entry = entryOf(renamed, 'name');
   renamed.writeUInt32BE(font.length, entry + 8);
   renamed.writeUInt32BE(table.length, entry + 12);
+  editTable(renamed, 'name', (added) => added.set(table));
   return renamed;
 }
