@@ -23,20 +23,29 @@ export const colours = {
   bark: '#94704F',
 } as const;
 
-/** Colours of the grown-ups' screens. Each text colour keeps 4.5:1 on its wash and on paper. */
+/** Colours of the grown-ups' screens. Each text colour keeps 4.5:1 on its wash, a card and the page. */
 export const tints = {
-  line: '#E6DCC3',
-  outline: '#8A8672',
+  page: '#DCEBCF',
+  outline: '#24452F',
+  detail: '#55625A',
+  line: '#DCCDA4',
+  plank: '#DDB482',
+  plankGrain: '#D2A571',
+  plankText: '#3F2A14',
+  forest: '#28633F',
   pineWash: '#E6F1DD',
-  amber: '#74500A',
+  amber: '#6B4909',
+  amberEdge: '#B98A2A',
   amberWash: '#FCEDC2',
   brick: '#A23B2B',
+  brickEdge: '#5E2016',
   brickWash: '#FBE5DF',
-  veil: '#33403A99',
+  veil: '#1F2E25A6',
 } as const;
 
-export const space = { small: 8, medium: 12, large: 16, gutter: 18 } as const;
+export const space = { small: 8, medium: 12, large: 16, gutter: 16 } as const;
 
-export const radius = { row: 13, card: 18, pill: 25 } as const;
+export const radius = { row: 14, card: 20, band: 24, pill: 25 } as const;
 
-export const size = { target: 48, button: 50, column: 500 } as const;
+/** `edge` is the thick lower edge of a card or button, and how far a button sinks. */
+export const size = { target: 48, button: 50, column: 520, outline: 2, edge: 4 } as const;

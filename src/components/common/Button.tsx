@@ -8,10 +8,10 @@ import { Glyph, type GlyphName } from './Glyph';
 import { Touchable, type TouchableProps } from './Touchable';
 
 const LOOKS = {
-  primary: { fill: colours.pine, edge: colours.pine, text: colours.card },
-  secondary: { fill: colours.card, edge: tints.outline, text: colours.ink },
-  danger: { fill: tints.brick, edge: tints.brick, text: colours.card },
-  quiet: { fill: 'transparent', edge: 'transparent', text: colours.pine },
+  primary: { fill: colours.pine, edge: tints.outline, text: colours.card },
+  secondary: { fill: colours.card, edge: tints.outline, text: tints.outline },
+  danger: { fill: tints.brick, edge: tints.brickEdge, text: colours.card },
+  quiet: { fill: 'transparent', edge: undefined, text: tints.forest },
 } as const;
 
 type ActionProps = Pick<TouchableProps, 'label' | 'onPress' | 'disabled' | 'testID'>;
@@ -28,39 +28,42 @@ export function Button({ look = 'primary', context, ...action }: ButtonProps): R
     <Touchable
       {...action}
       label={context ? `${action.label}, ${context}` : action.label}
-      style={[styles.pill, { backgroundColor: fill, borderColor: edge }]}
+      edge={edge}
+      style={[styles.wide, { backgroundColor: fill }]}
     >
-      <Copy kind="strong" colour={text} centred>
+      <Copy kind="action" colour={text} centred>
         {action.label}
       </Copy>
     </Touchable>
   );
 }
 
-export function RoundButton({
-  glyph,
-  ...action
-}: ActionProps & { glyph: GlyphName }): ReactElement {
+interface RoundButtonProps extends ActionProps {
+  glyph: GlyphName;
+  /** Makes it a switch, which is yellow while on. */
+  checked?: boolean;
+}
+
+export function RoundButton({ glyph, ...action }: RoundButtonProps): ReactElement {
   return (
-    <Touchable {...action} style={styles.round}>
-      <Glyph name={glyph} />
+    <Touchable
+      {...action}
+      role={action.checked === undefined ? 'button' : 'switch'}
+      edge={tints.outline}
+      style={[styles.round, action.checked && styles.on]}
+    >
+      <Glyph name={glyph} size={24} />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  pill: {
+  wide: {
     minHeight: size.button,
-    borderRadius: radius.pill,
-    borderWidth: 1,
-    paddingHorizontal: space.gutter,
+    borderRadius: radius.row + 2,
+    paddingHorizontal: space.medium,
     paddingVertical: space.small,
   },
-  round: {
-    alignItems: 'center',
-    borderRadius: radius.pill,
-    borderWidth: 1,
-    borderColor: tints.line,
-    backgroundColor: colours.card,
-  },
+  round: { alignItems: 'center', borderRadius: radius.pill, backgroundColor: colours.paper },
+  on: { backgroundColor: colours.yellow },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colours, radius, space, tints } from '@/constants/theme';
+import { colours, radius, tints } from '@/constants/theme';
 
 import { Copy } from './Copy';
 import { Picture, type Art } from './Picture';
@@ -17,7 +17,7 @@ export function Choices({ label, children }: { label: string; children: ReactNod
 }
 
 interface ChoiceProps extends Pick<TouchableProps, 'label' | 'onPress' | 'checked' | 'testID'> {
-  /** The least share of the line it takes, to line chips up in columns. Large text widens it. */
+  /** The least share of the line it takes, to line choices up in columns. Large text widens it. */
   share?: `${number}%`;
   art?: Art;
 }
@@ -27,10 +27,11 @@ export function Choice({ share, art, ...tap }: ChoiceProps): ReactElement {
     <Touchable
       {...tap}
       role="radio"
-      style={[styles.chip, share && { minWidth: share, flexGrow: 1 }, tap.checked && styles.on]}
+      edge={tints.outline}
+      style={[styles.choice, share && { minWidth: share, flexGrow: 1 }, tap.checked && styles.on]}
     >
       {art && <Picture art={art} width={34} />}
-      <Copy kind="strong" colour={tap.checked ? colours.card : colours.ink} style={styles.words}>
+      <Copy kind="action" colour={tap.checked ? colours.card : undefined} style={styles.words}>
         {tap.label}
       </Copy>
     </Touchable>
@@ -38,17 +39,15 @@ export function Choice({ share, art, ...tap }: ChoiceProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', flexWrap: 'wrap', gap: space.small },
-  chip: {
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  choice: {
     flexDirection: 'row',
     maxWidth: '100%',
     alignItems: 'center',
-    paddingHorizontal: 4,
+    paddingHorizontal: 2,
     borderRadius: radius.row,
-    borderWidth: 1,
-    borderColor: tints.line,
     backgroundColor: colours.card,
   },
-  words: { flexShrink: 1, padding: 4 },
-  on: { backgroundColor: colours.pine, borderColor: colours.pine },
+  words: { flexShrink: 1, padding: 3 },
+  on: { backgroundColor: colours.pine },
 });

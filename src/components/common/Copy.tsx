@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { colours } from '@/constants/theme';
+import { faces } from '@/constants/faces';
+import { colours, tints } from '@/constants/theme';
 
 interface CopyProps extends TextProps {
   kind?: keyof typeof kinds;
@@ -10,7 +11,6 @@ interface CopyProps extends TextProps {
 }
 
 const HEADING_LEVELS: Partial<Record<keyof typeof kinds, number>> = {
-  hero: 1,
   title: 1,
   heading: 2,
 };
@@ -35,17 +35,17 @@ export function Copy({ kind = 'body', colour, centred, style, ...rest }: CopyPro
 }
 
 const kinds = StyleSheet.create({
-  hero: { fontSize: 25, lineHeight: 31, fontWeight: '800' },
-  title: { fontSize: 20, lineHeight: 26, fontWeight: '800' },
-  heading: { fontSize: 17, lineHeight: 23, fontWeight: '800' },
-  figure: { fontSize: 26, lineHeight: 32, fontWeight: '800' },
-  strong: { fontSize: 16, lineHeight: 22, fontWeight: '700' },
-  body: { fontSize: 16, lineHeight: 23 },
-  note: { fontSize: 14, lineHeight: 20, color: colours.muted },
-  label: { fontSize: 14, lineHeight: 20, fontWeight: '700' },
+  title: { ...faces.title, fontSize: 24, lineHeight: 29 },
+  heading: { ...faces.title, fontSize: 19, lineHeight: 24 },
+  figure: { ...faces.title, fontSize: 27, lineHeight: 33 },
+  action: { ...faces.button, fontSize: 18, lineHeight: 23 },
+  strong: { ...faces.strong, fontSize: 17, lineHeight: 23 },
+  body: { ...faces.text, fontSize: 16, lineHeight: 22, color: colours.ink },
+  note: { ...faces.text, fontSize: 15, lineHeight: 21, color: tints.detail },
+  label: { ...faces.strong, fontSize: 14, lineHeight: 20 },
 });
 
 const styles = StyleSheet.create({
-  base: { color: colours.ink, maxWidth: '100%' },
+  base: { color: tints.outline, maxWidth: '100%' },
   centred: { textAlign: 'center' },
 });

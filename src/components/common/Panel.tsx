@@ -1,55 +1,53 @@
-import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
+import { Children, Fragment, isValidElement, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { colours, radius, space, tints } from '@/constants/theme';
+import { colours, radius, size, space, tints } from '@/constants/theme';
 
-import { Copy } from './Copy';
+import { Stitches } from './Stitches';
+import { TitleBoard } from './TitleBoard';
 
-export function Panel({ style, ...rest }: ViewProps): ReactElement {
-  return <View style={[styles.sheet, styles.padded, style]} {...rest} />;
+interface PanelProps extends ViewProps {
+  /** Shown on a wooden board across the top. */
+  title?: string;
+  /** For the whole card, where `style` is for what it holds. */
+  frameStyle?: ViewProps['style'];
 }
 
-/** A card of rows with a line between each. */
-export function RowPanel({ children, ...rest }: ViewProps): ReactElement {
+/** A cream card with an outline and a thick lower edge. */
+export function Panel({ title, style, frameStyle, ...rest }: PanelProps): ReactElement {
   return (
-    <View style={styles.sheet} {...rest}>
-      {Children.toArray(children)
-        .filter(isValidElement)
-        .map((row, index) => (
-          <View key={row.key} style={index > 0 && styles.ruled}>
-            {row}
-          </View>
-        ))}
+    <View style={[styles.frame, frameStyle]}>
+      {title !== undefined && <TitleBoard title={title} />}
+      <View style={[styles.padded, style]} {...rest} />
     </View>
   );
 }
 
-interface TitledGroupProps {
-  title: string;
-  hint?: string;
-  children: ReactNode;
-}
-
-export function TitledGroup({ title, hint, children }: TitledGroupProps): ReactElement {
+/** A card of rows with a dashed line between each. */
+export function RowPanel({ children, ...rest }: Omit<PanelProps, 'style'>): ReactElement {
   return (
-    <View style={styles.section}>
-      <View>
-        <Copy kind="heading">{title}</Copy>
-        {hint ? <Copy kind="note">{hint}</Copy> : null}
-      </View>
-      {children}
-    </View>
+    <Panel {...rest} style={styles.rows}>
+      {Children.toArray(children)
+        .filter(isValidElement)
+        .map((row, index) => (
+          <Fragment key={row.key}>
+            {index > 0 && <Stitches />}
+            {row}
+          </Fragment>
+        ))}
+    </Panel>
   );
 }
 
 const styles = StyleSheet.create({
-  sheet: {
+  frame: {
+    overflow: 'hidden',
     backgroundColor: colours.card,
-    borderColor: tints.line,
-    borderWidth: 1,
+    borderColor: tints.outline,
+    borderWidth: size.outline,
+    borderBottomWidth: size.outline + size.edge,
     borderRadius: radius.card,
   },
-  padded: { padding: space.large, gap: space.small },
-  ruled: { borderTopWidth: 1, borderTopColor: tints.line },
-  section: { gap: space.small },
+  padded: { flexShrink: 1, padding: 14, gap: space.small },
+  rows: { padding: 2, gap: 0 },
 });

@@ -12,6 +12,8 @@ interface QuestionProps {
   detail: string;
   confirmLabel: string;
   cancelLabel: string;
+  /** Red unless nothing is lost by saying yes. */
+  confirmLook?: 'danger' | 'primary';
   onConfirm: () => void;
   onCancel: () => void;
 }
@@ -26,7 +28,7 @@ export function Question(props: QuestionProps): ReactElement {
       onRequestClose={props.onCancel}
     >
       <ScrollView style={styles.veil} contentContainerStyle={styles.centre}>
-        <Panel style={styles.card}>
+        <Panel frameStyle={styles.frame} style={styles.card}>
           <Copy kind="title">{props.title}</Copy>
           <Copy>{props.detail}</Copy>
           <Button
@@ -36,7 +38,7 @@ export function Question(props: QuestionProps): ReactElement {
             testID="cancel"
           />
           <Button
-            look="danger"
+            look={props.confirmLook ?? 'danger'}
             label={props.confirmLabel}
             onPress={props.onConfirm}
             testID="confirm"
@@ -56,5 +58,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.gutter,
     paddingVertical: 60,
   },
-  card: { width: '100%', maxWidth: 380, padding: 22, gap: space.medium },
+  frame: { width: '100%', maxWidth: 380 },
+  card: { padding: 20, gap: space.medium },
 });

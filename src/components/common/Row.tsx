@@ -1,106 +1,70 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colours, radius, space, tints } from '@/constants/theme';
+import { radius, space } from '@/constants/theme';
+import { useLargeText } from '@/hooks/useLargeText';
 
+import { Badge, type BadgeProps } from './Badge';
 import { Copy } from './Copy';
-import { Glyph } from './Glyph';
 import { Picture, type Art } from './Picture';
+import { RowEnding } from './RowEnding';
 import { Touchable, type TouchableProps } from './Touchable';
 
 interface RowProps extends Pick<TouchableProps, 'onPress' | 'role' | 'checked' | 'testID'> {
   title: string;
   detail?: string;
-  badge?: { text: string; testID?: string };
+  badge?: BadgeProps;
   art?: Art;
 }
 
-/** A whole-width choice. Its role decides what it ends with: an arrow, a switch or a tick. */
+/** A whole-width choice. */
 export function Row({ title, detail, badge, art, ...tap }: RowProps): ReactElement {
   const label = [title, detail, badge?.text].filter(Boolean).join(', ');
   return (
-    <Touchable {...tap} label={label} style={styles.row}>
-      {art && <Picture art={art} width={48} height={48} />}
-      <View style={styles.words}>
-        <Copy kind="strong">{title}</Copy>
-        {detail ? <Copy kind="note">{detail}</Copy> : null}
-        {badge && <Badge testID={badge.testID}>{badge.text}</Badge>}
-      </View>
-      <Ending role={tap.role} checked={tap.checked} />
+    <Touchable {...tap} label={label} style={styles.target}>
+      <RowContent title={title} detail={detail} badge={badge} art={art}>
+        <RowEnding role={tap.role} checked={tap.checked} />
+      </RowContent>
     </Touchable>
   );
 }
 
-export function Badge({
-  children,
-  testID,
-}: {
-  children: ReactNode;
-  testID?: string;
-}): ReactElement {
+type RowContentProps = Pick<RowProps, 'title' | 'detail' | 'badge' | 'art'> & {
+  children?: ReactNode;
+};
+
+/** A picture, words, and whatever ends the line. Large words go below, where they have the width. */
+export function RowContent({ title, detail, badge, art, children }: RowContentProps): ReactElement {
+  const stacked = useLargeText() && art !== undefined;
+  const words = (
+    <>
+      <View style={styles.heading}>
+        <Copy kind="strong">{title}</Copy>
+        {badge && <Badge {...badge} />}
+      </View>
+      {detail ? <Copy kind="note">{detail}</Copy> : null}
+    </>
+  );
   return (
-    <View testID={testID} style={styles.badge}>
-      <Copy kind="label" colour={colours.pine}>
+    <>
+      <View style={styles.line}>
+        {art && <Picture art={art} width={48} height={48} />}
+        <View style={styles.words}>{!stacked && words}</View>
         {children}
-      </Copy>
-    </View>
+      </View>
+      {stacked && words}
+    </>
   );
 }
 
-function Ending({ role, checked }: Pick<TouchableProps, 'role' | 'checked'>): ReactElement {
-  const tick = checked && <Glyph name="tick" size={16} colour={colours.card} />;
-  switch (role) {
-    case 'switch':
-      return (
-        <View style={[styles.track, checked && styles.on, checked && styles.slid]}>
-          <View style={[styles.knob, checked && styles.knobOn]} />
-        </View>
-      );
-    case 'radio':
-      return <View style={[styles.ring, checked && styles.on]}>{tick}</View>;
-    default:
-      return <Glyph name={role === 'link' ? 'outside' : 'forward'} colour={colours.muted} />;
-  }
-}
-
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.medium,
+  target: {
     minHeight: 58,
-    paddingHorizontal: 14,
+    paddingHorizontal: space.medium,
     paddingVertical: 10,
-    borderRadius: radius.card,
-  },
-  words: { flex: 1, gap: 1 },
-  badge: {
-    alignSelf: 'flex-start',
-    maxWidth: '100%',
-    backgroundColor: tints.pineWash,
     borderRadius: radius.row,
-    paddingHorizontal: space.small,
-    paddingVertical: 1,
   },
-  track: {
-    width: 50,
-    height: 30,
-    justifyContent: 'center',
-    borderRadius: 15,
-    borderWidth: 2,
-    borderColor: tints.outline,
-  },
-  on: { backgroundColor: colours.pine, borderColor: colours.pine },
-  slid: { alignItems: 'flex-end' },
-  knob: { width: 18, height: 18, margin: 4, borderRadius: 11, backgroundColor: tints.outline },
-  knobOn: { width: 22, height: 22, margin: 2, backgroundColor: colours.card },
-  ring: {
-    width: 26,
-    height: 26,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: 13,
-    borderWidth: 2,
-    borderColor: tints.outline,
-  },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  words: { flex: 1 },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
 });

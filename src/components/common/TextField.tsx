@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
+import { faces } from '@/constants/faces';
 import { colours, radius, size, tints } from '@/constants/theme';
 
 interface TextFieldProps extends TextInputProps {
@@ -13,6 +14,7 @@ export function TextField({ label, invalid, ...rest }: TextFieldProps): ReactEle
     <TextInput
       aria-label={label}
       aria-invalid={invalid}
+      maxFontSizeMultiplier={2}
       style={[styles.field, invalid && styles.invalid]}
       {...rest}
     />
@@ -21,13 +23,14 @@ export function TextField({ label, invalid, ...rest }: TextFieldProps): ReactEle
 
 const styles = StyleSheet.create({
   field: {
+    ...faces.strong,
     minHeight: size.button,
     paddingHorizontal: 14,
     paddingVertical: 10,
     borderRadius: radius.row,
-    borderWidth: 1,
+    borderWidth: size.outline,
     borderColor: tints.outline,
-    backgroundColor: colours.card,
+    backgroundColor: 'white',
     color: colours.ink,
     fontSize: 18,
   },

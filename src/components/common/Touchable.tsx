@@ -11,9 +11,22 @@ export interface TouchableProps {
   role?: 'button' | 'link' | 'radio' | 'switch';
   checked?: boolean;
   disabled?: boolean;
+  /** Outlines it in this colour, on a thick lower edge that it sinks into when pressed. */
+  edge?: string;
   testID?: string;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
+}
+
+function chunky(edge: string, pressed: boolean): ViewStyle {
+  return {
+    marginBottom: size.edge,
+    borderWidth: size.outline,
+    borderColor: edge,
+    ...(pressed
+      ? { transform: [{ translateY: size.edge }] }
+      : { boxShadow: `0 ${size.edge}px 0 ${edge}` }),
+  };
 }
 
 /** Everything a grown-up can press: labelled, thumb-sized and reachable by keyboard. */
@@ -21,6 +34,7 @@ export function Touchable({
   label,
   role = 'button',
   checked,
+  edge,
   style,
   ...rest
 }: TouchableProps): ReactElement {
@@ -33,8 +47,8 @@ export function Touchable({
       {...(checked === undefined ? null : onKeys({ ' ': rest.onPress }))}
       style={({ pressed }) => [
         styles.target,
+        edge ? chunky(edge, pressed) : pressed && styles.dimmed,
         style,
-        pressed && styles.pressed,
         rest.disabled && styles.disabled,
       ]}
       {...rest}
@@ -44,6 +58,6 @@ export function Touchable({
 
 const styles = StyleSheet.create({
   target: { minHeight: size.target, minWidth: size.target, justifyContent: 'center' },
-  pressed: { opacity: 0.65 },
+  dimmed: { opacity: 0.65 },
   disabled: { opacity: 0.45 },
 });

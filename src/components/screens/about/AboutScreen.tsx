@@ -7,7 +7,7 @@ import fontCredits from '@/assets/fonts/credits.json';
 import strokeCredits from '@/assets/strokes/credits.json';
 import voiceCredits from '@/assets/voices/credits.json';
 import { Copy } from '@/components/common/Copy';
-import { Panel, TitledGroup } from '@/components/common/Panel';
+import { Panel } from '@/components/common/Panel';
 import { Picture } from '@/components/common/Picture';
 import { AdultPage } from '@/components/screens/shared/AdultPage';
 import { LinkFailure, OutsideLinks } from '@/components/screens/shared/OutsideLinks';
@@ -32,33 +32,26 @@ export function AboutScreen(): ReactElement {
           {t('about.version', { version: Constants.expoConfig?.version ?? '' })}
         </Copy>
       </View>
-      <TitledGroup title={t('about.privacy')}>
-        <Panel>
-          <Copy>{t('about.privacyDevice')}</Copy>
-          <Copy>{t('about.privacyStore')}</Copy>
-        </Panel>
-        <OutsideLinks />
-      </TitledGroup>
-      <TitledGroup title={t('about.stay')} hint={t('about.stayIntro')}>
-        <Panel>
-          <Copy kind="strong">{t('about.guided')}</Copy>
-          <Copy>{t('about.guidedSteps')}</Copy>
-        </Panel>
-        <Panel>
-          <Copy kind="strong">{t('about.pinning')}</Copy>
-          <Copy>{t('about.pinningSteps')}</Copy>
-        </Panel>
-      </TitledGroup>
-      <TitledGroup title={t('about.credits')}>
-        <Panel>
-          <Copy>{t('about.machineMade')}</Copy>
-          {[...CREDITS].map((credit) => (
-            <Copy key={credit} kind="note" {...{ lang: 'en' }}>
-              {credit}
-            </Copy>
-          ))}
-        </Panel>
-      </TitledGroup>
+      <Panel title={t('about.privacy')}>
+        <Copy>{t('about.privacyDevice')}</Copy>
+        <Copy>{t('about.privacyStore')}</Copy>
+      </Panel>
+      <OutsideLinks />
+      <Panel title={t('about.stay')}>
+        <Copy kind="note">{t('about.stayIntro')}</Copy>
+        <Copy kind="strong">{t('about.guided')}</Copy>
+        <Copy>{t('about.guidedSteps')}</Copy>
+        <Copy kind="strong">{t('about.pinning')}</Copy>
+        <Copy>{t('about.pinningSteps')}</Copy>
+      </Panel>
+      <Panel title={t('about.credits')}>
+        <Copy>{t('about.machineMade')}</Copy>
+        {[...CREDITS].map((credit) => (
+          <Copy key={credit} kind="note" {...{ lang: 'en' }}>
+            {credit}
+          </Copy>
+        ))}
+      </Panel>
     </AdultPage>
   );
 }

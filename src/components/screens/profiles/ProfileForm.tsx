@@ -2,7 +2,7 @@ import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View, type ScrollView } from 'react-native';
 
 import { Notice } from '@/components/common/Notice';
-import { TitledGroup } from '@/components/common/Panel';
+import { Panel } from '@/components/common/Panel';
 import { TextField } from '@/components/common/TextField';
 import { AdultPage, type AdultPageProps } from '@/components/screens/shared/AdultPage';
 import { space } from '@/constants/theme';
@@ -82,7 +82,7 @@ export function ProfileForm(props: ProfileFormProps): ReactElement {
 
   return (
     <AdultPage {...page} scrollRef={scroll} footer={pinned?.(saveThen)}>
-      <TitledGroup title={t('form.name')}>
+      <Panel title={t('form.name')}>
         <TextField
           testID="profile-name"
           label={t('form.name')}
@@ -95,7 +95,7 @@ export function ProfileForm(props: ProfileFormProps): ReactElement {
           enterKeyHint="done"
         />
         {messageFor('name')}
-      </TitledGroup>
+      </Panel>
       <BirthChoices
         draft={draft}
         message={messageFor('birth')}

@@ -5,7 +5,7 @@ import { Button } from '@/components/common/Button';
 import { Choice, Choices } from '@/components/common/Choices';
 import { Copy } from '@/components/common/Copy';
 import { Notice } from '@/components/common/Notice';
-import { RowPanel, TitledGroup } from '@/components/common/Panel';
+import { RowPanel } from '@/components/common/Panel';
 import { Row } from '@/components/common/Row';
 import { AdultPage } from '@/components/screens/shared/AdultPage';
 import { TOY_LOOKS } from '@/components/screens/shared/toyLooks';
@@ -69,26 +69,24 @@ export function SelectionScreen(): ReactElement | null {
         onPress={() => resetSelection(profile.id)}
       />
       {AGE_BANDS.map(({ fromYears, toys }) => (
-        <TitledGroup key={fromYears} title={t(`selection.from${fromYears}`)}>
-          <RowPanel>
-            {toys.map(({ id, nameKey }) => (
-              <Row
-                key={id}
-                testID={`select-${id}`}
-                role="switch"
-                art={TOY_LOOKS[id].picture}
-                title={toyText(nameKey)}
-                badge={
-                  recommended.includes(id)
-                    ? { text: t('selection.recommended'), testID: `recommended-${id}` }
-                    : undefined
-                }
-                checked={selection.toyIds.includes(id)}
-                onPress={() => toggleToy(profile.id, id)}
-              />
-            ))}
-          </RowPanel>
-        </TitledGroup>
+        <RowPanel key={fromYears} title={t(`selection.from${fromYears}`)}>
+          {toys.map(({ id, nameKey }) => (
+            <Row
+              key={id}
+              testID={`select-${id}`}
+              role="switch"
+              art={TOY_LOOKS[id].picture}
+              title={toyText(nameKey)}
+              badge={
+                recommended.includes(id)
+                  ? { text: t('selection.recommended'), testID: `recommended-${id}` }
+                  : undefined
+              }
+              checked={selection.toyIds.includes(id)}
+              onPress={() => toggleToy(profile.id, id)}
+            />
+          ))}
+        </RowPanel>
       ))}
     </AdultPage>
   );

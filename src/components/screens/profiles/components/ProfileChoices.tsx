@@ -3,7 +3,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { avatarsArt } from '@/assets/art/avatars';
 import { Choice, Choices } from '@/components/common/Choices';
-import { TitledGroup } from '@/components/common/Panel';
+import { Copy } from '@/components/common/Copy';
+import { Panel } from '@/components/common/Panel';
 import { Picture } from '@/components/common/Picture';
 import { Touchable } from '@/components/common/Touchable';
 import { colours, size } from '@/constants/theme';
@@ -33,7 +34,8 @@ export function BirthChoices({
 
   return (
     <>
-      <TitledGroup title={t('form.year')} hint={t('form.birthHint')}>
+      <Panel title={t('form.year')}>
+        <Copy kind="note">{t('form.birthHint')}</Copy>
         {message}
         <Choices label={t('form.year')}>
           {years.map((birthYear) => (
@@ -47,8 +49,8 @@ export function BirthChoices({
             />
           ))}
         </Choices>
-      </TitledGroup>
-      <TitledGroup title={t('form.month')}>
+      </Panel>
+      <Panel title={t('form.month')}>
         <Choices label={t('form.month')}>
           {MONTHS.map((birthMonth) => (
             <Choice
@@ -61,7 +63,7 @@ export function BirthChoices({
             />
           ))}
         </Choices>
-      </TitledGroup>
+      </Panel>
     </>
   );
 }
@@ -70,7 +72,7 @@ export function AvatarChoices({ draft, onChoose }: ChoicesProps): ReactElement {
   const t = useAdultText();
   const columns = useWindowDimensions().width < size.column ? 4 : 6;
   return (
-    <TitledGroup title={t('form.avatar')}>
+    <Panel title={t('form.avatar')}>
       <View accessibilityRole="radiogroup" aria-label={t('form.avatar')} style={styles.avatars}>
         {AVATAR_IDS.map((avatarId, place) => (
           <Touchable
@@ -88,7 +90,7 @@ export function AvatarChoices({ draft, onChoose }: ChoicesProps): ReactElement {
           </Touchable>
         ))}
       </View>
-    </TitledGroup>
+    </Panel>
   );
 }
 

@@ -40,7 +40,7 @@ export function Welcome({ onHeld }: { onHeld: () => void }): ReactElement {
       <View style={styles.middle}>
         <View style={styles.hero}>
           <Picture art={iconsArt.welcome} width={Math.min(400, width - 48, height * 0.36)} />
-          <Copy kind="hero" centred maxFontSizeMultiplier={1.5} style={styles.pitch}>
+          <Copy kind="figure" centred maxFontSizeMultiplier={1.5} style={styles.pitch}>
             {t('setup.pitch')}
           </Copy>
         </View>
