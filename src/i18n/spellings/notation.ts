@@ -4,27 +4,31 @@ import { soundKey } from '@/i18n/alphabets/notation';
 
 import type { BuiltWord, Tile } from './spelling';
 
-const STARTS_WITH_VOWEL = /^[aeiouäöüé]/i;
+const STARTS_WITH_VOWEL = /^[aeiouäöüéâ]/i;
 
-function words(
-  spellings: Record<string, string>,
-  kindOf: (text: string) => LetterKind,
-): BuiltWord[] {
-  return Object.entries(spellings).map(([word, spelling]) => ({
-    word,
-    tiles: spelling.split(' ').map((written): Tile => {
-      const [text = '', sound = text.toLowerCase(), pinyin] = written.split(':');
-      return { text, kind: kindOf(text), sound: soundKey(sound), pinyin };
-    }),
-  }));
+/** Spellings by word key, one table for each grade from the simplest up. */
+type Grades = readonly Record<string, string>[];
+
+function words(grades: Grades, kindOf: (text: string) => LetterKind): BuiltWord[] {
+  const tileOf = (written: string): Tile => {
+    const [text = '', sound = text.toLowerCase(), pinyin] = written.split(':');
+    return { text, kind: kindOf(text), sound: soundKey(sound), pinyin };
+  };
+  return grades.flatMap((spellings, grade) =>
+    Object.entries(spellings).map(([word, spelling]) => ({
+      word,
+      grade,
+      tiles: spelling.split(' ').map(tileOf),
+    })),
+  );
 }
 
 /** Words built sound by sound. A tile is `text`, or `text:sound` where they differ. */
-export function bySounds(spellings: Record<string, string>): BuiltWord[] {
-  return words(spellings, (text) => (STARTS_WITH_VOWEL.test(text) ? 'vowel' : 'consonant'));
+export function bySounds(grades: Grades): BuiltWord[] {
+  return words(grades, (text) => (STARTS_WITH_VOWEL.test(text) ? 'vowel' : 'consonant'));
 }
 
 /** Words built from syllables, beats or characters. A tile is `text:sound:pinyin` at its longest. */
-export function bySyllables(spellings: Record<string, string>): BuiltWord[] {
-  return words(spellings, () => 'syllable');
+export function bySyllables(grades: Grades): BuiltWord[] {
+  return words(grades, () => 'syllable');
 }

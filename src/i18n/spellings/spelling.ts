@@ -12,6 +12,8 @@ export interface Tile {
 export interface BuiltWord {
   /** The key of the play word, of its clip and of its picture. */
   word: string;
+  /** 0 is the simplest: short, with only sounds that have a card. */
+  grade: number;
   /** Two to five, in reading order. */
   tiles: readonly Tile[];
 }
