@@ -9,6 +9,10 @@ export interface Birth {
   birthMonth: number;
 }
 
+export function isSameBirth(a: Birth, b: Birth): boolean {
+  return a.birthYear === b.birthYear && a.birthMonth === b.birthMonth;
+}
+
 /** Whole calendar months in local time; negative for a birth month still to come. */
 export function monthsSince({ birthYear, birthMonth }: Birth, now: Date): number {
   return (now.getFullYear() - birthYear) * 12 + (now.getMonth() + 1 - birthMonth);

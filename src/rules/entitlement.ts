@@ -14,11 +14,27 @@ export interface Entitlement {
   checkedAt: string;
 }
 
+/** What can truthfully be said of a plan. `until` and `on` are null where there is no such date. */
+export type PlanStory =
+  | { state: 'never' | 'unchecked' }
+  | { state: 'trial' | 'active'; kind: PlanKind; until: string | null }
+  | { state: 'ended'; on: string | null; mayHaveRenewed: boolean };
+
+export function planStory(cached: Entitlement | null, now: Date): PlanStory {
+  if (!cached) return { state: 'unchecked' };
+  const { active, kind, inTrial, expiresAt, checkedAt } = cached;
+  if (kind === 'none') return { state: 'never' };
+  if (active && kind === 'lifetime') return { state: 'active', kind, until: null };
+  const expired = expiresAt !== null && now.getTime() >= Date.parse(expiresAt);
+  if (expired || !active)
+    return { state: 'ended', on: expired ? expiresAt : null, mayHaveRenewed: active };
+  const sinceCheck = now.getTime() - Date.parse(checkedAt);
+  if (sinceCheck < -DAY_MS || sinceCheck > TRUSTED_FOR_MS) return { state: 'unchecked' };
+  return { state: inTrial ? 'trial' : 'active', kind, until: expiresAt };
+}
+
 /** Whether the cached entitlement opens the toys, with no help from the store. */
 export function unlocksToys(cached: Entitlement | null, now: Date): boolean {
-  if (!cached?.active || cached.kind === 'none') return false;
-  if (cached.kind === 'lifetime') return true;
-  const sinceCheck = now.getTime() - Date.parse(cached.checkedAt);
-  const expired = cached.expiresAt !== null && now.getTime() >= Date.parse(cached.expiresAt);
-  return !expired && sinceCheck >= -DAY_MS && sinceCheck <= TRUSTED_FOR_MS;
+  const { state } = planStory(cached, now);
+  return state === 'trial' || state === 'active';
 }

@@ -1,4 +1,4 @@
-import { type Birth, MAX_AGE_MONTHS, monthsSince } from './age';
+import { type Birth, isSameBirth, MAX_AGE_MONTHS, monthsSince } from './age';
 
 export const MAX_PROFILES = 20;
 export const MAX_NAME_LENGTH = 20;
@@ -67,7 +67,7 @@ function birthOf({ birthYear, birthMonth }: ProfileDraft): Birth | null {
 function birthProblem(birth: Birth | null, now: Date, saved?: Birth): BirthProblem | null {
   if (!birth) return 'birthMissing';
   // A child who has grown past eight can still be renamed.
-  if (saved?.birthYear === birth.birthYear && saved.birthMonth === birth.birthMonth) return null;
+  if (saved && isSameBirth(saved, birth)) return null;
   const age = monthsSince(birth, now);
   if (age < 0) return 'birthInFuture';
   return age > MAX_AGE_MONTHS ? 'tooOld' : null;

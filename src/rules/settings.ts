@@ -9,6 +9,10 @@ export interface Settings {
   musicOn: boolean;
   activeProfileId: string | null;
   setupDone: boolean;
+  /** Silences every channel, and keeps their levels. */
+  quiet?: boolean;
+  /** The shelf shows the card that teaches the hold. */
+  holdTipDue?: boolean;
 }
 
 export const DEFAULT_SETTINGS: Settings = {

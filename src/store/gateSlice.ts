@@ -2,8 +2,6 @@ import {
   afterWrongAnswer,
   GATE_LOCK_SECONDS,
   GATE_READING_MS,
-  type GateLock,
-  type GateQuestion,
   lockSecondsLeft,
   makeQuestion,
   rightAnswer,
@@ -11,21 +9,8 @@ import {
 } from '@/rules/gate';
 import { restarted } from '@/rules/playTime';
 
-import type { AppStore } from './appState';
-import { isBehindGate, type ScreenName } from './screens';
-
-/** Where a right answer leads. A function leaves the app, and the page that asked comes back. */
-export type Errand = 'grownups' | 'plans' | 'newSession' | (() => void);
-
-export interface GateSlice {
-  gateLock: GateLock;
-  gateQuestion: GateQuestion | null;
-  openGate(errand: Errand): void;
-  closeGate(): void;
-  answerGate(answer: number): 'passed' | 'wrong' | 'ignored';
-  /** Counts down a stored lock on the monotonic clock, wherever the app is. */
-  serveGateLock(): void;
-}
+import type { AppStore, GateSlice } from './appState';
+import { type Errand, isBehindGate, type ScreenName } from './screens';
 
 export function gateSlice({ getState: get, setState: set }: AppStore): GateSlice {
   let errand: Errand = 'grownups';

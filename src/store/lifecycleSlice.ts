@@ -1,25 +1,10 @@
 import { isNewOpening } from '@/rules/rotation';
 import { text } from '@/rules/shape';
 
-import type { AppStore } from './appState';
+import type { AppStore, LifecycleSlice } from './appState';
 import { keepsakeKey, loadSaved, saveChanges } from './records';
 import { isBehindGate } from './screens';
-import { type Disk, openVault, type StorageHealth } from './vault';
-
-/** A text that one toy keeps for one child, such as a drawing. */
-export interface Keepsake {
-  load(): Promise<string | null>;
-  save(text: string): void;
-}
-
-export interface LifecycleSlice extends StorageHealth {
-  /** Reads what is stored and opens the app. Later calls change nothing. */
-  start(): Promise<void>;
-  enterBackground(): void;
-  returnToApp(): void;
-  retrySaving(): Promise<void>;
-  keepsakeFor(profileId: string, name: string): Keepsake;
-}
+import { type Disk, openVault } from './vault';
 
 export function lifecycleSlice(store: AppStore, disk: Disk): LifecycleSlice {
   const { getState: get, setState: set } = store;

@@ -1,31 +1,16 @@
-import type { ToyId } from '@/rules/catalogue';
 import { unlocksToys } from '@/rules/entitlement';
 import { afterPlaying, isResting, settled } from '@/rules/playTime';
 
-import type { AppStore } from './appState';
-import { type GrownupPage, isBehindGate, type ScreenName } from './screens';
+import type { AppStore, NavigationSlice } from './appState';
+import { isBehindGate } from './screens';
 
-export interface NavigationSlice {
-  /** The one screen that may show. Routes follow it; it never follows them. Null while loading. */
-  screen: ScreenName | null;
-  /** The toy opened last. */
-  toyId: ToyId | null;
-  /** Where `back` leads from a grown-ups page. */
-  pageParent: 'grownups' | 'home';
-  /** The shelf, unless setup or Rest comes first. */
-  goHome(): void;
-  /** Where an opening of the app starts: as `goHome`, with the picker for two or more profiles. */
-  goToStart(): void;
-  pickProfile(profileId: string): void;
-  /** False if the toy is locked. */
-  openToy(toyId: ToyId): boolean;
-  countPlay(seconds: number): void;
-  openPage(page: GrownupPage): void;
-  /** One level up from the gate or the grown-ups area. It does nothing on a child's screen. */
-  back(): void;
-}
+export function navigationSlice(store: AppStore): NavigationSlice {
+  const { getState: get, setState: set } = store;
 
-export function navigationSlice({ getState: get, setState: set }: AppStore): NavigationSlice {
+  store.subscribe((next, previous) => {
+    if (previous.screen === 'home' && next.screen !== 'home') next.dismissHoldTip();
+  });
+
   /** Brings the play session and the plan up to the present moment. */
   function catchUp(): void {
     const now = new Date();
@@ -79,6 +64,7 @@ export function navigationSlice({ getState: get, setState: set }: AppStore): Nav
       const { screen, pageParent, closeGate } = get();
       if (screen === 'gate') return closeGate();
       if (!isBehindGate(screen)) return;
+      if (screen === 'grownups') get().markShelfNewsRead();
       if (screen === 'grownups' || pageParent === 'home') return enter('home');
       set({ screen: 'grownups' });
     },

@@ -1,27 +1,9 @@
-import type { BillingService, Customer, Product, PurchaseResult } from '@/billing/BillingService';
-import { type Entitlement, unlocksToys } from '@/rules/entitlement';
+import type { BillingService, Customer } from '@/billing/BillingService';
+import { unlocksToys } from '@/rules/entitlement';
 
-import type { AppStore } from './appState';
+import type { AppStore, PlanSlice } from './appState';
 
 export type ConnectBilling = (customer: Customer) => Promise<BillingService>;
-
-export interface PlanSlice {
-  /** The store's last answer; null if it has never been reached. */
-  entitlement: Entitlement | null;
-  anonymousId: string;
-  /** Whether the toys open. */
-  unlocked: boolean;
-  products: Product[];
-  plansStatus: 'loading' | 'ready' | 'unreachable';
-  /** False if the store could not be reached. */
-  checkPlan(): Promise<boolean>;
-  loadPlans(): Promise<void>;
-  /** `unconfirmed`: the store took the purchase, then could not be asked for the plan. */
-  buy(productId: string): Promise<PurchaseResult | 'unconfirmed'>;
-  restorePurchases(): Promise<'restored' | 'nothing' | 'failed'>;
-  /** Leaves the app, so it goes through `openGate`. False if the page could not be opened. */
-  manageSubscription(): Promise<boolean>;
-}
 
 export function planSlice(
   { getState: get, setState: set }: AppStore,

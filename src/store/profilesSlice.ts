@@ -1,31 +1,18 @@
 import { randomUUID } from 'expo-crypto';
 
-import type { ToyId } from '@/rules/catalogue';
 import {
   atOpening,
   type Child,
+  deservesResetOffer,
+  withDepartedToys,
   withDetails,
+  withNewsRead,
   withRecommendedToys,
   withToyToggled,
 } from '@/rules/child';
-import { checkDraft, MAX_PROFILES, type ProfileDraft, type ProfileProblem } from '@/rules/profile';
+import { checkDraft, MAX_PROFILES } from '@/rules/profile';
 
-import { activeChild, type AppStore } from './appState';
-
-export interface ProfilesSlice {
-  children: Child[];
-  /** Profiles whose shelf is already laid out for this opening of the app. */
-  shelvedIds: string[];
-  /** Returns what is wrong with the draft; nothing means it was saved. */
-  addProfile(draft: ProfileDraft): ProfileProblem[];
-  editProfile(profileId: string, draft: ProfileDraft): ProfileProblem[];
-  /** The last profile is never deleted. */
-  deleteProfile(profileId: string): void;
-  setActiveProfile(profileId: string): void;
-  toggleToy(profileId: string, toyId: ToyId): void;
-  resetSelection(profileId: string): void;
-  layOutShelf(): void;
-}
+import { activeChild, type AppStore, type ProfilesSlice } from './appState';
 
 /** Later than every other profile whatever the clock says, since profiles are listed by it. */
 function creationTime(children: Child[]): string {
@@ -50,6 +37,7 @@ export function profilesSlice({ getState: get, setState: set }: AppStore): Profi
   return {
     children: [],
     shelvedIds: [],
+    resetOfferedTo: null,
 
     addProfile(draft) {
       const { children, settings } = get();
@@ -58,9 +46,10 @@ export function profilesSlice({ getState: get, setState: set }: AppStore): Profi
       if ('problems' in check) return check.problems;
       const profile = { id: randomUUID(), ...check.details, createdAt: creationTime(children) };
       const activeProfileId = activeChild(get())?.profile.id ?? profile.id;
+      const holdTipDue = settings.holdTipDue || children.length === 0;
       set({
         children: [...children, withRecommendedToys(profile, new Date())],
-        settings: { ...settings, activeProfileId, setupDone: true },
+        settings: { ...settings, activeProfileId, setupDone: true, holdTipDue },
       });
       return [];
     },
@@ -69,6 +58,8 @@ export function profilesSlice({ getState: get, setState: set }: AppStore): Profi
       const saved = get().children.find(({ profile }) => profile.id === profileId);
       const check = checkDraft(draft, new Date(), saved?.profile);
       if ('problems' in check) return check.problems;
+      if (saved && deservesResetOffer(saved, check.details, new Date()))
+        set({ resetOfferedTo: profileId });
       change(profileId, (child) => withDetails(child, check.details, new Date()));
       return [];
     },
@@ -86,8 +77,16 @@ export function profilesSlice({ getState: get, setState: set }: AppStore): Profi
 
     toggleToy: (profileId, toyId) => reshelve(profileId, (child) => withToyToggled(child, toyId)),
 
-    resetSelection: (profileId) =>
-      reshelve(profileId, ({ profile }) => withRecommendedToys(profile, new Date())),
+    resetSelection(profileId) {
+      reshelve(profileId, ({ profile }) => withRecommendedToys(profile, new Date()));
+      set({ resetOfferedTo: null });
+    },
+
+    declineReset: () => set({ resetOfferedTo: null }),
+
+    keepDepartedToys: (profileId) => reshelve(profileId, withDepartedToys),
+
+    markShelfNewsRead: () => set({ children: get().children.map(withNewsRead) }),
 
     layOutShelf() {
       const profileId = activeChild(get())?.profile.id;

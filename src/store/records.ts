@@ -61,7 +61,7 @@ function childShape(key: string): Shape<Child> {
       avatarId: oneOf(AVATAR_IDS),
       createdAt: instant,
     }),
-    selection: fields({ toyIds, customized: flag }),
+    selection: fields({ toyIds, customized: flag, formerToyIds: optional(toyIds) }),
     rotation: fields({
       lastShownIds: (ids): ids is ToyId[] => toyIds(ids) && ids.length <= SHELF_SIZE,
       cursor: whole(0),
@@ -76,6 +76,8 @@ const settingsShape = fields<Settings>({
   musicOn: flag,
   activeProfileId: orNull(text),
   setupDone: flag,
+  quiet: optional(flag),
+  holdTipDue: optional(flag),
 });
 
 const playTimeShape = fields<PlayTime>({

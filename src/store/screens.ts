@@ -13,6 +13,9 @@ export type GrownupPage = (typeof GROWNUP_PAGES)[number];
 export type ScreenName =
   'setup' | 'picker' | 'home' | 'toy' | 'rest' | 'gate' | 'grownups' | GrownupPage;
 
+/** Where a right answer leads. A function leaves the app, and the page that asked comes back. */
+export type Errand = 'grownups' | 'plans' | 'newSession' | (() => void);
+
 /** Being on one of these screens is the pass: there is no other to keep or lose. */
 export function isBehindGate(screen: ScreenName | null): boolean {
   return screen === 'grownups' || GROWNUP_PAGES.some((page) => page === screen);

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { shellArt } from '@/assets/art/shell';
 import { useViewport } from '@/hooks/useViewport';
 import { useMenuText } from '@/i18n/menus/useMenuText';
-import type { Errand } from '@/store/gateSlice';
+import type { Errand } from '@/store/screens';
 import { useApp } from '@/store/store';
 
 import { CornerHold } from './CornerHold';

@@ -21,7 +21,9 @@ export function CurrentPlan({ kind, inTrial, expiresAt }: Entitlement): ReactEle
       </Copy>
       <Copy kind="figure">{t(`plans.${kind}`)}</Copy>
       <Copy>
-        {expiresAt ? t(until, { date: dates.day(new Date(expiresAt)) }) : t('plans.lifetimeTerms')}
+        {expiresAt
+          ? t(until, { plan: t(`plans.${kind}`), date: dates.day(new Date(expiresAt)) })
+          : t('plans.lifetimeTerms')}
       </Copy>
     </Panel>
   );
