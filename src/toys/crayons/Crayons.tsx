@@ -1,130 +1,151 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 
 import { crayonsArt } from '@/assets/art/crayons';
 import { colours } from '@/constants/theme';
-import type { Grip } from '@/touch/fingers';
-import { Ground } from '@/toykit/pieces/Ground';
 import { Piece } from '@/toykit/pieces/Piece';
-import { things } from '@/toykit/pieces/things';
+import { Sprite } from '@/toykit/pieces/Sprite';
 import { Backdrop } from '@/toykit/stage/Backdrop';
 import { cellIn } from '@/toykit/stage/grid';
 import { card, type Sheet } from '@/toykit/stage/sheets';
 import { TOP_BAR, useStage, type Stage } from '@/toykit/stage/stage';
 import { useMemory, usePlay } from '@/toykit/stage/toy';
-import { distance, inset, offset, type Point, type Rect } from '@/utils/geometry';
+import { centreOf, inset, rectAround, type Point, type Rect } from '@/utils/geometry';
 
-import { CRAYONS, onSheet } from './drawing';
+import { CRAYONS, merged, type Drawing } from './drawing';
 import { Ink } from './Ink';
-import { DRAWING, Sketchbook } from './sketchbook';
+import { Paper } from './Paper';
+import { drawnOn, opened, SKETCHBOOK, turned, type Sketchbook } from './sketchbook';
 
-const RAINBOW = CRAYONS.length;
-const SMALLEST_STEP = 4;
-/** A long line is cut into marks this long. The rainbow crayon changes colour at each cut. */
-const MARK_LENGTH = { plain: 240, rainbow: 44 };
+const IN_VIEW = 3;
 
-function areasOf({ wide, width, height }: Stage): { sheet: Rect; tray: Rect } {
-  return wide
-    ? {
-        sheet: { x: TOP_BAR + 4, y: 16, width: width - TOP_BAR - 176, height: height - 36 },
-        tray: { x: width - 156, y: TOP_BAR, width: 144, height: height - TOP_BAR - 24 },
-      }
-    : {
-        sheet: { x: 12, y: TOP_BAR + 4, width: width - 24, height: height - TOP_BAR - 190 },
-        tray: { x: 12, y: height - 172, width: width - 24, height: 152 },
-      };
+function areasOf({ pick, width, height }: Stage): Record<'line' | 'paper' | 'tray', Rect> {
+  const box = (x: number, y: number, right: number, bottom: number): Rect => ({
+    x,
+    y,
+    width: width - x - right,
+    height: height - y - bottom,
+  });
+  return {
+    line: pick(box(6, TOP_BAR - 4, 6, height - 152), box(8, TOP_BAR, width - 84, 24)),
+    paper: pick(box(12, 160, 12, 180), box(96, 16, 172, 20)),
+    tray: pick(box(12, height - 168, 12, 16), box(width - 156, TOP_BAR, 12, 24)),
+  };
 }
 
 function desk(stage: Stage): Sheet[] {
-  const { sheet, tray } = areasOf(stage);
-  return [card(inset(sheet, -3), colours.card, 4), card(tray, colours.sand, 20)];
+  const { line, paper, tray } = areasOf(stage);
+  const string = stage.pick({ ...line, y: line.y + 6, height: 4 }, inset(line, 36, 0));
+  return [
+    card(string, colours.paper, 2),
+    card(inset(paper, -3), colours.card, 4),
+    card(tray, colours.sand, 20),
+  ];
 }
+
+const Miniature = memo(function Miniature({ sheet }: { sheet: Drawing }): ReactElement {
+  const side = Math.max(sheet.width, sheet.height, 160) + 24;
+  const stretches = merged(sheet.stretches, CRAYONS.length);
+  return <Ink stretches={stretches} part={rectAround({ x: 0, y: 0 }, side)} scale={52 / side} />;
+});
 
 export function Crayons(): ReactElement {
   const stage = useStage();
-  const { voice, sparks, pack } = usePlay();
-  const memory = useMemory(DRAWING);
-  const [book] = useState(() => new Sketchbook(memory));
-  const [chosen, setChosen] = useState(0);
-  const [rainbowFound, setRainbowFound] = useState(false);
-  const fingers = useRef(0);
-  const { sheet, tray } = areasOf(stage);
-  const place = (index: number): Point =>
-    offset(cellIn(tray, index, RAINBOW + 1, stage.pick(4, 2)), 0, index === chosen ? -8 : 2);
-  useEffect(() => () => book.save(), [book]);
+  const { voice, pack } = usePlay();
+  const memory = useMemory(SKETCHBOOK);
+  const [book, setBook] = useState(() => {
+    const { width, height } = stage;
+    const formerPaper = stage.pick(
+      { width: width - 24, height: height - 274 },
+      { width: width - 260, height: height - 36 },
+    );
+    memory.keep(opened(memory.value, formerPaper));
+    return memory.value;
+  });
+  const [crayon, setCrayon] = useState(0);
+  const [first, setFirst] = useState(0);
+  const [leaving, setLeaving] = useState<Sketchbook['line'][0]>();
+  const { line, paper, tray } = areasOf(stage);
+  const peg = (index: number): Point =>
+    cellIn(line, index, IN_VIEW + 1, stage.pick(IN_VIEW + 1, 1));
 
-  const startLine = (start: Point): Grip => {
-    const finger = fingers.current++;
-    const isRainbow = chosen === RAINBOW;
-    let crayon = isRainbow ? finger % RAINBOW : chosen;
-    let mark = [crayon, ...onSheet(start, sheet)];
-    let [last, length] = [start, 0];
-    book.draw(finger, mark);
-    voice.sound('scribble');
-
-    const move = (point: Point): void => {
-      if (distance(last, point) < SMALLEST_STEP) return;
-      if (length > MARK_LENGTH[isRainbow ? 'rainbow' : 'plain']) {
-        book.finish(finger);
-        if (isRainbow) crayon = (crayon + 1) % RAINBOW;
-        [mark, length] = [[crayon, ...onSheet(last, sheet)], 0];
-      }
-      [mark, length, last] = [
-        [...mark, ...onSheet(point, sheet)],
-        length + distance(last, point),
-        point,
-      ];
-      book.draw(finger, mark);
-      voice.rub('scribble');
-    };
-    const end = (): void => book.finish(finger);
-    return { move, lift: end, cancel: end };
+  const change = (next: Sketchbook): void => {
+    const before = memory.value.line;
+    memory.keep(next);
+    setBook(next);
+    if (next.line === before) return;
+    voice.sound('paper');
+    setFirst(0);
+    setLeaving(before.find((sheet) => sheet !== next.desk && !next.line.includes(sheet)));
   };
 
   return (
     <>
       <Backdrop colour={colours.wood} sheets={desk} />
-      <Ground name="paper" label={pack.text('paper')} box={sheet} onPress={startLine}>
-        <Ink book={book} width={sheet.width} height={sheet.height} />
-      </Ground>
+      <Paper
+        box={paper}
+        drawing={book.desk}
+        crayon={crayon}
+        onMark={(mark) => change(drawnOn(memory.value, mark))}
+      />
       <Piece
         name="fresh-sheet"
         word="paper"
-        sound="paper"
         art={crayonsArt.fresh_sheet}
         at={{ x: stage.width - 44, y: 40 }}
         size={60}
-        reaction="nod"
-        onTouch={() => book.turnPage()}
+        onTouch={() => change(turned(memory.value))}
       />
-      {CRAYONS.map(({ name }, index) => (
+      {book.line.slice(first, first + IN_VIEW).map((sheet, index) => (
+        <Piece
+          key={sheet.id}
+          name={`sheet-${first + index}`}
+          word="drawing"
+          art={crayonsArt.kept_sheet}
+          from={first + index === 0 ? centreOf(paper) : peg(IN_VIEW)}
+          at={peg(index)}
+          size={72}
+          onTouch={() => change(turned(memory.value, sheet.id))}
+        >
+          <Miniature sheet={sheet} />
+        </Piece>
+      ))}
+      {book.line.length > IN_VIEW && (
+        <Piece
+          name="more-sheets"
+          label={pack.text('drawing')}
+          sound="swish"
+          art={crayonsArt.more_sheets}
+          at={peg(IN_VIEW)}
+          size={72}
+          onTouch={() => setFirst(first + IN_VIEW < book.line.length ? first + IN_VIEW : 0)}
+        />
+      )}
+      {leaving && (
+        <Sprite
+          key={leaving.id}
+          testID="leaving-sheet"
+          art={crayonsArt.kept_sheet}
+          from={peg(IN_VIEW)}
+          at={stage.at(1.3, -0.2)}
+          size={72}
+          gait="drift"
+        >
+          <Miniature sheet={leaving} />
+        </Sprite>
+      )}
+      {CRAYONS.map((name, index) => (
         <Piece
           key={name}
           name={`crayon-${name}`}
-          word={`colour_${name}`}
+          word={name === 'rainbow' ? name : `colour_${name}`}
           sound="pick"
           art={crayonsArt[name]}
-          at={place(index)}
-          size={48}
-          scale={index === chosen ? 1.2 : 0.92}
-          turn={index === chosen ? -14 : 0}
-          onTouch={() => setChosen(index)}
+          at={cellIn(tray, index, CRAYONS.length, stage.pick(4, 2))}
+          size={44}
+          {...(index === crayon && { scale: 1.3, turn: -14 })}
+          onTouch={() => setCrayon(index)}
         />
       ))}
-      <Piece
-        name={rainbowFound ? 'crayon-rainbow' : 'rainbow'}
-        word="rainbow"
-        sound="sparkle"
-        art={rainbowFound ? crayonsArt.rainbow : things.rainbow}
-        at={place(RAINBOW)}
-        size={rainbowFound ? 48 : 58}
-        scale={chosen === RAINBOW ? 1.2 : 0.92}
-        turn={chosen === RAINBOW ? -14 : 0}
-        onTouch={(finger) => {
-          setRainbowFound(true);
-          setChosen(RAINBOW);
-          sparks.burst(finger, { art: things.star, size: 20 });
-        }}
-      />
     </>
   );
 }

@@ -1,79 +1,54 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
-import { useStore } from 'zustand';
+import Svg, { LinearGradient, Path, Stop } from 'react-native-svg';
 
-import { OWN_LAYER } from '@/toykit/motion/ownLayer';
 import { useStage } from '@/toykit/stage/stage';
-import type { Size } from '@/utils/geometry';
-import { placedAt } from '@/utils/placement';
+import type { Rect } from '@/utils/geometry';
 
-import { inkOf, pathOf, pointsOf, type Mark } from './drawing';
-import type { Sketchbook } from './sketchbook';
+import type { Stretch } from './drawing';
 
-const THICKNESS = 13;
-const CRAYON = {
-  fill: 'none',
-  strokeWidth: THICKNESS,
-  strokeLinecap: 'round',
-  strokeLinejoin: 'round',
-} as const;
+export const THICKNESS = 13;
+const INKS = ['#D9624F', '#EE9A55', '#F0C33F', '#5FA565', '#5C8FCB', '#9677BA'];
+const RAINBOW = [...INKS, ...INKS, ...INKS, ...INKS];
+const SLANT = { gradientUnits: 'userSpaceOnUse', x1: -300, y1: -200, x2: 300, y2: 200 } as const;
+const ROUND = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
 
-// A mark keeps its key when older ones go, so only new marks are rendered.
-const keys = new WeakMap<Mark, number>();
-let nextKey = 0;
-function keyOf(mark: Mark): number | undefined {
-  if (!keys.has(mark)) keys.set(mark, nextKey++);
-  return keys.get(mark);
-}
-
-const Line = memo(function Line({ mark, ...sheet }: Size & { mark: Mark }): ReactElement {
-  return <Path d={pathOf(pointsOf(mark, sheet))} stroke={inkOf(mark)} {...CRAYON} />;
-});
-
-const Tier = memo(function Tier({ marks, width, height }: Size & { marks: Mark[] }): ReactElement {
+const Stroke = memo(function Stroke({ crayon, path }: Stretch): ReactElement {
   return (
-    <View style={[StyleSheet.absoluteFill, OWN_LAYER]}>
-      <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
-        {marks.map((mark) => (
-          <Line key={keyOf(mark)} mark={mark} width={width} height={height} />
-        ))}
-      </Svg>
-    </View>
+    <Path d={path} stroke={INKS[crayon] ?? 'url(#rainbow)'} strokeWidth={THICKNESS} {...ROUND} />
   );
 });
 
-// Android redraws a changed SVG whole, so a growing mark gets one just big enough.
-const LiveMark = memo(function LiveMark({ mark, ...sheet }: Size & { mark: Mark }): ReactElement {
-  const { unit } = useStage();
-  const points = pointsOf(mark, sheet);
-  const [xs, ys] = [points.map(({ x }) => x), points.map(({ y }) => y)];
-  const [x, y] = [Math.min(...xs) - THICKNESS, Math.min(...ys) - THICKNESS];
-  const [width, height] = [Math.max(...xs) + THICKNESS - x, Math.max(...ys) + THICKNESS - y];
+interface InkProps {
+  stretches: Stretch[];
+  /** The part of the drawing to show. It lies where it belongs, from its parent's middle. */
+  part: Rect;
+  scale: number;
+}
+
+export function Ink({ stretches, part, scale }: InkProps): ReactElement {
+  const zoom = scale * useStage().unit;
+  const { x, y, width, height } = part;
+  const transform = [
+    { translateX: (x + width / 2) * zoom },
+    { translateY: (y + height / 2) * zoom },
+  ];
   return (
-    <View
-      style={placedAt({ x: x * unit, y: y * unit, width: width * unit, height: height * unit })}
+    <Svg
+      width={width * zoom}
+      height={height * zoom}
+      viewBox={`${x} ${y} ${width} ${height}`}
+      style={{ position: 'absolute', transform }}
     >
-      <Svg width="100%" height="100%" viewBox={`${x} ${y} ${width} ${height}`}>
-        <Line mark={mark} {...sheet} />
-      </Svg>
-    </View>
-  );
-});
-
-export function Ink({ book, ...sheet }: Size & { book: Sketchbook }): ReactElement {
-  const { settled, recent, live } = useStore(book.page);
-  return (
-    <View testID="drawing" style={styles.sheet}>
-      <Tier marks={settled} {...sheet} />
-      <Tier marks={recent} {...sheet} />
-      {[...live].map(([finger, mark]) => (
-        <LiveMark key={finger} mark={mark} {...sheet} />
+      {stretches.some(({ crayon }) => !INKS[crayon]) && (
+        <LinearGradient id="rainbow" {...SLANT}>
+          {RAINBOW.map((ink, index) => (
+            <Stop key={index} offset={index / (RAINBOW.length - 1)} stopColor={ink} />
+          ))}
+        </LinearGradient>
+      )}
+      {stretches.map((stretch, index) => (
+        <Stroke key={index} {...stretch} />
       ))}
-    </View>
+    </Svg>
   );
 }
-
-const styles = StyleSheet.create({
-  sheet: { ...StyleSheet.absoluteFillObject, overflow: 'hidden' },
-});

@@ -1,59 +1,95 @@
-import type { Point, Rect, Size } from '@/utils/geometry';
+import { distance, type Point, type Size } from '@/utils/geometry';
 
-export const CRAYONS = [
-  { name: 'red', ink: '#D9624F' },
-  { name: 'orange', ink: '#EE9A55' },
-  { name: 'yellow', ink: '#F0C33F' },
-  { name: 'green', ink: '#5FA565' },
-  { name: 'blue', ink: '#5C8FCB' },
-  { name: 'purple', ink: '#9677BA' },
-] as const;
+export const CRAYONS = ['red', 'orange', 'yellow', 'green', 'blue', 'purple', 'rainbow'] as const;
+export const MOST_STRETCHES = 16;
+/** A finished mark joins the top stretch while that is short enough to redraw at once. */
+const QUICK_TO_REDRAW = 1500;
 
-/** A drawing keeps this many numbers, at most 200 kB as text. Past that the oldest marks go. */
-export const MOST_NUMBERS = 40_000;
-const SCALE = 999;
-
-/** A crayon's index, then x and y in turn, from 0 to 999 across the sheet. */
-export type Mark = readonly number[];
-
-export function onSheet({ x, y }: Point, sheet: Rect): [x: number, y: number] {
-  const scaled = (share: number): number => Math.round(Math.min(Math.max(share, 0), 1) * SCALE);
-  return [scaled((x - sheet.x) / sheet.width), scaled((y - sheet.y) / sheet.height)];
+/** One unbroken line, in units from the middle of the paper. */
+export interface Mark {
+  crayon: number;
+  points: Point[];
 }
 
-export function pointsOf([, ...numbers]: Mark, { width, height }: Size): Point[] {
-  return numbers.flatMap((x, index) =>
-    index % 2 ? [] : { x: (x * width) / SCALE, y: ((numbers[index + 1] ?? 0) * height) / SCALE },
-  );
+/** Many marks of one crayon as one SVG path, which is also how they are stored. */
+export interface Stretch {
+  crayon: number;
+  path: string;
 }
 
-/** An SVG path. A single point gets a hair of length, so that its round cap shows as a dot. */
+/** Its size is how far its marks reach. */
+export interface Drawing extends Size {
+  /** The length of its lines. A dot counts as 1. */
+  ink: number;
+  stretches: Stretch[];
+}
+
+export const BLANK: Drawing = { width: 0, height: 0, ink: 0, stretches: [] };
+
+/** It starts with a line of no length, so that a single point shows as a dot. */
 export function pathOf(points: Point[]): string {
-  return `M${points.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}h.1`;
+  let [path, x, y] = ['', 0, 0];
+  for (const point of points) {
+    const across = Math.round(point.x) - x;
+    const down = Math.round(point.y) - y;
+    path += path ? ` ${across} ${down}` : `M${across} ${down}l.1 0`;
+    x += across;
+    y += down;
+  }
+  return path;
 }
 
-export function inkOf([crayon = 0]: Mark): string {
-  return (CRAYONS[crayon] ?? CRAYONS[0]).ink;
+/** A point that lies on the way to the next gives its place up, so straight lines cost little. */
+export function extended(points: Point[], next: Point): Point[] {
+  const [from, by] = points.slice(-2);
+  const isOnTheWay =
+    from && by && distance(from, by) + distance(by, next) - distance(from, next) < 0.02;
+  return [...points.slice(0, isOnTheWay ? -1 : undefined), next];
 }
 
-export function withinLimit(marks: readonly Mark[]): Mark[] {
-  let room = MOST_NUMBERS;
-  const tooOld = marks.findLastIndex((mark) => (room -= mark.length) < 0);
-  return marks.slice(tooOld + 1);
+/**
+ * The same marks in at most `most` paths. The longest keep their order and the rest rise to the
+ * next of their colour, so an eye never sinks under a face.
+ */
+export function merged(stretches: Stretch[], most: number): Stretch[] {
+  const runs: Stretch[] = [];
+  for (const { crayon, path } of stretches)
+    runs.push({ crayon, path: runs.at(-1)?.crayon === crayon ? runs.pop()?.path + path : path });
+  if (runs.length <= most) return runs;
+
+  const topmost = new Map(runs.map((run) => [run.crayon, run]));
+  const longest = [...runs].sort((one, other) => other.path.length - one.path.length);
+  const staying = new Set([...topmost.values(), ...longest.slice(0, most - topmost.size)]);
+  const rising: string[] = [];
+  return runs.flatMap((run) => {
+    const path = (rising[run.crayon] ?? '') + run.path;
+    rising[run.crayon] = staying.has(run) ? '' : path;
+    return staying.has(run) ? { crayon: run.crayon, path } : [];
+  });
 }
 
-function isMark(mark: unknown): mark is Mark {
-  const isNumber = (value: unknown): boolean =>
-    typeof value === 'number' && value >= 0 && value <= SCALE;
-  return Array.isArray(mark) && mark.length >= 3 && mark.length % 2 === 1 && mark.every(isNumber);
+export function withMarks(drawing: Drawing, marks: Mark[]): Drawing {
+  let { width, height, ink } = drawing;
+  const added = marks.map(({ crayon, points }): Stretch => {
+    points.forEach((point, index) => {
+      width = Math.max(width, 2 * Math.abs(point.x));
+      height = Math.max(height, 2 * Math.abs(point.y));
+      ink += index ? distance(points[index - 1] ?? point, point) : 1;
+    });
+    return { crayon, path: pathOf(points) };
+  });
+  const all = [...drawing.stretches, ...added];
+  const [under, top] = all.slice(-2);
+  const joins = under?.crayon === top?.crayon && (under?.path.length ?? 0) < QUICK_TO_REDRAW;
+  const cut = joins ? -2 : -1;
+  const stretches = [
+    ...merged(all.slice(0, cut), MOST_STRETCHES - 1),
+    ...merged(all.slice(cut), 1),
+  ];
+  return { width: Math.floor(width), height: Math.floor(height), ink: Math.round(ink), stretches };
 }
 
-export function toText(marks: readonly Mark[]): string {
-  return JSON.stringify(withinLimit(marks));
-}
-
-/** Every mark that can still be read, even from text that is cut short. */
-export function fromText(text: string | null): Mark[] {
-  const marks = text?.match(/\[[\d,]+\]/g) ?? [];
-  return withinLimit(marks.map((mark) => mark.slice(1, -1).split(',').map(Number)).filter(isMark));
+/** How far a drawing shrinks to show whole, the same both ways. */
+export function scaleToFit(drawing: Size, paper: Size): number {
+  return Math.min(1, paper.width / drawing.width, paper.height / drawing.height);
 }

@@ -1,10 +1,10 @@
 import type { Toy } from '@/toykit/stage/toy';
 
 import { Crayons } from './Crayons';
-import { DRAWING } from './sketchbook';
+import { SKETCHBOOK } from './sketchbook';
 
 export const crayons: Toy = {
   View: Crayons,
-  memory: DRAWING,
-  sounds: ['scribble', 'pick', 'paper', 'sparkle', 'tap'],
+  memory: SKETCHBOOK,
+  sounds: ['scribble', 'pick', 'paper', 'swish', 'tap'],
 };
