@@ -7,7 +7,7 @@ export interface CardPicture {
   word: string;
   /** The written word, cut around the part that the card stands for. */
   caption: readonly [before: string, marked: string, after: string];
-  /** The phonics key said before the word: the card's, or in Korean the marked syllable's. */
+  /** The phonics key said before the word: the card's, a German vowel's other, or a Korean block's. */
   sound?: string;
 }
 
@@ -25,7 +25,19 @@ export interface LetterCard {
   pinyin?: string;
 }
 
+/** Cards, by their text. */
+export type Groups = readonly (readonly string[])[];
+
 /** All that the letter toy knows about one language. */
 export interface Alphabet {
+  /** In the order of the alphabet. */
   cards: readonly LetterCard[];
+  /** Every card once, in teaching order, in twos and threes that look and sound unlike. */
+  sets: Groups;
+  /** The cards of one group are easily misheard for each other. */
+  alike: Groups;
+  /** The rows of a script that has its own table. A gap is an empty text. */
+  table?: Groups;
+  /** Capitals are met from the first day, as every noun begins with one. */
+  teachesCapitals?: boolean;
 }

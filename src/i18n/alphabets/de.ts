@@ -1,34 +1,34 @@
 import type { Alphabet } from './alphabet';
-import { consonant, vowel } from './notation';
+import { ALIKE_IN_LATIN, consonant, groups, vowel } from './notation';
 
-/** German. Nouns keep their capital; e, i, o and u have their long sounds on the cards. */
+/** German. Nouns keep their capital; each plain vowel has a picture for either length. */
 export const alphabet: Alphabet = {
   cards: [
-    vowel('a', 'a', { apple: '[A]pfel', monkey: '[A]ffe', pineapple: '[A]nanas' }),
+    vowel('a', 'a', { apple: '[A]pfel', monkey: '[A]ffe', ant: '[A:a_long]meise' }),
     consonant('b', 'b', { ball: '[B]all', banana: '[B]anane', bear: '[B]är' }),
     consonant('c', 'k', { clown: '[C]lown' }),
     consonant('d', 'd', { dolphin: '[D]elfin', dinosaur: '[D]ino', dragon: '[D]rache' }),
-    vowel('e', 'e_long', { donkey: '[E]sel', elephant: '[E]lefant' }),
+    vowel('e', 'e_long', { donkey: '[E]sel', duck: '[E:e]nte', strawberry: '[E]rdbeere' }),
     consonant('f', 'f', { fish: '[F]isch', frog: '[F]rosch', fox: '[F]uchs' }),
     consonant('g', 'g', { fork: '[G]abel', giraffe: '[G]iraffe', cucumber: '[G]urke' }),
     consonant('h', 'h', { dog: '[H]und', house: '[H]aus', rabbit: '[H]ase' }),
-    vowel('i', 'i_long', { hedgehog: '[I]gel', igloo: '[I]glu' }),
+    vowel('i', 'i_long', { hedgehog: '[I]gel', island: '[I:i]nsel', igloo: '[I]glu' }),
     consonant('j', 'j', { yoyo: '[J]o-Jo', yogurt: '[J]oghurt' }),
     consonant('k', 'k', { cat: '[K]atze', cow: '[K]uh', cheese: '[K]äse' }),
     consonant('l', 'l', { lion: '[L]öwe', lamp: '[L]ampe', spoon: '[L]öffel' }),
     consonant('m', 'm', { mouse: '[M]aus', moon: '[M]ond', milk: '[M]ilch' }),
     consonant('n', 'n', { nose: '[N]ase', nest: '[N]est', noodles: '[N]udeln' }),
-    vowel('o', 'o_long', { grandma: '[O]ma', grandpa: '[O]pa', ear: '[O]hr' }),
+    vowel('o', 'o_long', { grandma: '[O]ma', otter: '[O:o]tter', ear: '[O]hr' }),
     consonant('p', 'p', { penguin: '[P]inguin', doll: '[P]uppe', mushroom: '[P]ilz' }),
     consonant('q', 'kw', { jellyfish: '[Qu]alle' }),
     consonant('r', 'r', { rocket: '[R]akete', rain: '[R]egen', slide: '[R]utsche' }),
     consonant('s', 's_voiced', { sun: '[S]onne', sock: '[S]ocke', sofa: '[S]ofa' }),
     consonant('t', 't', { tiger: '[T]iger', tomato: '[T]omate', door: '[T]ür' }),
-    vowel('u', 'u_long', { clock: '[U]hr', ufo: '[U]fo' }),
+    vowel('u', 'u_long', { clock: '[U]hr', underpants: '[U:u]nterhose', ufo: '[U]fo' }),
     consonant('v', 'f', { bird: '[V]ogel' }),
     consonant('w', 'w', { whale: '[W]al', cloud: '[W]olke', water: '[W]asser' }),
     consonant('x', 'ks', { xylophone: '[X]ylofon' }),
-    vowel('y', 'i_long', { baby: 'Bab[y]', teddy: 'Tedd[y]' }),
+    consonant('y', 'j', { yak: '[Y]ak' }),
     consonant('z', 'z', { zebra: '[Z]ebra', train: '[Z]ug', tooth: '[Z]ahn' }),
     vowel('ä', 'ae', { bear: 'B[ä]r', cheese: 'K[ä]se', beetle: 'K[ä]fer' }),
     vowel('ö', 'oe', { lion: 'L[ö]we', king: 'K[ö]nig' }),
@@ -38,4 +38,7 @@ export const alphabet: Alphabet = {
     vowel('ei', 'ei', { egg: '[Ei]', ice_cream: '[Ei]s', squirrel: '[Ei]chhörnchen' }),
     vowel('au', 'au', { car: '[Au]to', eye: '[Au]ge' }),
   ],
+  sets: groups('m a l, o t s, i n p, e r f, u d w, h ei k, b au z, g sch ü, j ö x, v ä q, c ß y'),
+  alike: groups(ALIKE_IN_LATIN, 'a ei au, e ä ö, o ö, i ü u, i j y, s z ß sch, t z, h r'),
+  teachesCapitals: true,
 };

@@ -1,5 +1,5 @@
 import type { Alphabet } from './alphabet';
-import { consonant, vowel } from './notation';
+import { ALIKE_IN_LATIN, consonant, groups, vowel } from './notation';
 
 /** American English. Vowels have their short sounds, and c and g their hard ones. */
 export const alphabet: Alphabet = {
@@ -34,4 +34,6 @@ export const alphabet: Alphabet = {
     consonant('ch', 'ch', { cheese: '[ch]eese', chair: '[ch]air', chick: '[ch]ick' }),
     consonant('th', 'th', { thumb: '[th]umb' }),
   ],
+  sets: groups('s a m, t i p, n o f, c r u, d e l, g h w, b y sh, k v ch, j x th, q z'),
+  alike: groups(ALIKE_IN_LATIN, 'a e, a o u, f v th, s z th, s sh ch j, t ch, r w, l w y, q w'),
 };

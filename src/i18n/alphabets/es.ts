@@ -1,5 +1,5 @@
 import type { Alphabet } from './alphabet';
-import { consonant, SILENT, vowel } from './notation';
+import { ALIKE_IN_LATIN, consonant, groups, SILENT, vowel } from './notation';
 
 /** Latin American Spanish: z sounds as s, ll as y, and v as b. */
 export const alphabet: Alphabet = {
@@ -34,4 +34,6 @@ export const alphabet: Alphabet = {
     consonant('ch', 'ch', { chocolate: '[ch]ocolate', mushroom: '[ch]ampiñón' }),
     consonant('ll', 'y', { key: '[ll]ave', rain: '[ll]uvia' }),
   ],
+  sets: groups('a i m, e l p, o s t, u d f, n b j, c r y, g v ñ, ch z q, ll k w, h x'),
+  alike: groups(ALIKE_IN_LATIN, 'p v, g j, n ñ, ch y ll, i y ll, u w, d r'),
 };

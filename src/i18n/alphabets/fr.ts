@@ -1,5 +1,5 @@
 import type { Alphabet } from './alphabet';
-import { consonant, SILENT, vowel } from './notation';
+import { ALIKE_IN_LATIN, consonant, groups, SILENT, vowel } from './notation';
 
 /** French. A silent letter keeps a tile of its own, pale and mute. */
 export const alphabet: Alphabet = {
@@ -35,4 +35,6 @@ export const alphabet: Alphabet = {
     vowel('ou', 'ou', { bear: '[ou]rs' }),
     vowel('on', 'on', { ball: 'ball[on]', sheep: 'mout[on]', pig: 'coch[on]' }),
   ],
+  sets: groups('a i m, o l s, u r f, é v p, e ch t, n j c, ou b x, on d k, g h w, q z y'),
+  alike: groups(ALIKE_IN_LATIN, 'e é i, e o on, u ou i, o ou on, ch j s z, i y, ou w'),
 };

@@ -1,5 +1,5 @@
 // The shorthand that the alphabets are written in. docs/letters.md explains it.
-import type { LetterCard, CardPicture, LetterKind } from './alphabet';
+import type { CardPicture, Groups, LetterCard, LetterKind } from './alphabet';
 
 /** Captions by word key, the card's part in brackets: `{ fox: 'fo[x]' }`. */
 type Captions = Record<string, string>;
@@ -28,8 +28,28 @@ export function consonant(text: string, sound: string, captions: Captions): Lett
   return card('consonant', text, sound, captions);
 }
 
+/** A kana has this colour in every toy: blue if it is a vowel alone, and otherwise green. */
+export function kindOfKana(text: string): LetterKind {
+  return 'あいうえおを'.includes(text) ? 'vowel' : 'syllable';
+}
+
+export function kana(text: string, sound: string, captions: Captions): LetterCard {
+  return card(kindOfKana(text), text, sound, captions);
+}
+
 /** A Chinese card, written `text:sound:pinyin`, and the picture that turns into it. */
 export function character(written: string, origin: string, captions: Captions): LetterCard {
   const [text = '', sound = '', pinyin] = written.split(':');
   return { ...card('syllable', text, sound, captions), origin, pinyin };
 }
+
+/** Cards with a space between them, and a comma between groups. `_` is a gap in a table. */
+export function groups(...lines: string[]): Groups {
+  return lines
+    .join(', ')
+    .split(', ')
+    .map((group) => group.split(' ').map((text) => text.replace('_', '')));
+}
+
+/** Sounds that small children mix up in every language written in Latin letters. */
+export const ALIKE_IN_LATIN = 'b p, d t, b d, c k q g x, f v w, m n, s z x, l r, e i, o u';

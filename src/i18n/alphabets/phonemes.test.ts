@@ -8,16 +8,19 @@ describe.each(Object.entries(FOLDS))('%s', (language, fold) => {
   const phonics = jest.requireActual(`../phonics/${language}.json`);
   const said = (word) => fold(phonemesOf(language)[word]);
   const soundOf = ({ sound }) => fold(phonics[sound] ?? '');
-  const longestFirst = cards.map(soundOf).sort((a, b) => b.length - a.length);
+  const longestFirst = cards
+    .flatMap(({ pictures }) => pictures.map(soundOf))
+    .sort((a, b) => b.length - a.length);
 
-  it("begins each picture with its card's sound, or holds it where marked inside", () => {
-    const fits = (card, { word, caption }) => {
-      if (!card.sound) return /^[aeiouɔɛ]/.test(said(word));
-      if (caption[0]) return said(word).slice(1).includes(soundOf(card));
+  it('begins each picture with the sound said before it, or holds it where marked inside', () => {
+    const fits = (picture) => {
+      const { word, caption } = picture;
+      if (!picture.sound) return /^[aeiouɔɛ]/.test(said(word));
+      if (caption[0]) return said(word).slice(1).includes(soundOf(picture));
       // The longest, so that "chair" would not pass for t, nor "Eis" for a.
-      return longestFirst.find((sound) => said(word).startsWith(sound)) === soundOf(card);
+      return longestFirst.find((sound) => said(word).startsWith(sound)) === soundOf(picture);
     };
-    const wrong = cards.flatMap((card) => card.pictures.filter((picture) => !fits(card, picture)));
+    const wrong = cards.flatMap((card) => card.pictures.filter((picture) => !fits(picture)));
     expect(wrong.map(({ word }) => `${word} ${said(word)}`)).toEqual([]);
   });
 });
@@ -45,6 +48,16 @@ it("marks a Korean syllable that is heard with its card's letter", () => {
       return text.normalize('NFKD') !== (kind === 'vowel' ? vowel : opening);
     }),
   );
+  expect(wrong).toEqual([]);
+});
+
+it('marks no Korean block whose last consonant is heard in the next one, as in 문어', () => {
+  const carriesOver = /[\u11A8-\u11BB\u11BD-\u11C2]\u110B/;
+  const wrong = alphabets.ko.cards
+    .flatMap((card) => card.pictures)
+    .filter(({ caption }) =>
+      carriesOver.test((caption[1] + caption[2].slice(0, 1)).normalize('NFD')),
+    );
   expect(wrong).toEqual([]);
 });
 

@@ -1,5 +1,5 @@
 import type { Alphabet } from './alphabet';
-import { consonant, SILENT, vowel } from './notation';
+import { ALIKE_IN_LATIN, consonant, groups, SILENT, vowel } from './notation';
 
 /** Brazilian Portuguese. A final o sounds as u, and a final te as tchi. */
 export const alphabet: Alphabet = {
@@ -35,4 +35,6 @@ export const alphabet: Alphabet = {
     consonant('lh', 'lh', { bee: 'abe[lh]a', rabbit: 'coe[lh]o', leaf: 'fo[lh]a' }),
     consonant('nh', 'nh', { hen: 'gali[nh]a', spider: 'ara[nh]a', worm: 'mi[nh]oca' }),
   ],
+  sets: groups('a i p, e m l, o t v, u b c, d n s, f r j, g z lh, ch q w, x nh h, k y ç'),
+  alike: groups(ALIKE_IN_LATIN, 's z ç, ch x j s z, n nh, l lh, i y, u w, b v'),
 };

@@ -1,7 +1,7 @@
 import type { Alphabet } from './alphabet';
-import { character } from './notation';
+import { character, groups } from './notation';
 
-/** Mandarin, simplified. Built words avoid neutral and changed tones, which a lone tile cannot say. */
+/** Mandarin, simplified. A card says its dictionary tone. */
 export const alphabet: Alphabet = {
   cards: [
     character('日:ri4:rì', 'sun', { sunflower: '向[日]葵' }),
@@ -40,4 +40,12 @@ export const alphabet: Alphabet = {
     character('门:men2:mén', 'door', { door: '大[门]' }),
     character('书:shu1:shū', 'book', { book: '[书]本', bag: '[书]包' }),
   ],
+  sets: groups(
+    '人 口 山, 大 月 手, 小 日 牛, 火 耳 马, 木 云 心, 水 虫 羊, 门 雨 石, 米 鸟 车',
+    '牙 果 兔, 鱼 书, 雪 瓜',
+  ),
+  alike: groups(
+    '雨 鱼 云 月 雪, 火 果 瓜, 手 口, 水 石 书 手 山, 羊 牙, 牛 鸟, 小 鸟, 木 兔 书',
+    '人 门, 大 马 牙 瓜, 日 石, 车 虫',
+  ),
 };

@@ -4,7 +4,6 @@ import Animated, { css } from 'react-native-reanimated';
 import type { LetterCard, CardPicture } from '@/i18n/alphabets/alphabet';
 import type { Reaction } from '@/toykit/motion/reaction';
 import { Piece } from '@/toykit/pieces/Piece';
-import { things, type Thing } from '@/toykit/pieces/things';
 import { Writing } from '@/toykit/pieces/Writing';
 import { useStage } from '@/toykit/stage/stage';
 import { usePlay } from '@/toykit/stage/toy';
@@ -13,6 +12,7 @@ import { placedAt } from '@/utils/placement';
 
 import { CAPTION_HEIGHT, picturePlaces, type Layout } from './layout';
 import { MarkedWord } from './MarkedWord';
+import { pictureOf } from './pictureOf';
 
 const REACTIONS: Reaction[] = ['hop', 'wiggle', 'squash'];
 const LARGEST_TEXT = 26;
@@ -49,7 +49,7 @@ export function Pictures({ card, layout, cheers }: PicturesProps): ReactElement[
         key={index}
         name={`picture-${index}`}
         label={text}
-        art={things[picture.word as Thing]}
+        art={pictureOf(picture.word)}
         {...{ at, from, size }}
         travelMs={420 + index * 140}
         reaction={REACTIONS[index]}
