@@ -3,5 +3,5 @@ import type { Clip } from '@/audio/clip';
 export type MusicName =
   | 'room';
 export const music: Record<MusicName, Clip> = {
-  room: { source: require('./room.mp3'), ms: 50400 },
+  room: { ms: 50400, get source() { return require('./room.mp3'); } },
 };

@@ -44,7 +44,7 @@ CLIPS: list[Clip] = [
     *animals(wild.lion, wild.elephant, wild.monkey, wild.bear, wild.hippo, wild.zebra),
     *animals(wild.mouse, wild.buzz, wild.dino_roar, wild.dino_rumble, wild.dino_squeak),
     *animals(frogs.frog, frogs.frog_chord),
-    *(Clip(f"croak_{weight}", partial(frogs.croak, weight)) for weight in (1, 2, 3)),
+    *(Clip(f"croak_{weight}", partial(frogs.croak, weight)) for weight in frogs.CROAKS),
     *quiet(touch.tap, touch.pick, touch.drop, touch.pop, touch.click, touch.knock, touch.swish),
     *quiet(touch.rasp, touch.brush, touch.scribble, touch.paper),
     *clips(touch.boing, touch.sparkle, touch.lock_chime, touch.giggle, touch.snore),

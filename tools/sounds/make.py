@@ -37,7 +37,7 @@ def make_folder(folder: str) -> dict[str, int]:
 def index(folder: str, name_type: str, lengths: dict[str, int]) -> str:
     names = "".join(f"\n  | '{name}'" for name in lengths)
     rows = "".join(
-        f"  {name}: {{ source: require('./{name}.mp3'), ms: {ms} }},\n"
+        f"  {name}: {{ ms: {ms}, get source() {{ return require('./{name}.mp3'); }} }},\n"
         for name, ms in lengths.items()
     )
     return (

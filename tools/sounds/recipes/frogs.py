@@ -1,10 +1,13 @@
-"""Frogs, which the balance toy needs in three sizes and in chorus."""
+"""Frogs, which the balance toy needs in five sizes and in chorus."""
 
 from numpy.random import Generator
 
 from synth.objects import ARCH, hertz_of
 from synth.throat import voice
 from synth.waves import Curve, Wave, echo, mix
+
+# By a frog's weight: the pitch of its throat sac, and how much it drawls.
+CROAKS = {1: (2000, 0.85), 2: (1500, 1.2), 3: (1100, 1.6), 4: (850, 1.9), 5: (680, 2.2)}
 
 
 def ribbit(rng: Generator, hertz: float, stretch: float = 1) -> Wave:
@@ -31,7 +34,7 @@ def frog(rng: Generator) -> Wave:
 
 
 def croak(weight: int, rng: Generator) -> Wave:
-    hertz, stretch = {1: (2000, 0.85), 2: (1500, 1.2), 3: (1100, 1.6)}[weight]
+    hertz, stretch = CROAKS[weight]
     return echo(rng, ribbit(rng, hertz, stretch), 0.4, 0.3)
 
 
