@@ -100,7 +100,7 @@ export const creaturesArt: Record<CreaturesArtName, Art> = {
   butterfly: { width: 120, height: 120, silhouette: '00ffffff7e7e7e00', get source() { return require('./butterfly.webp'); } },
   camel: { width: 120, height: 120, silhouette: '0060fe7e3e3f1e16', get source() { return require('./camel.webp'); } },
   cat: { width: 120, height: 120, silhouette: '407c7c7c3d3f3f3e', get source() { return require('./cat.webp'); } },
-  caterpillar: { width: 120, height: 120, silhouette: '004070f0fc7e7f12', get source() { return require('./caterpillar.webp'); } },
+  caterpillar: { width: 120, height: 120, silhouette: '004070f0fe7f7f12', get source() { return require('./caterpillar.webp'); } },
   chick: { width: 120, height: 120, silhouette: '10387c7e3f7e3c18', get source() { return require('./chick.webp'); } },
   clown: { width: 120, height: 120, silhouette: '18187effff3e7e3e', get source() { return require('./clown.webp'); } },
   cow: { width: 120, height: 120, silhouette: '0078f87e7f3f3f36', get source() { return require('./cow.webp'); } },

@@ -64,6 +64,7 @@ export type ObjectsArtName =
   | 'igloo'
   | 'island'
   | 'jam'
+  | 'jingle_bell'
   | 'juice'
   | 'key'
   | 'kite'
@@ -72,6 +73,7 @@ export type ObjectsArtName =
   | 'leaf'
   | 'lemon'
   | 'log'
+  | 'mandarin'
   | 'maracas'
   | 'milk'
   | 'moon'
@@ -181,7 +183,7 @@ export const objectsArt: Record<ObjectsArtName, Art> = {
   cookie: { width: 120, height: 120, silhouette: '187c7cfeff7e7e3c', get source() { return require('./cookie.webp'); } },
   corn: { width: 120, height: 120, silhouette: '081c1c3c3c7c3c10', get source() { return require('./corn.webp'); } },
   cucumber: { width: 120, height: 120, silhouette: '000f3e787eefef06', get source() { return require('./cucumber.webp'); } },
-  cup: { width: 120, height: 120, silhouette: '00307c7f7f7f7e7c', get source() { return require('./cup.webp'); } },
+  cup: { width: 120, height: 120, silhouette: '00307c7f7f7e7c38', get source() { return require('./cup.webp'); } },
   dice: { width: 120, height: 120, silhouette: '183c7fffffff7e18', get source() { return require('./dice.webp'); } },
   door: { width: 120, height: 120, silhouette: '183c7e7e7e7e7e7e', get source() { return require('./door.webp'); } },
   dress: { width: 120, height: 120, silhouette: '007e7e3c3c7e7e7e', get source() { return require('./dress.webp'); } },
@@ -208,6 +210,7 @@ export const objectsArt: Record<ObjectsArtName, Art> = {
   igloo: { width: 120, height: 120, silhouette: '00003c7e7e7fffff', get source() { return require('./igloo.webp'); } },
   island: { width: 120, height: 120, silhouette: '043c3e1c103cff7e', get source() { return require('./island.webp'); } },
   jam: { width: 120, height: 120, silhouette: '007e7e7e7e7e7e3c', get source() { return require('./jam.webp'); } },
+  jingle_bell: { width: 120, height: 120, silhouette: '243c3c7e7e7e3e1c', get source() { return require('./jingle_bell.webp'); } },
   juice: { width: 120, height: 120, silhouette: '20363e3e3c3c3c3c', get source() { return require('./juice.webp'); } },
   key: { width: 120, height: 120, silhouette: '0002073f78d87020', get source() { return require('./key.webp'); } },
   kite: { width: 120, height: 120, silhouette: '043e3e1f1e187040', get source() { return require('./kite.webp'); } },
@@ -216,12 +219,13 @@ export const objectsArt: Record<ObjectsArtName, Art> = {
   leaf: { width: 120, height: 120, silhouette: '021f3f7e7e7c7800', get source() { return require('./leaf.webp'); } },
   lemon: { width: 120, height: 120, silhouette: '000c1c3e7e7e7c38', get source() { return require('./lemon.webp'); } },
   log: { width: 120, height: 120, silhouette: '00000c3e7fffff7c', get source() { return require('./log.webp'); } },
+  mandarin: { width: 120, height: 120, silhouette: '00007effffff7e00', get source() { return require('./mandarin.webp'); } },
   maracas: { width: 120, height: 120, silhouette: '0066ffff7e181818', get source() { return require('./maracas.webp'); } },
   milk: { width: 120, height: 120, silhouette: '18183c3c3c3c3c3c', get source() { return require('./milk.webp'); } },
   moon: { width: 120, height: 120, silhouette: '187876f2f87f7e3c', get source() { return require('./moon.webp'); } },
   mooncake: { width: 120, height: 120, silhouette: '187e7e7f7f7e7e3c', get source() { return require('./mooncake.webp'); } },
   mountain: { width: 120, height: 120, silhouette: '0030303c7e7effff', get source() { return require('./mountain.webp'); } },
-  mushroom: { width: 120, height: 120, silhouette: '187e7fff7e183c18', get source() { return require('./mushroom.webp'); } },
+  mushroom: { width: 120, height: 120, silhouette: '007e7eff7e3c1c18', get source() { return require('./mushroom.webp'); } },
   nest: { width: 120, height: 120, silhouette: '00003c7fffff7e3c', get source() { return require('./nest.webp'); } },
   night: { width: 120, height: 120, silhouette: '187e7fffffff7e3c', get source() { return require('./night.webp'); } },
   noodles: { width: 120, height: 120, silhouette: '023e383c7f7f7e1c', get source() { return require('./noodles.webp'); } },
@@ -229,7 +233,7 @@ export const objectsArt: Record<ObjectsArtName, Art> = {
   pan: { width: 120, height: 120, silhouette: '0003067cfefefc38', get source() { return require('./pan.webp'); } },
   pancake: { width: 120, height: 120, silhouette: '0000087e7e7eff7e', get source() { return require('./pancake.webp'); } },
   peach: { width: 120, height: 120, silhouette: '043c7e7e7f7e7e18', get source() { return require('./peach.webp'); } },
-  pear: { width: 120, height: 120, silhouette: '0c1c183c7e7e7e3c', get source() { return require('./pear.webp'); } },
+  pear: { width: 120, height: 120, silhouette: '00187e7eff7e7e3c', get source() { return require('./pear.webp'); } },
   pencil: { width: 120, height: 120, silhouette: '02070e1c38706040', get source() { return require('./pencil.webp'); } },
   pillow: { width: 120, height: 120, silhouette: '0000ffffffff7f40', get source() { return require('./pillow.webp'); } },
   pineapple: { width: 120, height: 120, silhouette: '183c3c3c3c3c3c18', get source() { return require('./pineapple.webp'); } },
@@ -239,7 +243,7 @@ export const objectsArt: Record<ObjectsArtName, Art> = {
   pumpkin: { width: 120, height: 120, silhouette: '001c7effffffff3e', get source() { return require('./pumpkin.webp'); } },
   rain: { width: 120, height: 120, silhouette: '303cffff7e5a2424', get source() { return require('./rain.webp'); } },
   rainbow: { width: 120, height: 120, silhouette: '00187e7efff7ffff', get source() { return require('./rainbow.webp'); } },
-  rice: { width: 120, height: 120, silhouette: '001a3e7e7f7e7e1c', get source() { return require('./rice.webp'); } },
+  rice: { width: 120, height: 120, silhouette: '00183c7e7f7e7e1c', get source() { return require('./rice.webp'); } },
   rice_ball: { width: 120, height: 120, silhouette: '001c3c7e7effff7e', get source() { return require('./rice_ball.webp'); } },
   rocket: { width: 120, height: 120, silhouette: '18183c3c3c7e7a18', get source() { return require('./rocket.webp'); } },
   rocking_horse: { width: 120, height: 120, silhouette: '2070f03e3f36e73c', get source() { return require('./rocking_horse.webp'); } },

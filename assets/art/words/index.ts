@@ -2,6 +2,7 @@
 import type { Art } from '@/components/common/Picture';
 export type WordsArtName =
   | 'again'
+  | 'basket'
   | 'curtain'
   | 'eyes_asleep'
   | 'eyes_happy'
@@ -25,6 +26,7 @@ export type WordsArtName =
   | 'tile_vowel'
 export const wordsArt: Record<WordsArtName, Art> = {
   again: { width: 72, height: 72, silhouette: '187e7fffff7f7e3c', get source() { return require('./again.webp'); } },
+  basket: { width: 72, height: 72, silhouette: '18247e7eff7e7e3c', get source() { return require('./basket.webp'); } },
   curtain: { width: 160, height: 220, silhouette: 'ffffffffffffffff', get source() { return require('./curtain.webp'); } },
   eyes_asleep: { width: 46, height: 26, silhouette: '00267e7f7f7e7600', get source() { return require('./eyes_asleep.webp'); } },
   eyes_happy: { width: 46, height: 26, silhouette: '00267e7f7f7e7600', get source() { return require('./eyes_happy.webp'); } },
