@@ -1,27 +1,27 @@
 export type ToyCategory = 'scene' | 'animals' | 'nature' | 'cooking' | 'creative' | 'learning';
 
-// id, first month, last month, category. The order here is the order on the shelf.
+// id, first month, last month, category, card colour. The order here is the order on the shelf.
 const ROWS = [
-  ['letter-sounds', 24, 107, 'learning'],
-  ['words', 24, 107, 'learning'],
-  ['frog-balance', 24, 107, 'learning'],
-  ['farm', 0, 47, 'scene'],
-  ['family-home', 12, 107, 'scene'],
-  ['town', 18, 107, 'scene'],
-  ['safari', 0, 59, 'animals'],
-  ['aquarium', 0, 59, 'animals'],
-  ['dinosaurs', 18, 107, 'animals'],
-  ['fossil-dig', 36, 107, 'nature'],
-  ['bedtime', 12, 35, 'scene'],
-  ['hungry-guests', 12, 59, 'cooking'],
-  ['recipes', 48, 107, 'cooking'],
-  ['mixing-bowl', 18, 107, 'cooking'],
-  ['music', 0, 107, 'creative'],
-  ['crayons', 12, 107, 'creative'],
-  ['shapes', 12, 35, 'learning'],
-  ['rocket', 36, 107, 'scene'],
-  ['bubbles', 0, 23, 'nature'],
-  ['peekaboo', 0, 23, 'animals'],
+  ['letter-sounds', 24, 107, 'learning', 'mint'],
+  ['words', 24, 107, 'learning', 'sky'],
+  ['frog-balance', 24, 107, 'learning', 'water'],
+  ['farm', 0, 47, 'scene', 'mint'],
+  ['family-home', 12, 107, 'scene', 'sky'],
+  ['town', 18, 107, 'scene', 'pink'],
+  ['safari', 0, 59, 'animals', 'sand'],
+  ['aquarium', 0, 59, 'animals', 'water'],
+  ['dinosaurs', 18, 107, 'animals', 'mint'],
+  ['fossil-dig', 36, 107, 'nature', 'yellow'],
+  ['bedtime', 12, 35, 'scene', 'purple'],
+  ['hungry-guests', 12, 59, 'cooking', 'pink'],
+  ['recipes', 48, 107, 'cooking', 'sand'],
+  ['mixing-bowl', 18, 107, 'cooking', 'sky'],
+  ['music', 0, 107, 'creative', 'white'],
+  ['crayons', 12, 107, 'creative', 'yellow'],
+  ['shapes', 12, 35, 'learning', 'mint'],
+  ['rocket', 36, 107, 'scene', 'purple'],
+  ['bubbles', 0, 23, 'nature', 'sky'],
+  ['peekaboo', 0, 23, 'animals', 'water'],
 ] as const;
 
 export type ToyId = (typeof ROWS)[number][0];
@@ -33,16 +33,19 @@ export interface ToyDefinition {
   maxAgeMonths: number;
   category: ToyCategory;
   audioPackId: ToyId;
+  /** A toy keeps its colour wherever it stands, so a child can find it again. */
+  cardColour: (typeof ROWS)[number][4];
 }
 
 export const CATALOGUE: readonly ToyDefinition[] = ROWS.map(
-  ([id, minAgeMonths, maxAgeMonths, category]) => ({
+  ([id, minAgeMonths, maxAgeMonths, category, cardColour]) => ({
     id,
     nameKey: `toys.${id}`,
     minAgeMonths,
     maxAgeMonths,
     category,
     audioPackId: id,
+    cardColour,
   }),
 );
 

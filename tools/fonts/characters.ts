@@ -16,5 +16,6 @@ export function charactersFor(face: Face): string[] {
     .map((file) => readFileSync(path.join(I18N, file), 'utf8'))
     .join('');
   const used = text.match(face.languages.includes('en') ? SHOWN_IN_LATIN : SHOWN) ?? [];
-  return [...new Set([...face.staples, ...used])].sort();
+  const capitals = used.join('').toUpperCase();
+  return [...new Set([...face.staples, ...used, ...capitals])].sort();
 }

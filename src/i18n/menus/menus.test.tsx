@@ -12,7 +12,8 @@ import { LANGUAGES } from '@/rules/language';
 import { AVATAR_IDS } from '@/rules/profile';
 
 import { useAdultText } from './useAdultText';
-import { useMenuText } from './useMenuText';
+import { useToyGuide } from './useToyGuide';
+import { useToyName } from './useToyName';
 
 jest.mock('expo-localization', () => ({ getLocales: jest.fn() }));
 
@@ -29,7 +30,6 @@ function stringsOf(set, language) {
 
 // Keys that screens put together. The type checker proves that each of them exists.
 const BUILT_KEYS = [
-  ...CATALOGUE.map((toy) => toy.nameKey),
   ...AGE_BANDS.map((band) => `selection.from${band.fromYears}`),
   ...AVATAR_IDS.map((id) => `avatars.${id}`),
   ...LANGUAGES.map((language) => `language.${language}`),
@@ -75,7 +75,15 @@ test.each([
   [['ar', null], 'Farm'],
 ])('a device set to %j shows %s', (codes, name) => {
   setDevice(...codes);
-  expect(renderHook(useMenuText).result.current('toys.farm')).toBe(name);
+  expect(renderHook(useToyName).result.current('farm')).toBe(name);
+});
+
+test.each(LANGUAGES)('in %s each toy has a name, a line and an idea of its own', (language) => {
+  setDevice(language);
+  const nameOf = renderHook(useToyName).result.current;
+  const guideOf = renderHook(useToyGuide).result.current;
+  const texts = CATALOGUE.flatMap(({ id }) => [nameOf(id), guideOf(id).line, guideOf(id).idea]);
+  expect(new Set(texts.filter(Boolean)).size).toBe(3 * CATALOGUE.length);
 });
 
 test('a language changed while away shows on return', () => {

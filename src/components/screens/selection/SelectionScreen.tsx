@@ -8,9 +8,9 @@ import { Notice } from '@/components/common/Notice';
 import { RowPanel } from '@/components/common/Panel';
 import { Row } from '@/components/common/Row';
 import { AdultPage } from '@/components/screens/shared/AdultPage';
-import { TOY_LOOKS } from '@/components/screens/shared/toyLooks';
+import { toyPicture } from '@/components/screens/shared/toyLooks';
 import { useAdultText } from '@/i18n/menus/useAdultText';
-import { useMenuText } from '@/i18n/menus/useMenuText';
+import { useToyName } from '@/i18n/menus/useToyName';
 import { recommendedToys } from '@/rules/age';
 import { AGE_BANDS } from '@/rules/catalogue';
 import { SHELF_SIZE } from '@/rules/rotation';
@@ -19,7 +19,7 @@ import { useApp } from '@/store/store';
 
 export function SelectionScreen(): ReactElement | null {
   const t = useAdultText();
-  const toyText = useMenuText();
+  const toyText = useToyName();
   const children = useApp((state) => state.children);
   const { toggleToy, resetSelection } = useApp.getState();
   const [shownId, setShownId] = useState(() => activeChild(useApp.getState())?.profile.id);
@@ -70,13 +70,13 @@ export function SelectionScreen(): ReactElement | null {
       />
       {AGE_BANDS.map(({ fromYears, toys }) => (
         <RowPanel key={fromYears} title={t(`selection.from${fromYears}`)}>
-          {toys.map(({ id, nameKey }) => (
+          {toys.map(({ id }) => (
             <Row
               key={id}
               testID={`select-${id}`}
               role="switch"
-              art={TOY_LOOKS[id].picture}
-              title={toyText(nameKey)}
+              art={toyPicture(id, 'en')}
+              title={toyText(id)}
               badge={
                 recommended.includes(id)
                   ? { text: t('selection.recommended'), testID: `recommended-${id}` }

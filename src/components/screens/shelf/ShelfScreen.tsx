@@ -7,8 +7,10 @@ import { Grain } from '@/components/common/Grain';
 import { GrownupsHold } from '@/components/screens/shared/GrownupsHold';
 import { roomLayout } from '@/components/screens/shared/shelfLayout';
 import { type ShelfItem, Shelves } from '@/components/screens/shared/Shelves';
+import { usePlayLanguage } from '@/hooks/usePlayLanguage';
 import { useViewport } from '@/hooks/useViewport';
 import { useMenuText } from '@/i18n/menus/useMenuText';
+import { useToyName } from '@/i18n/menus/useToyName';
 import type { ToyId } from '@/rules/catalogue';
 import { activeChild } from '@/store/appState';
 import { useApp } from '@/store/store';
@@ -20,6 +22,8 @@ import { WarmUp } from './components/WarmUp';
 
 export function ShelfScreen(): ReactElement | null {
   const t = useMenuText();
+  const toyName = useToyName();
+  const language = usePlayLanguage();
   const room = roomLayout(useViewport());
   const child = useApp(activeChild);
   const unlocked = useApp((state) => state.unlocked);
@@ -27,13 +31,15 @@ export function ShelfScreen(): ReactElement | null {
   if (!child) return null;
 
   function itemFor(toyId: ToyId): ShelfItem {
-    const name = t(`toys.${toyId}`);
+    const name = toyName(toyId);
     return {
       testID: `toy-${toyId}`,
       name,
       label: unlocked ? name : t('shelf.locked', { toy: name }),
       onTouch: () => mixer.effect(openToy(toyId) ? sounds.tap : sounds.lock_chime),
-      draw: ({ height }) => <ToyCard toyId={toyId} height={height} locked={!unlocked} />,
+      draw: ({ height }) => (
+        <ToyCard toyId={toyId} language={language} height={height} locked={!unlocked} />
+      ),
     };
   }
 

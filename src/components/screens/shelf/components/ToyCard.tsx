@@ -4,23 +4,24 @@ import { StyleSheet, View } from 'react-native';
 import { shellArt } from '@/assets/art/shell';
 import { Picture } from '@/components/common/Picture';
 import { Sheet } from '@/components/screens/shared/Sheet';
-import { TOY_LOOKS } from '@/components/screens/shared/toyLooks';
+import { toyBacking, toyPicture } from '@/components/screens/shared/toyLooks';
 import type { ToyId } from '@/rules/catalogue';
+import type { Language } from '@/rules/language';
 
 interface ToyCardProps {
   toyId: ToyId;
+  language: Language;
   height: number;
   locked: boolean;
 }
 
 /** A toy's picture on its coloured card, filling its parent. */
-export function ToyCard({ toyId, height, locked }: ToyCardProps): ReactElement {
-  const { picture, card } = TOY_LOOKS[toyId];
+export function ToyCard({ toyId, language, height, locked }: ToyCardProps): ReactElement {
   return (
     <>
-      <Sheet art={card} style={StyleSheet.absoluteFill} />
+      <Sheet art={toyBacking(toyId)} style={StyleSheet.absoluteFill} />
       <View style={locked && styles.veiled}>
-        <Picture art={picture} width={height * 0.82} />
+        <Picture art={toyPicture(toyId, language)} width={height * 0.82} />
       </View>
       {locked && (
         <View testID={`lock-${toyId}`} style={styles.lock}>
