@@ -40,7 +40,7 @@ export function PageFrame(props: PageFrameProps): ReactElement {
             <Copy
               kind="title"
               colour={colours.paper}
-              maxFontSizeMultiplier={1.25}
+              maxFontSizeMultiplier={1.4}
               style={styles.title}
             >
               {title}

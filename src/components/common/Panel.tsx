@@ -1,8 +1,9 @@
 import { Children, Fragment, isValidElement, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { colours, radius, size, space, tints } from '@/constants/theme';
+import { space } from '@/constants/theme';
 
+import { CARD_FRAME } from './outlines';
 import { Stitches } from './Stitches';
 import { TitleBoard } from './TitleBoard';
 
@@ -40,14 +41,7 @@ export function RowPanel({ children, ...rest }: Omit<PanelProps, 'style'>): Reac
 }
 
 const styles = StyleSheet.create({
-  frame: {
-    overflow: 'hidden',
-    backgroundColor: colours.card,
-    borderColor: tints.outline,
-    borderWidth: size.outline,
-    borderBottomWidth: size.outline + size.edge,
-    borderRadius: radius.card,
-  },
+  frame: { ...CARD_FRAME, overflow: 'hidden' },
   padded: { flexShrink: 1, padding: 14, gap: space.small },
   rows: { padding: 2, gap: 0 },
 });

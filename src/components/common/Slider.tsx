@@ -1,12 +1,11 @@
-import { useRef, type ReactElement } from 'react';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import SystemSlider from '@react-native-community/slider';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { colours, size, tints } from '@/constants/theme';
-import { claimTouches } from '@/touch/claimTouches';
 
 import { onKeys } from './keys';
 
-const THUMB = 28;
 const STEP = 5;
 
 interface SliderProps {
@@ -17,34 +16,27 @@ interface SliderProps {
   testID: string;
 }
 
-/** Set by a tap, a drag, the arrow keys or a screen reader's swipe. */
+/** The platform's slider. In a browser the library has no keys and speaks no value, so these are added. */
 export function Slider({ label, value, onChange, testID }: SliderProps): ReactElement {
-  const box = useRef({ left: 0, width: 0 });
-
-  const settle = (wanted: number): number =>
-    Math.min(100, Math.max(0, Math.round(wanted / STEP) * STEP));
-  const valueAt = ({ nativeEvent }: GestureResponderEvent): number =>
-    settle(
-      (100 * (nativeEvent.pageX - box.current.left - THUMB / 2)) / (box.current.width - THUMB),
-    );
-  const raise = (): void => onChange(settle(value + STEP));
-  const lower = (): void => onChange(settle(value - STEP));
-
+  const raise = (): void => onChange(Math.min(100, value + STEP));
+  const lower = (): void => onChange(Math.max(0, value - STEP));
   return (
-    <View
-      ref={claimTouches}
+    <SystemSlider
       testID={testID}
-      accessible
-      focusable
-      accessibilityRole="adjustable"
+      value={value}
+      maximumValue={100}
+      step={STEP}
+      tapToSeek
+      onValueChange={onChange}
+      minimumTrackTintColor={colours.pine}
+      maximumTrackTintColor={colours.wood}
+      thumbTintColor={tints.outline}
+      style={styles.target}
+      tabIndex={0}
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={value}
-      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-      onAccessibilityAction={({ nativeEvent }) =>
-        nativeEvent.actionName === 'increment' ? raise() : lower()
-      }
       {...onKeys({
         ArrowRight: raise,
         ArrowUp: raise,
@@ -53,46 +45,11 @@ export function Slider({ label, value, onChange, testID }: SliderProps): ReactEl
         Home: () => onChange(0),
         End: () => onChange(100),
       })}
-      onLayout={({ nativeEvent }) => (box.current.width = nativeEvent.layout.width)}
-      onStartShouldSetResponder={() => true}
-      onResponderTerminationRequest={() => false}
-      onResponderGrant={(event) => {
-        box.current.left = event.nativeEvent.pageX - event.nativeEvent.locationX;
-        onChange(valueAt(event));
-        // Keeps Android's scroll view from taking the drag.
-        return true;
-      }}
-      onResponderMove={(event) => {
-        if (valueAt(event) !== value) onChange(valueAt(event));
-      }}
-      style={styles.target}
-    >
-      <View style={styles.track}>
-        <View style={[styles.filled, { width: `${value}%` }]} />
-        <View style={styles.thumb} />
-      </View>
-    </View>
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  target: { height: size.target, justifyContent: 'center', paddingHorizontal: THUMB / 2 },
-  track: {
-    pointerEvents: 'none',
-    flexDirection: 'row',
-    alignItems: 'center',
-    height: 10,
-    borderRadius: 5,
-    backgroundColor: tints.line,
-  },
-  filled: { height: 10, borderRadius: 5, backgroundColor: colours.pine },
-  thumb: {
-    width: THUMB,
-    height: THUMB,
-    marginHorizontal: -THUMB / 2,
-    borderRadius: THUMB / 2,
-    borderWidth: 3,
-    borderColor: colours.pine,
-    backgroundColor: colours.card,
-  },
+  // The library styles a wrapper. As a row, it stretches the slider inside to a thumb's height.
+  target: { height: size.target, flexDirection: 'row' },
 });

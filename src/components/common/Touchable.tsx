@@ -4,6 +4,7 @@ import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-nat
 import { size } from '@/constants/theme';
 
 import { onKeys } from './keys';
+import { chunky } from './outlines';
 
 export interface TouchableProps {
   label: string;
@@ -16,17 +17,6 @@ export interface TouchableProps {
   testID?: string;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
-}
-
-function chunky(edge: string, pressed: boolean): ViewStyle {
-  return {
-    marginBottom: size.edge,
-    borderWidth: size.outline,
-    borderColor: edge,
-    ...(pressed
-      ? { transform: [{ translateY: size.edge }] }
-      : { boxShadow: `0 ${size.edge}px 0 ${edge}` }),
-  };
 }
 
 /** Everything a grown-up can press: labelled, thumb-sized and reachable by keyboard. */

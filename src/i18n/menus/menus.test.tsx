@@ -39,8 +39,8 @@ const BUILT_KEYS = [
     (problem) => `form.${problem}`,
   ),
   'plans.none',
-  'links.terms',
-  'links.privacy',
+  'news.came',
+  'news.went',
 ];
 
 const SOURCE = path.join(__dirname, '../..');

@@ -1,6 +1,6 @@
 import Constants from 'expo-constants';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useRef, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View, type ScrollView } from 'react-native';
 
 import { iconsArt } from '@/assets/art/icons';
 import fontCredits from '@/assets/fonts/credits.json';
@@ -22,28 +22,28 @@ const CREDITS = new Set(
 
 export function AboutScreen(): ReactElement {
   const t = useAdultText();
+  const scroll = useRef<ScrollView>(null);
+  const showPrivacy = (): void => {
+    scroll.current?.scrollTo({ y: 0 });
+    AccessibilityInfo.announceForAccessibility(
+      `${t('about.privacyDevice')} ${t('about.privacyStore')}`,
+    );
+  };
   return (
-    <AdultPage testID="screen-about" title={t('about.title')}>
+    <AdultPage testID="screen-about" title={t('about.title')} scrollRef={scroll}>
       <LinkFailure />
-      <View style={styles.app}>
-        <Picture art={iconsArt.welcome} width={150} />
-        <Copy kind="strong">{Constants.expoConfig?.name}</Copy>
-        <Copy testID="version" kind="note">
-          {t('about.version', { version: Constants.expoConfig?.version ?? '' })}
-        </Copy>
-      </View>
-      <Panel title={t('about.privacy')}>
+      <Panel testID="privacy-policy" title={t('about.privacy')}>
         <Copy>{t('about.privacyDevice')}</Copy>
         <Copy>{t('about.privacyStore')}</Copy>
       </Panel>
-      <OutsideLinks />
       <Panel title={t('about.stay')}>
-        <Copy kind="note">{t('about.stayIntro')}</Copy>
+        <Copy>{t('about.stayIntro')}</Copy>
         <Copy kind="strong">{t('about.guided')}</Copy>
         <Copy>{t('about.guidedSteps')}</Copy>
         <Copy kind="strong">{t('about.pinning')}</Copy>
         <Copy>{t('about.pinningSteps')}</Copy>
       </Panel>
+      <OutsideLinks onPrivacy={showPrivacy} />
       <Panel title={t('about.credits')}>
         <Copy>{t('about.machineMade')}</Copy>
         {[...CREDITS].map((credit) => (
@@ -52,6 +52,13 @@ export function AboutScreen(): ReactElement {
           </Copy>
         ))}
       </Panel>
+      <View style={styles.app}>
+        <Picture art={iconsArt.welcome} width={150} />
+        <Copy kind="strong">{Constants.expoConfig?.name}</Copy>
+        <Copy testID="version" kind="note">
+          {t('about.version', { version: Constants.expoConfig?.version ?? '' })}
+        </Copy>
+      </View>
     </AdultPage>
   );
 }

@@ -20,6 +20,9 @@ const OWN_NAMES: Record<Language, string> = {
   ja: '日本語',
 };
 
+/** No native voice could be had for these, so one of another language speaks them. */
+const ACCENTED: readonly Language[] = ['de', 'ko'];
+
 export function LanguageScreen(): ReactElement {
   const t = useAdultText();
   const playLanguage = usePlayLanguage();
@@ -32,13 +35,17 @@ export function LanguageScreen(): ReactElement {
       <RowPanel accessibilityRole="radiogroup" aria-label={t('language.title')}>
         {LANGUAGES.map((language) => {
           const name = t(`language.${language}`);
+          const notes = [
+            name !== OWN_NAMES[language] && name,
+            ACCENTED.includes(language) && t('language.accent'),
+          ];
           return (
             <Row
               key={language}
               testID={`language-${language}`}
               role="radio"
               title={OWN_NAMES[language]}
-              detail={name === OWN_NAMES[language] ? undefined : name}
+              detail={notes.filter(Boolean).join('\n')}
               checked={language === playLanguage}
               onPress={() => setPlayLanguage(language)}
             />

@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { iconsArt } from '@/assets/art/icons';
 import { RoundButton } from '@/components/common/Button';
 import { Copy } from '@/components/common/Copy';
-import { RowPanel } from '@/components/common/Panel';
+import { Panel, RowPanel } from '@/components/common/Panel';
 import { Points } from '@/components/common/Points';
 import { Row } from '@/components/common/Row';
 import { AdultPage } from '@/components/screens/shared/AdultPage';
-import { colours, space } from '@/constants/theme';
+import { colours, space, tints } from '@/constants/theme';
 import { useAdultText } from '@/i18n/menus/useAdultText';
 import { LIMIT_MINUTES, playSecondsLeft } from '@/rules/playTime';
 import { useApp } from '@/store/store';
@@ -47,7 +47,7 @@ export function PlaytimeScreen(): ReactElement {
               kind="figure"
               centred
               aria-live="polite"
-              colour={timeLimitOn ? colours.pine : colours.muted}
+              colour={timeLimitOn ? colours.pine : tints.detail}
               style={styles.minutes}
             >
               {t('common.minutes', { minutes })}
@@ -67,7 +67,16 @@ export function PlaytimeScreen(): ReactElement {
           </Copy>
         </View>
       </RowPanel>
-      <Points points={[t('playtime.counts'), t('playtime.fades'), t('playtime.rests')]} />
+      <Panel title={t('playtime.how')}>
+        <Points
+          points={[
+            t('playtime.shared'),
+            t('playtime.counts'),
+            t('playtime.fades'),
+            t('playtime.rests'),
+          ]}
+        />
+      </Panel>
     </AdultPage>
   );
 }
@@ -80,5 +89,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: space.small,
   },
-  minutes: { flexShrink: 1, minWidth: 140 },
+  minutes: { flexShrink: 1, minWidth: 110 },
 });

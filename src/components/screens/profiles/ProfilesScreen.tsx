@@ -16,6 +16,7 @@ import { MAX_PROFILES, type Profile } from '@/rules/profile';
 import { activeChild } from '@/store/appState';
 import { useApp } from '@/store/store';
 
+import { NewAgeOffer } from './components/NewAgeOffer';
 import { beginEdit, ProfileEditor, useOpenEdit } from './components/ProfileEditor';
 import { blankDraft } from './ProfileForm';
 
@@ -89,6 +90,7 @@ function ProfileList(): ReactElement {
           onCancel={() => setDeleting(null)}
         />
       )}
+      <NewAgeOffer />
     </AdultPage>
   );
 }

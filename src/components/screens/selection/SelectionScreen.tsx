@@ -6,23 +6,23 @@ import { Choice, Choices } from '@/components/common/Choices';
 import { Copy } from '@/components/common/Copy';
 import { Notice } from '@/components/common/Notice';
 import { RowPanel } from '@/components/common/Panel';
-import { Row } from '@/components/common/Row';
+import { Question } from '@/components/common/Question';
 import { AdultPage } from '@/components/screens/shared/AdultPage';
-import { toyPicture } from '@/components/screens/shared/toyLooks';
 import { useAdultText } from '@/i18n/menus/useAdultText';
-import { useToyName } from '@/i18n/menus/useToyName';
 import { recommendedToys } from '@/rules/age';
 import { AGE_BANDS } from '@/rules/catalogue';
 import { SHELF_SIZE } from '@/rules/rotation';
 import { activeChild } from '@/store/appState';
 import { useApp } from '@/store/store';
 
+import { ToyChoice } from './components/ToyChoice';
+
 export function SelectionScreen(): ReactElement | null {
   const t = useAdultText();
-  const toyText = useToyName();
   const children = useApp((state) => state.children);
   const { toggleToy, resetSelection } = useApp.getState();
   const [shownId, setShownId] = useState(() => activeChild(useApp.getState())?.profile.id);
+  const [asking, setAsking] = useState(false);
   const child = children.find(({ profile }) => profile.id === shownId);
   if (!child) return null;
 
@@ -62,32 +62,38 @@ export function SelectionScreen(): ReactElement | null {
           name: profile.name,
         })}
       </Copy>
-      <Button
-        testID="reset-selection"
-        look="secondary"
-        label={t('selection.reset')}
-        onPress={() => resetSelection(profile.id)}
-      />
       {AGE_BANDS.map(({ fromYears, toys }) => (
         <RowPanel key={fromYears} title={t(`selection.from${fromYears}`)}>
           {toys.map(({ id }) => (
-            <Row
+            <ToyChoice
               key={id}
-              testID={`select-${id}`}
-              role="switch"
-              art={toyPicture(id, 'en')}
-              title={toyText(id)}
-              badge={
-                recommended.includes(id)
-                  ? { text: t('selection.recommended'), testID: `recommended-${id}` }
-                  : undefined
-              }
-              checked={selection.toyIds.includes(id)}
-              onPress={() => toggleToy(profile.id, id)}
+              id={id}
+              recommended={recommended.includes(id)}
+              chosen={selection.toyIds.includes(id)}
+              onToggle={() => toggleToy(profile.id, id)}
             />
           ))}
         </RowPanel>
       ))}
+      <Button
+        testID="reset-selection"
+        look="secondary"
+        label={t('selection.reset')}
+        onPress={() => setAsking(true)}
+      />
+      {asking && (
+        <Question
+          title={t('selection.resetTitle')}
+          detail={t('selection.resetDetail', { name: profile.name })}
+          confirmLabel={t('selection.reset')}
+          cancelLabel={t('common.cancel')}
+          onConfirm={() => {
+            resetSelection(profile.id);
+            setAsking(false);
+          }}
+          onCancel={() => setAsking(false)}
+        />
+      )}
     </AdultPage>
   );
 }

@@ -26,8 +26,16 @@ export function LinkFailure(): ReactElement | null {
   ) : null;
 }
 
-export function OutsideLinks({ withManage = false }: { withManage?: boolean }): ReactElement {
+interface OutsideLinksProps {
+  withManage?: boolean;
+  /** Shows the app's own privacy policy, which heads About. */
+  onPrivacy?: () => void;
+}
+
+/** The small print: our privacy policy, and the store's own pages. */
+export function OutsideLinks({ withManage, onPrivacy }: OutsideLinksProps): ReactElement {
   const t = useAdultText();
+  const { manageSubscription, openPage } = useApp.getState();
   return (
     <RowPanel>
       {withManage && (
@@ -35,18 +43,22 @@ export function OutsideLinks({ withManage = false }: { withManage?: boolean }): 
           testID="manage"
           role="link"
           title={t('plans.manage')}
-          onPress={() => leaveThroughGate(useApp.getState().manageSubscription)}
+          detail={t('links.outside')}
+          onPress={() => leaveThroughGate(manageSubscription)}
         />
       )}
-      {(['terms', 'privacy'] as const).map((link) => (
-        <Row
-          key={link}
-          testID={`link-${link}`}
-          role="link"
-          title={t(`links.${link}`)}
-          onPress={() => leaveThroughGate(() => openStoreLink(link).then(() => true))}
-        />
-      ))}
+      <Row
+        testID="link-terms"
+        role="link"
+        title={t('links.terms')}
+        detail={t('links.outside')}
+        onPress={() => leaveThroughGate(() => openStoreLink('terms').then(() => true))}
+      />
+      <Row
+        testID="link-privacy"
+        title={t('about.privacy')}
+        onPress={onPrivacy ?? (() => openPage('about'))}
+      />
     </RowPanel>
   );
 }

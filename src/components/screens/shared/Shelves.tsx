@@ -2,7 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { shellArt } from '@/assets/art/shell';
-import { colours } from '@/constants/theme';
+import { faces } from '@/constants/faces';
+import { tints } from '@/constants/theme';
 import { TapTarget } from '@/touch/TapTarget';
 import type { Rect } from '@/utils/geometry';
 
@@ -62,5 +63,5 @@ export function Shelves({ area, items }: { area: Rect; items: ShelfItem[] }): Re
 
 const styles = StyleSheet.create({
   centred: { alignItems: 'center', justifyContent: 'center' },
-  name: { maxWidth: '98%', color: colours.ink, fontWeight: '700' },
+  name: { maxWidth: '98%', ...faces.button, color: tints.plankText },
 });

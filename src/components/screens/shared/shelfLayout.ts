@@ -37,6 +37,12 @@ export function roomLayout({ safe, wide, unit }: Viewport): Room {
   return { scale, low, avatar, name, grownups, shelves };
 }
 
+/** What is left of an area under a card that lies across its top. */
+export function areaBelow(area: Rect, card: Rect): Rect {
+  const y = card.y + card.height;
+  return { ...area, y, height: area.y + area.height - y };
+}
+
 /** One place on a shelf: a card standing on the plank, and its name on the plank's edge. */
 export interface Slot {
   box: Rect;

@@ -1,11 +1,11 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { sounds } from '@/assets/sounds';
 import { mixer } from '@/audio/mixer';
 import { Grain } from '@/components/common/Grain';
 import { GrownupsHold } from '@/components/screens/shared/GrownupsHold';
-import { roomLayout } from '@/components/screens/shared/shelfLayout';
+import { areaBelow, roomLayout } from '@/components/screens/shared/shelfLayout';
 import { type ShelfItem, Shelves } from '@/components/screens/shared/Shelves';
 import { usePlayLanguage } from '@/hooks/usePlayLanguage';
 import { useViewport } from '@/hooks/useViewport';
@@ -14,8 +14,10 @@ import { useToyName } from '@/i18n/menus/useToyName';
 import type { ToyId } from '@/rules/catalogue';
 import { activeChild } from '@/store/appState';
 import { useApp } from '@/store/store';
+import type { Rect } from '@/utils/geometry';
 
 import { EmptyShelf } from './components/EmptyShelf';
+import { HoldTip } from './components/HoldTip';
 import { ShelfOwner } from './components/ShelfOwner';
 import { ToyCard } from './components/ToyCard';
 import { WarmUp } from './components/WarmUp';
@@ -28,6 +30,8 @@ export function ShelfScreen(): ReactElement | null {
   const child = useApp(activeChild);
   const unlocked = useApp((state) => state.unlocked);
   const openToy = useApp((state) => state.openToy);
+  const tipDue = useApp((state) => state.settings.holdTipDue);
+  const [tipBox, setTipBox] = useState<Rect | null>(null);
   if (!child) return null;
 
   function itemFor(toyId: ToyId): ShelfItem {
@@ -44,15 +48,17 @@ export function ShelfScreen(): ReactElement | null {
   }
 
   const items = child.rotation.lastShownIds.map(itemFor);
+  const shelves = tipDue && tipBox ? areaBelow(room.shelves, tipBox) : room.shelves;
   return (
     <View testID="screen-home" role="main" style={StyleSheet.absoluteFill}>
       <Grain />
       <ShelfOwner profile={child.profile} room={room} />
+      {tipDue && <HoldTip room={room} box={tipBox} onLaidOut={setTipBox} />}
       <GrownupsHold errand="grownups" />
       {items.length > 0 ? (
-        <Shelves area={room.shelves} items={items} />
+        <Shelves area={shelves} items={items} />
       ) : (
-        <EmptyShelf room={room} />
+        <EmptyShelf room={{ ...room, shelves }} />
       )}
       <WarmUp unlocked={unlocked} />
     </View>

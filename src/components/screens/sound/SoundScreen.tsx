@@ -9,9 +9,8 @@ import type { Clip } from '@/audio/clip';
 import { mixer } from '@/audio/mixer';
 import { loadVoices } from '@/audio/voices';
 import { Copy } from '@/components/common/Copy';
-import { Panel, RowPanel } from '@/components/common/Panel';
-import { Picture } from '@/components/common/Picture';
-import { Row } from '@/components/common/Row';
+import { RowPanel } from '@/components/common/Panel';
+import { Row, RowContent } from '@/components/common/Row';
 import { Slider } from '@/components/common/Slider';
 import { AdultPage } from '@/components/screens/shared/AdultPage';
 import { colours, space } from '@/constants/theme';
@@ -32,17 +31,16 @@ function Volume({ channel, value, onChange, playSample }: VolumeProps): ReactEle
   const t = useAdultText();
   const sample = useSample(playSample);
   return (
-    <Panel style={styles.volume}>
-      <View style={styles.heading}>
-        <Picture art={channel === 'narration' ? iconsArt.language : iconsArt.sound} width={48} />
-        <View style={styles.words}>
-          <Copy kind="strong">{t(`sound.${channel}`)}</Copy>
-          <Copy kind="note">{t(`sound.${channel}Detail`)}</Copy>
-        </View>
-        <Copy kind="strong" colour={colours.pine} aria-hidden style={styles.level}>
+    <View style={styles.volume}>
+      <RowContent
+        art={channel === 'narration' ? iconsArt.language : iconsArt.sound}
+        title={t(`sound.${channel}`)}
+        detail={t(`sound.${channel}Detail`)}
+      >
+        <Copy kind="action" colour={colours.pine} aria-hidden style={styles.level}>
           {value}
         </Copy>
-      </View>
+      </RowContent>
       <Slider
         testID={`volume-${channel}`}
         label={t(`sound.${channel}`)}
@@ -52,14 +50,14 @@ function Volume({ channel, value, onChange, playSample }: VolumeProps): ReactEle
           sample();
         }}
       />
-    </Panel>
+    </View>
   );
 }
 
 export function SoundScreen(): ReactElement {
   const t = useAdultText();
-  const { narrationVolume, effectsVolume, musicOn } = useApp((state) => state.settings);
-  const { setNarrationVolume, setEffectsVolume, setMusicOn } = useApp.getState();
+  const { narrationVolume, effectsVolume, musicOn, quiet } = useApp((state) => state.settings);
+  const { setNarrationVolume, setEffectsVolume, setMusicOn, setQuiet } = useApp.getState();
   const language = usePlayLanguage();
   const [hello, setHello] = useState<Clip>();
 
@@ -74,19 +72,30 @@ export function SoundScreen(): ReactElement {
 
   return (
     <AdultPage testID="screen-sound" title={t('sound.title')}>
-      <Volume
-        channel="narration"
-        value={narrationVolume}
-        onChange={setNarrationVolume}
-        playSample={() => hello && mixer.speak(hello)}
-      />
-      <Volume
-        channel="effects"
-        value={effectsVolume}
-        onChange={setEffectsVolume}
-        playSample={() => mixer.effect(sounds.croak_2)}
-      />
       <RowPanel>
+        <Row
+          testID="quiet-switch"
+          role="switch"
+          art={tilesArt.bedtime}
+          title={t('sound.quiet')}
+          detail={t('sound.quietDetail')}
+          checked={!!quiet}
+          onPress={() => setQuiet(!quiet)}
+        />
+      </RowPanel>
+      <RowPanel title={t('sound.levels')}>
+        <Volume
+          channel="narration"
+          value={narrationVolume}
+          onChange={setNarrationVolume}
+          playSample={() => hello && mixer.speak(hello)}
+        />
+        <Volume
+          channel="effects"
+          value={effectsVolume}
+          onChange={setEffectsVolume}
+          playSample={() => mixer.effect(sounds.croak_2)}
+        />
         <Row
           testID="music-switch"
           role="switch"
@@ -106,8 +115,6 @@ export function SoundScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  volume: { gap: 0, padding: 14, paddingBottom: space.small },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: space.medium },
+  volume: { paddingHorizontal: space.medium, paddingTop: 10 },
   level: { minWidth: 30, textAlign: 'right' },
-  words: { flex: 1 },
 });

@@ -8,8 +8,9 @@ import { PageFrame } from '@/components/common/PageFrame';
 import { Panel } from '@/components/common/Panel';
 import { Picture } from '@/components/common/Picture';
 import { Points } from '@/components/common/Points';
-import { colours, space } from '@/constants/theme';
+import { colours, size, space, tints } from '@/constants/theme';
 import { useAdultText } from '@/i18n/menus/useAdultText';
+import { LANGUAGES } from '@/rules/language';
 import { HoldButton } from '@/touch/HoldButton';
 import { TouchSurface } from '@/touch/TouchSurface';
 
@@ -39,13 +40,21 @@ export function Welcome({ onHeld }: { onHeld: () => void }): ReactElement {
     <PageFrame testID="screen-setup" title={t('setup.welcome')} footer={hold}>
       <View style={styles.middle}>
         <View style={styles.hero}>
-          <Picture art={iconsArt.welcome} width={Math.min(400, width - 48, height * 0.36)} />
+          <Picture art={iconsArt.welcome} width={Math.min(400, width - 48, height * 0.28)} />
           <Copy kind="figure" centred maxFontSizeMultiplier={1.5} style={styles.pitch}>
             {t('setup.pitch')}
           </Copy>
         </View>
         <Panel>
-          <Points points={[t('setup.calm'), t('setup.offline'), t('setup.private')]} />
+          <Points
+            points={[
+              t('setup.calm'),
+              t('setup.together'),
+              t('setup.languages', { languages: LANGUAGES.length }),
+              t('setup.offline'),
+              t('setup.private'),
+            ]}
+          />
         </Panel>
       </View>
     </PageFrame>
@@ -65,6 +74,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: 33,
+    borderWidth: size.outline,
+    borderColor: tints.outline,
     backgroundColor: colours.pine,
   },
 });

@@ -34,7 +34,7 @@ export function ShelfOwner({ profile, room }: { profile: Profile; room: Room }):
         </View>
       )}
       <View style={[placedAt(room.name), !room.low && styles.besideAvatar]}>
-        <Heading testID="child-name" size={room.low ? 15 : 22 * room.scale} numberOfLines={1}>
+        <Heading testID="child-name" size={room.low ? 16 : 25 * room.scale} numberOfLines={1}>
           {name}
         </Heading>
       </View>
