@@ -12,7 +12,7 @@ export interface Face {
   lineBox?: LineBox;
 }
 
-const DIGITS = ' 0123456789';
+const DIGITS = ' 0123456789…';
 const LATIN = "abcdefghijklmnopqrstuvwxyzáàâãäçéèêëíîïñóôõöœúùûü-'’?";
 const PINYIN = 'āáǎàēéěèīíǐìōóǒòūúǔùǖǘǚǜ';
 

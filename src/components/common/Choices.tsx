@@ -24,27 +24,29 @@ interface ChoiceProps extends Pick<TouchableProps, 'label' | 'onPress' | 'checke
 
 export function Choice({ share, art, ...tap }: ChoiceProps): ReactElement {
   return (
-    <Touchable
-      {...tap}
-      role="radio"
-      edge={tints.outline}
-      style={[styles.choice, share && { minWidth: share, flexGrow: 1 }, tap.checked && styles.on]}
-    >
-      {art && <Picture art={art} width={34} />}
-      <Copy kind="action" colour={tap.checked ? colours.card : undefined} style={styles.words}>
-        {tap.label}
-      </Copy>
-    </Touchable>
+    <View style={[styles.cell, { minWidth: share }]}>
+      <Touchable
+        {...tap}
+        role="radio"
+        edge={tints.outline}
+        style={[styles.choice, tap.checked && styles.on]}
+      >
+        {art && <Picture art={art} width={34} />}
+        <Copy kind="action" colour={tap.checked ? colours.card : undefined} style={styles.words}>
+          {tap.label}
+        </Copy>
+      </Touchable>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  group: { flexDirection: 'row', flexWrap: 'wrap', margin: -3 },
+  cell: { maxWidth: '100%', padding: 3 },
   choice: {
     flexDirection: 'row',
-    maxWidth: '100%',
     alignItems: 'center',
-    paddingHorizontal: 2,
+    paddingHorizontal: 4,
     borderRadius: radius.row,
     backgroundColor: colours.card,
   },

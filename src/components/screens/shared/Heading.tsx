@@ -15,6 +15,7 @@ export function Heading({ size, style, ...text }: HeadingProps): ReactElement {
   return (
     <Text
       role="heading"
+      {...{ 'aria-level': 1 }}
       maxFontSizeMultiplier={LARGEST_TEXT}
       style={[styles.heading, { fontSize: size }, style]}
       {...text}

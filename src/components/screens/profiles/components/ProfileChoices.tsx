@@ -43,7 +43,7 @@ export function BirthChoices({
               key={birthYear}
               testID={`birth-year-${birthYear}`}
               label={String(birthYear)}
-              share="17%"
+              share="25%"
               checked={draft.birthYear === birthYear}
               onPress={() => onChoose({ birthYear })}
             />
@@ -57,7 +57,7 @@ export function BirthChoices({
               key={birthMonth}
               testID={`birth-month-${birthMonth}`}
               label={dates.month(new Date(2000, birthMonth - 1, 15))}
-              share="21%"
+              share="25%"
               checked={draft.birthMonth === birthMonth}
               onPress={() => onChoose({ birthMonth })}
             />
