@@ -1,18 +1,22 @@
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { AppState, StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { gapTo, rectAround, type Rect } from '@/utils/geometry';
 import { placedAt } from '@/utils/placement';
-import { useLatest } from '@/utils/useLatest';
 
 import { assistiveButton } from './assistive';
 import { REACH } from './fingers';
 import { HoldRing } from './HoldRing';
-import { useTarget } from './TouchSurface';
+import { useContacts, useTarget } from './TouchSurface';
+import { HINT_MS, useHold } from './useHold';
 
-const ABOVE_EVERY_PIECE = 1_000_000;
+const ABOVE_EVERY_PIECE = Infinity;
 const WHOLE_SURFACE: Rect = { x: 0, y: 0, width: 1e6, height: 1e6 };
 const DRIFT_BOX = 96;
+const RING_SHARE = 0.075;
+/** So many fingers, this many points from the button or nearer, are a hand at rest. */
+const FINGERS_OF_A_HAND = 3;
+const HAND_SPAN = 120;
 
 interface HoldButtonProps {
   /**
@@ -28,33 +32,11 @@ interface HoldButtonProps {
   children: ReactNode;
 }
 
-/** Acts once held for `ms`. Lifting, sliding off or leaving the app cancels. */
+/** Acts once held for `ms`. Lifting, sliding off, a whole hand or leaving the app cancels. */
 export function HoldButton(props: HoldButtonProps): ReactElement {
   const { box, ms, label, hint, testID, children } = props;
-  const latest = useLatest(props);
-  const timer = useRef<ReturnType<typeof setTimeout>>(null);
-  const [holding, setHolding] = useState(false);
-
-  const cancel = (): void => {
-    if (timer.current) clearTimeout(timer.current);
-    timer.current = null;
-    setHolding(false);
-  };
-  const begin = (): void => {
-    setHolding(true);
-    timer.current = setTimeout(() => {
-      cancel();
-      latest.current.onHeld();
-    }, ms);
-  };
-
-  useEffect(() => {
-    const listener = AppState.addEventListener('change', cancel);
-    return () => {
-      listener.remove();
-      cancel();
-    };
-  }, []);
+  const [hold, phase] = useHold(props);
+  const contacts = useContacts();
 
   useTarget({
     box: () => box ?? WHOLE_SURFACE,
@@ -62,19 +44,28 @@ export function HoldButton(props: HoldButtonProps): ReactElement {
     shared: true,
     press: (start) => {
       // The first finger owns the hold; one that brushes past neither restarts nor ends it.
-      if (timer.current) return undefined;
-      begin();
-      const mine = timer.current;
-      const end = (): void => {
-        if (timer.current === mine) cancel();
-      };
+      if (hold.current) return undefined;
+      hold.begin();
+      const mine = hold.current;
       const bounds = box ?? rectAround(start, DRIFT_BOX);
-      return { move: (point) => gapTo(bounds, point) > REACH && end(), lift: end, cancel: end };
+      const stopWatching = contacts?.watchLandings(() => {
+        if (contacts.countWithin(HAND_SPAN, bounds) >= FINGERS_OF_A_HAND) end('cancel');
+      });
+      const end = (how: 'cancel' | 'letGo'): void => {
+        stopWatching?.();
+        if (hold.current === mine) hold[how]();
+      };
+      return {
+        move: (point) => gapTo(bounds, point) > REACH && end('cancel'),
+        lift: () => end('letGo'),
+        cancel: () => end('cancel'),
+      };
     },
   });
 
   // A screen reader cannot keep a finger down: activating runs the full hold, and again cancels.
-  const holdHandsFree = (): void => (timer.current ? cancel() : begin());
+  const holdHandsFree = (): void => (hold.current ? hold.cancel() : hold.begin());
+  const hinting = phase === 'hinting';
   return (
     <View
       testID={testID}
@@ -83,7 +74,14 @@ export function HoldButton(props: HoldButtonProps): ReactElement {
       {...assistiveButton(label, holdHandsFree)}
     >
       {children}
-      {holding && <HoldRing ms={ms} />}
+      {phase !== 'resting' && (
+        <HoldRing
+          key={phase}
+          ms={hinting ? HINT_MS : ms}
+          thickness={(box?.width ?? DRIFT_BOX) * RING_SHARE}
+          hint={hinting}
+        />
+      )}
     </View>
   );
 }

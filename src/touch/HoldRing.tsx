@@ -1,44 +1,57 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
 
 import { colours } from '@/constants/theme';
 
-const RADIUS = 46;
-const ROUND = 2 * Math.PI * RADIUS;
+interface HoldRingProps {
+  ms: number;
+  thickness: number;
+  /** A paler ring, which shows what a hold would do. */
+  hint: boolean;
+}
 
-/** Fills from the moment it mounts. It follows the clock, so Reduce Motion cannot cut it short. */
-export function HoldRing({ ms }: { ms: number }): ReactElement {
-  const [progress, setProgress] = useState(0);
+/**
+ * Fills from the moment it mounts. It follows the clock, so Reduce Motion cannot cut it short, and
+ * it is plain views, so the shelf needs no drawing library.
+ */
+export function HoldRing({ ms, thickness, hint }: HoldRingProps): ReactElement {
+  const [degrees, setDegrees] = useState(0);
 
   useEffect(() => {
     const start = performance.now();
     let frame = requestAnimationFrame(function draw() {
-      setProgress(Math.min(1, (performance.now() - start) / ms));
+      setDegrees(360 * Math.min(1, (performance.now() - start) / ms));
       frame = requestAnimationFrame(draw);
     });
     return () => cancelAnimationFrame(frame);
   }, [ms]);
 
-  const circle = { cx: 50, cy: 50, r: RADIUS, fill: 'none', stroke: colours.pine, strokeWidth: 6 };
+  const circle = [styles.circle, { borderWidth: thickness }];
+  // Half a circle turns into a window on one side.
+  const arc = (side: 'left' | 'right', turn: number): ReactElement => (
+    <View style={[styles.half, { [side]: 0 }]}>
+      <View style={[styles.twice, { [side]: 0, transform: [{ rotate: `${turn}deg` }] }]}>
+        <View style={styles.half}>
+          <View style={[circle, styles.twice]} />
+        </View>
+      </View>
+    </View>
+  );
   return (
-    <View testID="hold-ring" style={styles.ring}>
-      <Svg width="100%" height="100%" viewBox="0 0 100 100">
-        <Circle {...circle} opacity={0.18} />
-        <Circle {...circle} strokeLinecap="round" strokeDasharray={[progress * ROUND, ROUND]} />
-      </Svg>
+    <View testID={hint ? 'hold-hint' : 'hold-ring'} style={[styles.ring, hint && styles.pale]}>
+      <View style={[circle, styles.track]} />
+      {arc('right', Math.min(degrees, 180))}
+      {degrees > 180 && arc('left', degrees)}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   // Wider than the button, so that it shows round a fingertip.
-  ring: {
-    position: 'absolute',
-    left: '-9%',
-    top: '-10%',
-    width: '118%',
-    height: '118%',
-    transform: [{ rotate: '-90deg' }],
-  },
+  ring: { position: 'absolute', left: '-9%', top: '-10%', width: '118%', height: '118%' },
+  pale: { opacity: 0.6 },
+  circle: { borderRadius: 999, borderColor: colours.pine },
+  track: { flex: 1, opacity: 0.18 },
+  half: { position: 'absolute', width: '50%', height: '100%', overflow: 'hidden' },
+  twice: { position: 'absolute', width: '200%', height: '100%' },
 });

@@ -20,14 +20,21 @@ import {
 import { useLatest } from '@/utils/useLatest';
 
 import { claimTouches } from './claimTouches';
+import { Contacts } from './contacts';
 import { fingerEvents } from './fingerEvents';
-import { Fingers, type Target } from './fingers';
+import type { Target } from './fingers';
+import { useExploring } from './useExploring';
 
-const FingersContext = createContext<Fingers | null>(null);
+const FingersContext = createContext<Contacts | null>(null);
+
+/** The fingers on the nearest `TouchSurface`. */
+export function useContacts(): Contacts | null {
+  return useContext(FingersContext);
+}
 
 /** Makes something touchable for as long as it is mounted inside a `TouchSurface`. */
 export function useTarget(target: Target): void {
-  const fingers = useContext(FingersContext);
+  const fingers = useContacts();
   const latest = useLatest(target);
   useLayoutEffect(() => fingers?.add(latest), [fingers, latest]);
 }
@@ -42,9 +49,10 @@ interface TouchSurfaceProps {
 
 /** The one view that receives a child's touches. Android gives every finger to the first one's view. */
 export function TouchSurface({ children, style, idle }: TouchSurfaceProps): ReactElement {
-  const [fingers] = useState(() => new Fingers());
+  const [fingers] = useState(() => new Contacts());
   const { width, height } = useWindowDimensions();
   const view = useRef<View>(null);
+  const exploring = useExploring();
 
   useLayoutEffect(() => (idle ? undefined : claimTouches(view.current)), [idle]);
   // After a resize, what a finger held is no longer under it.
@@ -58,7 +66,7 @@ export function TouchSurface({ children, style, idle }: TouchSurfaceProps): Reac
     <View
       ref={view}
       testID="touch-surface"
-      style={[style ?? styles.fill, !idle && styles.surface]}
+      style={[style ?? styles.fill, !idle && !exploring && styles.surface]}
       onStartShouldSetResponder={() => !idle}
       onResponderTerminationRequest={() => false}
       {...fingerEvents(fingers, idle)}
@@ -70,5 +78,6 @@ export function TouchSurface({ children, style, idle }: TouchSurfaceProps): Reac
 
 const styles = StyleSheet.create({
   fill: { flex: 1, overflow: 'hidden' },
+  // A piece that goes mid-touch would take its finger's events along. TalkBack cannot see past this.
   surface: { pointerEvents: 'box-only' },
 });
