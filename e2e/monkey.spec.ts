@@ -2,17 +2,13 @@ import { CATALOGUE } from '../src/rules/catalogue';
 
 import { storeFamily } from './support/family';
 import { Monkey, watchForEscapes } from './support/monkey';
+import { RESTING } from './support/records';
 import { expect, test } from './support/test';
 import { piecesOn } from './support/toyRoom';
 
 const SCREENS = CATALOGUE.length + 2;
 const TOUCHES = Math.ceil(Number(process.env.MONKEY_TOUCHES ?? 1100) / SCREENS);
 const SEED = Number(process.env.MONKEY_SEED ?? 1);
-const RESTING = {
-  timeLimitOn: true,
-  timeLimitMinutes: 5,
-  session: { startedAt: new Date().toISOString(), elapsedPlaySeconds: 300, state: 'resting' },
-};
 
 // What only a grown-up may change. Rotation moves by itself, and a drawing is the child's own.
 const grownUpsChoices = () =>
@@ -41,10 +37,7 @@ async function hammer({ page, hands, ears }, screen, seed, open) {
   }
 
   await expect(page.getByTestId('hold-ring')).toHaveCount(0);
-  await expect(
-    page.locator('[style*="z-index: 900000"] > [data-testid^="piece-"]'),
-    'still in hand',
-  ).toHaveCount(0);
+  await expect(page.getByTestId('in-hand'), 'still in hand').toHaveCount(0);
   await expect.poll(ears.sounding, { message: 'still sounding', timeout: 30_000 }).toEqual([]);
   expect((await piecesOn(page)).filter(({ x, y }) => !Number.isFinite(x + y))).toEqual([]);
 }

@@ -23,5 +23,6 @@ run('npm run typecheck');
 run('npm run test:unit');
 run('npm run check:config');
 run('npm run export:phones');
+run('npm run test:phones');
 run('npm run export:web');
 run('npm run test:browser');

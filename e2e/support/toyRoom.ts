@@ -19,11 +19,4 @@ export function piecesOn(page: Page): Promise<PieceOnScreen[]> {
   );
 }
 
-/** The same numbers from 0 to 1 for the same seed. */
-export function seededChance(seed: number): () => number {
-  let state = seed;
-  return () => {
-    state = (Math.imul(state, 1664525) + 1013904223) >>> 0;
-    return state / 2 ** 32;
-  };
-}
+export { seededChance } from './chance';

@@ -1,0 +1,8 @@
+/** The same numbers from 0 to 1 for the same seed. */
+export function seededChance(seed: number): () => number {
+  let state = seed;
+  return () => {
+    state = (Math.imul(state, 1664525) + 1013904223) >>> 0;
+    return state / 2 ** 32;
+  };
+}
