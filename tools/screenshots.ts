@@ -9,7 +9,7 @@ import { Hands } from '../e2e/support/hands';
 import { colours } from '../src/constants/theme';
 import { TOY_IDS } from '../src/rules/catalogue';
 
-import { exportAndServe, launch, ROOT } from './bench/site';
+import { exportAndServe, launch, ROOT } from './bench/browser/site';
 
 const PHONE = { width: 390, height: 844 };
 const TABLET = { width: 1180, height: 820 };
