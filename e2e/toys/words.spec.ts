@@ -1,89 +1,68 @@
-import { spellings } from '../../src/i18n/spellings';
 import { expect, test } from '../support/test';
 
-/** The word on show, found by the name that a screen reader is given for its picture. */
-async function wordOn(page, language) {
-  const label = await page.getByTestId('piece-picture-0').getAttribute('aria-label');
-  return spellings[language].find(({ tiles }) => tiles.map(({ text }) => text).join('') === label);
-}
+const READING = { timeout: 20_000 };
+const spoken = async (ears) => (await ears.heard()).filter((clip) => clip?.startsWith('voices/')).map((clip) => clip.split('/').pop());
+const expectWord = (page, word) => expect(page.getByTestId('piece-picture-0')).toHaveAttribute('aria-label', word, READING);
 
-async function expectAt(hands, place, point) {
+async function expectAt(hands, place, target) {
+  const point = await hands.pointOf(target);
   const gap = async () => {
     const { x, y } = await hands.pointOf(place);
     return Math.hypot(x - point.x, y - point.y);
   };
-  await expect.poll(gap).toBeLessThan(2);
+  await expect.poll(gap, READING).toBeLessThan(2);
 }
 
-const WAYS = {
-  drag: async (hands, tile) => {
-    const { x, y } = await hands.pointOf(`spot-tile-${tile}`);
-    await hands.drag(`piece-tile-${tile}`, { x: x + 12, y: y + 50 });
-  },
-  tap: (hands, tile) => hands.tap(`piece-tile-${tile}`),
-};
-
-for (const language of ['fr', 'ko']) {
-  for (const [way, place] of Object.entries(WAYS)) {
-    test(`a word is built by ${way} in ${language}`, async ({ page, hands, ears, openToy }) => {
-      await openToy('words', { language, ageMonths: 30 });
-      const { word, tiles } = await wordOn(page, language);
-      expect(tiles.length).toBeLessThanOrEqual(3);
-
-      for (const tile of tiles.keys()) {
-        await place(hands, tile);
-        await expectAt(hands, `piece-tile-${tile}`, await hands.pointOf(`spot-tile-${tile}`));
-      }
-      await expect(page.getByTestId('piece-again')).toBeVisible({ timeout: 20_000 });
-
-      const reading = [...tiles.flatMap(({ sound }) => sound ?? []), word];
-      const spoken = (await ears.heard()).filter((clip) => clip?.startsWith('voices/'));
-      expect(spoken.slice(-reading.length)).toEqual(
-        reading.map((key) => `voices/${language}/${key}`),
-      );
-      const first = await hands.pointOf('piece-tile-0');
-      expect(first.x).toBeGreaterThan((await hands.pointOf('spot-tile-0')).x);
-    });
-  }
+async function pickAndPlace(hands, tile, slot) {
+  await hands.tap(`piece-tile-${tile}`);
+  await hands.tap(`spot-tile-${slot}`);
+  await expectAt(hands, `piece-tile-${tile}`, `spot-tile-${slot}`);
 }
 
-test('a stray tile drifts back, and the child chooses what comes next', async ({
-  page,
-  hands,
-  ears,
-  openToy,
-}) => {
-  await openToy('words', { language: 'zh' });
-  const { word, tiles } = await wordOn(page, 'zh');
-  const loose = await hands.pointOf('piece-tile-0');
-
-  await hands.down('piece-tile-0');
-  await expect.poll(ears.heard).toContain(`voices/zh/${tiles[0].sound}`);
-  await hands.move('spot-tile-1');
-  await hands.up();
-  await expectAt(hands, 'piece-tile-0', loose);
-
-  for (const tile of tiles.keys()) await WAYS.drag(hands, tile);
-  await expect(page.getByTestId('piece-again')).toBeVisible({ timeout: 20_000 });
-  await page.waitForTimeout(400);
-  await hands.tap('piece-again');
-  await expect
-    .poll(async () => (await hands.pointOf('piece-tile-0')).y)
-    .toBeGreaterThan(loose.y - 40);
-  expect((await wordOn(page, 'zh')).word).toBe(word);
-
+test('at two, a tile walks home, the word can be had back, and more taps do not cut the show', async ({ page, hands, ears, openToy }) => {
+  await openToy('words', { language: 'ko', ageMonths: 24 });
+  await expectWord(page, '나비');
+  await hands.tap('piece-tile-1');
   await hands.tap('piece-next');
-  await expect.poll(async () => (await wordOn(page, 'zh')).word).not.toBe(word);
+  await expectWord(page, '오리');
+  await hands.tap('piece-unfinished');
+  await expectWord(page, '나비');
+  await expectAt(hands, 'piece-tile-1', 'spot-tile-1');
+
+  const places = await Promise.all(['piece-tile-0', 'spot-tile-0', 'spot-tile-1'].map((id) => hands.pointOf(id)));
+  await hands.drag('piece-tile-0', 'spot-tile-0');
+  await expect(page.getByTestId('piece-again')).toBeVisible(READING);
+  expect((await spoken(ears)).slice(-3)).toEqual(['sound_na', 'sound_bi', 'butterfly']);
+  for (const place of places) await hands.tap(place);
+  await expectWord(page, '나비');
+
+  await hands.tap('piece-again');
+  await expect.poll(async () => (await hands.pointOf('piece-tile-0')).y).toBeGreaterThan(places[0].y - 40);
 });
 
-test('from four the outlines fade, and the picture brings them back', async ({
-  page,
-  hands,
-  openToy,
-}) => {
-  await openToy('words', { ageMonths: 50 });
-  const outline = page.getByTestId('outline-0').locator('> *');
-  await expect(outline).toHaveCSS('opacity', '0');
-  await hands.tap('piece-picture-0');
-  await expect(outline).toHaveCSS('opacity', '1');
+test('at four, the slots are read as they stand, and a spare turns the cat into a hat', async ({ page, hands, ears, openToy }) => {
+  await openToy('words', { language: 'en', ageMonths: 50 });
+  await expectWord(page, 'cat');
+  const onRug = await hands.pointOf('piece-tile-0');
+  for (const tile of [2, 1, 0]) await hands.tap(`piece-tile-${tile}`);
+  await expectAt(hands, 'piece-tile-0', onRug);
+
+  for (const tile of [0, 1, 2]) await pickAndPlace(hands, tile, 2 - tile);
+  await expectAt(hands, 'piece-tile-0', onRug);
+  expect((await spoken(ears)).slice(-4)).toEqual(['sound_t', 'sound_a', 'sound_k', 'cat']);
+  await expectAt(hands, 'piece-tile-1', 'spot-tile-1');
+  await hands.tap('spot-tile-0');
+  await expect.poll(async () => (await spoken(ears)).at(-1)).toBe('sound_k');
+
+  await pickAndPlace(hands, 3, 0);
+  await expect(page.getByTestId('pencilled')).toHaveCSS('opacity', '0');
+  await hands.drag('piece-tile-2', 'spot-tile-2');
+  await expectWord(page, 'hat');
+
+  await hands.tap('piece-word-basket');
+  await expect(page.getByTestId('piece-word-1')).toHaveText('hat');
+  await expect(page.getByTestId('piece-word-0')).toHaveText('');
+  await hands.tap('piece-word-2');
+  await expectWord(page, 'sun');
+  await expect(page.getByTestId('pencilled')).toHaveCSS('opacity', '1');
 });

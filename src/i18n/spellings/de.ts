@@ -11,16 +11,16 @@ export const words = bySounds([
     ice_cream: 'Ei s',
     tree: 'B au m',
     hat: 'H u:u_long t',
-    foot: 'F u:u_long ß:s',
-    bear: 'B ä:ae r',
-    door: 'T ü:ue r',
-  },
-  // Vowels of the other length, a lengthening h, and doubled consonants.
-  {
     bus: 'B u s',
     fish: 'F i sch',
     whale: 'W a:a_long l',
     sheep: 'Sch a:a_long f',
+    foot: 'F u:u_long ß:s',
+    bear: 'B ä:ae r',
+    door: 'T ü:ue r',
+  },
+  // A lengthening h, doubled consonants, and two syllables.
+  {
     car: 'Au t o:o_close',
     ufo: 'U:u_long f o:o_close',
     ball: 'B a ll:l',

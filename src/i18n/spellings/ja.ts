@@ -1,7 +1,7 @@
-import { bySyllables } from './notation';
+import { byBeats } from './notation';
 
 /** Japanese, in hiragana. No word has a small kana or a long vowel. */
-export const words = bySyllables([
+export const words = byBeats([
   // Two beats, each with a card.
   {
     cat: 'ね:ne こ:ko',

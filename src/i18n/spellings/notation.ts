@@ -1,6 +1,6 @@
 // The shorthand that the word lists are written in. docs/words.md explains it.
 import type { LetterKind } from '@/i18n/alphabets/alphabet';
-import { soundKey } from '@/i18n/alphabets/notation';
+import { kindOfKana, soundKey } from '@/i18n/alphabets/notation';
 
 import type { BuiltWord, Tile } from './spelling';
 
@@ -28,7 +28,12 @@ export function bySounds(grades: Grades): BuiltWord[] {
   return words(grades, (text) => (STARTS_WITH_VOWEL.test(text) ? 'vowel' : 'consonant'));
 }
 
-/** Words built from syllables, beats or characters. A tile is `text:sound:pinyin` at its longest. */
+/** Words built from kana, coloured as their cards are. */
+export function byBeats(grades: Grades): BuiltWord[] {
+  return words(grades, kindOfKana);
+}
+
+/** Words built from syllables or characters. A tile is `text:sound:pinyin` at its longest. */
 export function bySyllables(grades: Grades): BuiltWord[] {
   return words(grades, () => 'syllable');
 }

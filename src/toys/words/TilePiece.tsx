@@ -1,67 +1,73 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 
-import { wordsArt } from '@/assets/art/words';
 import type { Tile } from '@/i18n/spellings/spelling';
 import { Piece } from '@/toykit/pieces/Piece';
 import type { Voice } from '@/toykit/speech/voice';
 import { usePlay } from '@/toykit/stage/toy';
-import { centreOf, type Point } from '@/utils/geometry';
+import type { Point } from '@/utils/geometry';
+import { lightTick } from '@/utils/haptics';
 import { useTimers } from '@/utils/timers';
 
-import type { Seat } from './building';
+import { choosesPlaces } from './ages';
 import { TILE_TALLNESS, type Row } from './layout';
 import { SLIDE_MS, TileCreature } from './TileCreature';
 
-/** How long a tile takes to reach its slot. */
-export const ARRIVAL_MS = { walking: 900, carried: 220 } as const;
-
-const DRIFT_MS = 650;
+const WALK_MS = 800;
+const PLACE_MS = 240;
 const CHANTS = 3;
 const FIRST_CHANT_MS = 1000;
 const CHANT_PAUSE_MS = 450;
-const TILTS = [-7, 5, -3, 7, -5];
+const TILTS = [-6, 5, -3, 6, -5, 3];
+
+/** The longest that a tile takes to reach its slot. */
+export function arrivalMs(ageMonths: number): number {
+  return choosesPlaces(ageMonths) ? PLACE_MS : WALK_MS;
+}
 
 /** Returns how long it takes. A silent tile shows its caption and says nothing. */
 export function sayTile(voice: Voice, { sound, text }: Tile): number {
   return voice.say({ word: sound, caption: text, ms: sound ? undefined : 300 });
 }
 
-interface TilePieceProps {
+/** `x` and `y` are its centre. */
+interface TilePieceProps extends Point {
   index: number;
-  /** The tile of the slot it is bound for, since twins can differ in sound. */
   tile: Tile;
-  seat: Seat;
   row: Row;
-  joined: boolean;
+  /** -1 while it is loose. */
+  slot: number;
+  /** Its width in the word that it has closed up with. */
+  joinedWidth?: number;
+  movable: boolean;
   leaving: boolean;
-  /** It hops whenever this changes to something truthy. */
-  cue: unknown;
-  /** While the word is being read, a touch does not talk over it. */
+  /** It hops and smiles when this turns true. */
+  cue: boolean;
   hushed: boolean;
-  onTap: () => void;
-  onDrop: (centre: Point) => void;
+  onTap: (tile: number) => void;
+  onDrop: (tile: number, centre: Point) => void;
 }
 
-export function TilePiece(props: TilePieceProps): ReactElement {
-  const { index, tile, seat, row, joined, leaving, cue, hushed } = props;
-  const { came, slot, looseAt } = seat;
-  const { voice, sparks } = usePlay();
+export const TilePiece = memo(function TilePiece(props: TilePieceProps): ReactElement {
+  const { index, tile, row, x, y, slot, joinedWidth, movable, leaving, cue, hushed } = props;
+  const { voice, ageMonths } = usePlay();
   const timers = useTimers();
   const [held, setHeld] = useState(false);
-  const [settled, setSettled] = useState(false);
-  const box = joined ? row.joined(slot) : row.slot(slot);
-  const { x, y } = centreOf(row.slot(slot));
+  const [tapped, setTapped] = useState(false);
+  const loose = slot < 0;
+  const walks = !joinedWidth && (loose || tapped);
+  const travelMs = joinedWidth ? SLIDE_MS : walks ? WALK_MS : PLACE_MS;
+  const lastSlot = useRef(slot);
 
   useEffect(() => {
-    if (!came) return setSettled(false);
-    if (settled) return;
-    const timer = setTimeout(() => {
-      setSettled(true);
+    if (slot === lastSlot.current) return;
+    lastSlot.current = slot;
+    if (slot < 0) return timers.cancel('arrival');
+    const settle = (): void => {
       voice.sound('click');
-      sparks.burst({ x, y }, { art: wordsArt.spark, size: 16, count: 4, spread: 70 });
-    }, ARRIVAL_MS[came]);
-    return () => clearTimeout(timer);
-  }, [came, settled, voice, sparks, x, y]);
+      lightTick();
+    };
+    timers.after(travelMs, settle, 'arrival');
+  }, [slot, travelMs, timers, voice]);
 
   // A carried tile keeps saying its sound, though not for ever: it may be under a resting palm.
   const chant = (times: number): void => {
@@ -76,39 +82,44 @@ export function TilePiece(props: TilePieceProps): ReactElement {
 
   const hold = (holding: boolean): void => {
     setHeld(holding);
-    if (holding) timers.after(FIRST_CHANT_MS, () => chant(CHANTS), 'chant');
+    if (holding && !hushed) timers.after(FIRST_CHANT_MS, () => chant(CHANTS), 'chant');
     else timers.cancel('chant');
   };
 
-  const walking = came === 'walking' && !settled;
-  const arrival = came && (settled ? SLIDE_MS : ARRIVAL_MS[came]);
+  const tap = (): void => {
+    setTapped(true);
+    props.onTap(index);
+  };
+
+  const drop = (centre: Point): void => {
+    setTapped(false);
+    props.onDrop(index, centre);
+  };
+
   return (
     <Piece
       name={`tile-${index}`}
       label={tile.text}
-      at={came ? centreOf(box) : row.loose(looseAt)}
+      at={{ x, y }}
       size={row.tileWidth}
       height={row.tileWidth * TILE_TALLNESS}
-      layer={settled ? 1 : 2}
-      gait={walking ? 'walk' : came ? 'glide' : 'drift'}
-      travelMs={arrival ?? DRIFT_MS}
-      turn={came || held ? 0 : (TILTS[looseAt] ?? 0)}
+      layer={loose ? 'front' : 'ground'}
+      gait={walks ? 'walk' : 'glide'}
+      travelMs={travelMs}
+      turn={loose ? (TILTS[index] ?? 0) : 0}
       scale={leaving ? 0 : 1}
-      idle="breathe"
-      reaction={came ? 'hop' : 'wiggle'}
-      cue={cue || (!came && 'appear')}
+      reaction={loose ? 'wiggle' : 'hop'}
+      cue={cue}
       onTouch={touch}
       onHeld={hold}
-      onTap={came ? undefined : props.onTap}
-      onDrop={came ? undefined : props.onDrop}
+      {...(movable && { picks: true, onTap: tap, onDrop: drop })}
     >
       <TileCreature
         tile={tile}
         row={row}
-        width={box.width}
-        stepping={held || walking}
-        happy={held || !!cue}
+        width={joinedWidth ?? row.tileWidth}
+        happy={held || cue}
       />
     </Piece>
   );
-}
+});

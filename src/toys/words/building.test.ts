@@ -1,66 +1,96 @@
 import * as fc from 'fast-check';
 
-import { carryTo, isWhole, openSlots, scatter, walkHome } from './building';
+import { spellings } from '@/i18n/spellings';
 
-const tilesOf = (texts) => [...texts].map((text) => ({ text, kind: 'syllable' }));
+import { homesOf, layOut, put, takeOut, textsIn, voiced, walkHome, withoutStrays, wordSpelt } from './building';
+import { sparesFor } from './spares';
+
+const SEEDED = { seed: 14, numRuns: 150 };
 const chance = fc.double({ min: 0, max: 1, maxExcluded: true, noNaN: true });
-// Three letters make twins common.
-const anyTiles = fc.array(fc.constantFrom(...'abc'), { minLength: 2, maxLength: 5 }).map(tilesOf);
-const moves = fc.array(fc.record({ tile: fc.nat(4), slot: fc.option(fc.nat(4)) }));
-const play = (tiles, start, script) =>
-  script.reduce(
-    (seats, { tile, slot }) =>
-      slot === null ? walkHome(seats, tile) : carryTo(tiles, seats, tile, slot),
-    start,
-  );
-const readBy = (order, tiles, seats) =>
-  tiles.map((_, place) => tiles[seats.findIndex((seat) => seat[order] === place)].text).join('');
-const spelling = (tiles) => tiles.map(({ text }) => text).join('');
+const anyTable = fc.tuple(fc.constantFrom(...Object.values(spellings)), fc.nat(), fc.boolean(), chance).map(([words, index, spares, roll]) => {
+  const word = words[index % words.length];
+  return { words, table: layOut(word, spares ? sparesFor(word, words) : [], roll) };
+});
+const moves = fc.array(fc.tuple(fc.nat(), fc.option(fc.nat(4))), { maxLength: 30, size: 'max' });
+const play = (start, script) =>
+  script.reduce((table, [any, slot]) => {
+    const tile = any % table.tiles.length;
+    return slot === null ? takeOut(table, tile) : put(table, tile, slot);
+  }, start);
+const textsOf = ({ tiles }) => tiles.map(({ text }) => text);
+const named = (key, language = 'en') => spellings[language].find(({ word }) => word === key);
+const english = (key, standing) => layOut(named(key), sparesFor(named(key), spellings.en), 0, standing);
 
-it('lays every tile loose, never already spelling the word', () => {
+it('lays every tile loose in a place of its own, never already spelling the word', () => {
   fc.assert(
-    fc.property(anyTiles, chance, (tiles, roll) => {
-      const seats = scatter(tiles, roll);
-      const allAlike = new Set(spelling(tiles)).size === 1;
-      expect(seats.some(({ came }) => came)).toBe(false);
-      expect(readBy('looseAt', tiles, seats) === spelling(tiles)).toBe(allAlike);
+    fc.property(anyTable, ({ table: { word, tiles, looseAt, slots } }) => {
+      const onRug = tiles.map((_, place) => tiles[looseAt.indexOf(place)].text).join('');
+      const allAlike = new Set(textsOf({ tiles })).size === 1;
+      expect(slots.every((tile) => tile === null)).toBe(true);
+      expect(onRug.includes(textsOf(word).join(''))).toBe(allAlike);
     }),
+    SEEDED,
   );
 });
 
-it('can be finished by taps after any play, and then spells the word', () => {
+it('never has a tile in two slots, and calls a word only what the slots read', () => {
   fc.assert(
-    fc.property(anyTiles, chance, moves, (tiles, roll, script) => {
-      const taps = tiles.map((_, tile) => ({ tile, slot: null }));
-      const seats = play(tiles, scatter(tiles, roll), [...script, ...taps]);
-      expect(isWhole(seats)).toBe(true);
-      expect(readBy('slot', tiles, seats)).toBe(spelling(tiles));
+    fc.property(anyTable, moves, ({ table, words }, script) => {
+      const after = play(table, script);
+      const standing = after.slots.filter((tile) => tile !== null);
+      const read = words.find((word) => textsOf(word).join() === textsIn(after).join());
+      expect(new Set(standing).size).toBe(standing.length);
+      expect(wordSpelt(after, words)).toBe(read);
     }),
+    SEEDED,
   );
 });
 
-it('never moves a tile that is home', () => {
+it('comes back as it was left', () => {
   fc.assert(
-    fc.property(anyTiles, moves, moves, (tiles, first, second) => {
-      const before = play(tiles, scatter(tiles, 0), first);
-      const after = play(tiles, before, second);
-      const wasHome = (_, tile) => before[tile].came;
-      expect(after.filter(wasHome)).toEqual(before.filter(wasHome));
+    fc.property(anyTable, moves, chance, ({ table }, script, roll) => {
+      const left = textsIn(play(table, script));
+      const spares = table.tiles.slice(table.slots.length);
+      expect(textsIn(layOut(table.word, spares, roll, left))).toEqual(left);
     }),
+    SEEDED,
   );
 });
 
-it('lets identical tiles stand in for each other', () => {
-  const tiles = tilesOf('papa');
-  const seats = carryTo(tiles, scatter(tiles, 0), 0, 2);
-  expect(seats[0]).toMatchObject({ slot: 2, came: 'carried' });
-  expect(openSlots(tiles, seats, 2)).toEqual([0]);
-  expect(walkHome(seats, 2)[2]).toMatchObject({ slot: 0, came: 'walking' });
+it('lets the youngest finish by taps in any order, and never moves a tile that is home', () => {
+  fc.assert(
+    fc.property(anyTable, fc.array(fc.nat(5)), ({ table, words }, taps) => {
+      const begun = taps.reduce(walkHome, table);
+      const done = [...table.tiles.keys()].reduce(walkHome, begun);
+      expect(wordSpelt(done, words)).toBe(table.word);
+      expect(begun.slots.filter((tile, slot) => tile !== null && tile !== done.slots[slot])).toEqual([]);
+    }),
+    SEEDED,
+  );
 });
 
-it("leaves a tile loose when it is carried to another's slot", () => {
-  const tiles = tilesOf('sun');
-  const seats = scatter(tiles, 0);
-  expect(carryTo(tiles, seats, 0, 1)).toEqual(seats);
-  expect(isWhole(seats)).toBe(false);
+it('does not take d, e, b for bed, and sends back only the d and the b', () => {
+  const table = english('bed', ['d', 'e', 'b']);
+  expect(textsIn(table)).toEqual(['d', 'e', 'b']);
+  expect(wordSpelt(table, spellings.en)).toBeUndefined();
+  expect(textsIn(withoutStrays(table, spellings.en))).toEqual([null, 'e', null]);
+});
+
+it('swaps two placed tiles, and a loose one turns a placed one out', () => {
+  const table = english('cat', ['a', 'c', 't']);
+  expect(textsIn(put(table, 0, 0))).toEqual(['c', 'a', 't']);
+  expect(textsIn(put(table, 3, 0))).toEqual(['h', 'c', 't']);
+});
+
+it('knows hat when it is spelt under the cat, and keeps an h that is on its way there', () => {
+  expect(wordSpelt(english('cat', ['h', 'a', 't']), spellings.en)).toBe(named('hat'));
+  expect(textsIn(withoutStrays(english('cat', ['h', 'a', 'c']), spellings.en))).toEqual(['h', 'a', null]);
+});
+
+it('lets twins stand in for each other, with the sound of the place', () => {
+  const robot = named('robot');
+  const table = put(layOut(robot, [], 0), 1, 3);
+  expect(homesOf(table, 3)).toEqual([1]);
+  expect(voiced(table, robot)[1].sound).toBe('sound_o');
+  expect(voiced(walkHome(table, 3), robot)[3].sound).toBe('sound_oa');
 });

@@ -1,16 +1,18 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
+
+import { useTimers } from '@/utils/timers';
 
 const PEEK_MS = 3000;
 
-/** True for a moment at first, and again after each call of the function returned. */
-export function usePeek(): [peeking: boolean, peek: () => void] {
-  const [asked, setAsked] = useState(1);
-  const [ended, setEnded] = useState(0);
+/** True for a moment at first, when `subject` changes, and after each call of the function returned. */
+export function usePeek(subject: unknown): [peeking: boolean, peek: () => void] {
+  const timers = useTimers();
+  const [peeking, setPeeking] = useState(true);
+  const peek = useCallback(() => {
+    setPeeking(true);
+    timers.after(PEEK_MS, () => setPeeking(false), 'peek');
+  }, [timers]);
 
-  useEffect(() => {
-    const timer = setTimeout(() => setEnded(asked), PEEK_MS);
-    return () => clearTimeout(timer);
-  }, [asked]);
-
-  return [asked > ended, () => setAsked((count) => count + 1)];
+  useEffect(peek, [peek, subject]);
+  return [peeking, peek];
 }

@@ -1,41 +1,80 @@
 import { useEffect, useState } from 'react';
 
-import type { BuiltWord } from '@/i18n/spellings/spelling';
 import { usePlay } from '@/toykit/stage/toy';
 import { Timers } from '@/utils/timers';
+import { useLatest } from '@/utils/useLatest';
 
+import { ACT_MS } from './acts';
+import { voiced, withoutStrays, type Table } from './building';
+import type { Session } from './session';
 import { SLIDE_MS } from './TileCreature';
-import { ARRIVAL_MS, sayTile } from './TilePiece';
+import { arrivalMs, sayTile } from './TilePiece';
+import type { Moves } from './useSession';
+
+const BREATH_MS = 350;
 
 /** A number is the slot whose tile is sounding. */
-export type Reading = 'building' | 'gathering' | number | 'joined' | 'alive';
+export type Reading = 'building' | 'listening' | number | 'joined' | 'performing' | 'alive';
 
-/** Once the word is whole: its tiles sound in turn, slide together, and the word is spoken. */
-export function useReading({ word, tiles }: BuiltWord, whole: boolean): Reading {
-  const { voice } = usePlay();
-  const [reading, setReading] = useState<Reading>('gathering');
+/**
+ * Full slots are sounded out in reading order, whatever stands in them. A word then slides together
+ * and its picture performs. Anything else is answered by the picture's word, and the strays go back.
+ */
+export function useReading(session: Session, { arrange }: Moves, onStrays: () => void): Reading {
+  const { voice, ageMonths } = usePlay();
+  const latest = useLatest({ ...session, onStrays });
+  const { slots } = session.table;
+  const [step, setStep] = useState<{ of: Table['slots']; reading: Reading }>();
 
   useEffect(() => {
-    if (!whole) return;
+    if (slots.includes(null)) return;
+    const { table, spelt, words } = latest.current;
+    const tiles = voiced(table, spelt ?? table.word);
     // Its own timers, because a touch elsewhere would cut a spoken script short.
     const timers = new Timers();
-    const join = (): void => {
-      setReading('joined');
+    const show = (reading: Reading): void => setStep({ of: slots, reading });
+    const unlessMoved = (change: (now: Table) => Table): void =>
+      arrange((now) => (now.slots === slots ? change(now) : now));
+
+    const perform = (): void => {
+      show('performing');
+      timers.after(ACT_MS, () => show('alive'));
+    };
+    const sendStraysBack = (): void => {
       voice.sound('swish');
-      timers.after(SLIDE_MS, () => timers.after(voice.say(word), () => setReading('alive')));
+      unlessMoved((now) => withoutStrays(now, words));
+      latest.current.onStrays();
+    };
+    const finish = (): void => {
+      if (!spelt) {
+        show('listening');
+        timers.after(voice.say({ ms: 2 * BREATH_MS }, table.word.word), sendStraysBack);
+        return;
+      }
+      show('joined');
+      voice.sound('swish');
+      if (spelt !== table.word) unlessMoved((now) => ({ ...now, word: spelt }));
+      timers.after(SLIDE_MS, () => timers.after(voice.say(spelt.word), perform));
     };
     const sound = (slot: number): void => {
-      const tile = tiles[slot];
-      if (!tile) return join();
-      setReading(slot);
+      const tile = tiles[slots[slot] ?? -1];
+      if (!tile) return finish();
+      show(slot);
       timers.after(sayTile(voice, tile), () => sound(slot + 1));
     };
-    timers.after(ARRIVAL_MS.walking + 200, () => sound(0));
-    return () => {
-      timers.clear();
-      setReading('gathering');
-    };
-  }, [whole, word, tiles, voice]);
+    timers.after(arrivalMs(ageMonths) + BREATH_MS, () => sound(0));
+    return () => timers.clear();
+  }, [slots, latest, arrange, voice, ageMonths]);
 
-  return whole ? reading : 'building';
+  if (slots.includes(null)) return 'building';
+  return step?.of === slots ? step.reading : 'listening';
+}
+
+export function isAlive(reading: Reading): boolean {
+  return reading === 'performing' || reading === 'alive';
+}
+
+/** While the slots are being read, a touch does not talk over them. */
+export function isHushed(reading: Reading): boolean {
+  return reading !== 'building' && !isAlive(reading);
 }
