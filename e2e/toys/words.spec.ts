@@ -1,8 +1,12 @@
 import { expect, test } from '../support/test';
 
 const READING = { timeout: 20_000 };
-const spoken = async (ears) => (await ears.heard()).filter((clip) => clip?.startsWith('voices/')).map((clip) => clip.split('/').pop());
-const expectWord = (page, word) => expect(page.getByTestId('piece-picture-0')).toHaveAttribute('aria-label', word, READING);
+const spoken = async (ears) =>
+  (await ears.heard())
+    .filter((clip) => clip?.startsWith('voices/'))
+    .map((clip) => clip.split('/').pop());
+const expectWord = (page, word) =>
+  expect(page.getByTestId('piece-picture-0')).toHaveAttribute('aria-label', word, READING);
 
 async function expectAt(hands, place, target) {
   const point = await hands.pointOf(target);
@@ -19,7 +23,12 @@ async function pickAndPlace(hands, tile, slot) {
   await expectAt(hands, `piece-tile-${tile}`, `spot-tile-${slot}`);
 }
 
-test('at two, a tile walks home, the word can be had back, and more taps do not cut the show', async ({ page, hands, ears, openToy }) => {
+test('at two, a tile walks home, the word can be had back, and more taps do not cut the show', async ({
+  page,
+  hands,
+  ears,
+  openToy,
+}) => {
   await openToy('words', { language: 'ko', ageMonths: 24 });
   await expectWord(page, '나비');
   await hands.tap('piece-tile-1');
@@ -29,7 +38,9 @@ test('at two, a tile walks home, the word can be had back, and more taps do not 
   await expectWord(page, '나비');
   await expectAt(hands, 'piece-tile-1', 'spot-tile-1');
 
-  const places = await Promise.all(['piece-tile-0', 'spot-tile-0', 'spot-tile-1'].map((id) => hands.pointOf(id)));
+  const places = await Promise.all(
+    ['piece-tile-0', 'spot-tile-0', 'spot-tile-1'].map((id) => hands.pointOf(id)),
+  );
   await hands.drag('piece-tile-0', 'spot-tile-0');
   await expect(page.getByTestId('piece-again')).toBeVisible(READING);
   expect((await spoken(ears)).slice(-3)).toEqual(['sound_na', 'sound_bi', 'butterfly']);
@@ -37,10 +48,17 @@ test('at two, a tile walks home, the word can be had back, and more taps do not 
   await expectWord(page, '나비');
 
   await hands.tap('piece-again');
-  await expect.poll(async () => (await hands.pointOf('piece-tile-0')).y).toBeGreaterThan(places[0].y - 40);
+  await expect
+    .poll(async () => (await hands.pointOf('piece-tile-0')).y)
+    .toBeGreaterThan(places[0].y - 40);
 });
 
-test('at four, the slots are read as they stand, and a spare turns the cat into a hat', async ({ page, hands, ears, openToy }) => {
+test('at four, the slots are read as they stand, and a spare turns the cat into a hat', async ({
+  page,
+  hands,
+  ears,
+  openToy,
+}) => {
   await openToy('words', { language: 'en', ageMonths: 50 });
   await expectWord(page, 'cat');
   const onRug = await hands.pointOf('piece-tile-0');

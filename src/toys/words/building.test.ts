@@ -2,15 +2,27 @@ import * as fc from 'fast-check';
 
 import { spellings } from '@/i18n/spellings';
 
-import { homesOf, layOut, put, takeOut, textsIn, voiced, walkHome, withoutStrays, wordSpelt } from './building';
+import {
+  homesOf,
+  layOut,
+  put,
+  takeOut,
+  textsIn,
+  voiced,
+  walkHome,
+  withoutStrays,
+  wordSpelt,
+} from './building';
 import { sparesFor } from './spares';
 
 const SEEDED = { seed: 14, numRuns: 150 };
 const chance = fc.double({ min: 0, max: 1, maxExcluded: true, noNaN: true });
-const anyTable = fc.tuple(fc.constantFrom(...Object.values(spellings)), fc.nat(), fc.boolean(), chance).map(([words, index, spares, roll]) => {
-  const word = words[index % words.length];
-  return { words, table: layOut(word, spares ? sparesFor(word, words) : [], roll) };
-});
+const anyTable = fc
+  .tuple(fc.constantFrom(...Object.values(spellings)), fc.nat(), fc.boolean(), chance)
+  .map(([words, index, spares, roll]) => {
+    const word = words[index % words.length];
+    return { words, table: layOut(word, spares ? sparesFor(word, words) : [], roll) };
+  });
 const moves = fc.array(fc.tuple(fc.nat(), fc.option(fc.nat(4))), { maxLength: 30, size: 'max' });
 const play = (start, script) =>
   script.reduce((table, [any, slot]) => {
@@ -19,7 +31,8 @@ const play = (start, script) =>
   }, start);
 const textsOf = ({ tiles }) => tiles.map(({ text }) => text);
 const named = (key, language = 'en') => spellings[language].find(({ word }) => word === key);
-const english = (key, standing) => layOut(named(key), sparesFor(named(key), spellings.en), 0, standing);
+const english = (key, standing) =>
+  layOut(named(key), sparesFor(named(key), spellings.en), 0, standing);
 
 it('lays every tile loose in a place of its own, never already spelling the word', () => {
   fc.assert(
@@ -63,7 +76,9 @@ it('lets the youngest finish by taps in any order, and never moves a tile that i
       const begun = taps.reduce(walkHome, table);
       const done = [...table.tiles.keys()].reduce(walkHome, begun);
       expect(wordSpelt(done, words)).toBe(table.word);
-      expect(begun.slots.filter((tile, slot) => tile !== null && tile !== done.slots[slot])).toEqual([]);
+      expect(
+        begun.slots.filter((tile, slot) => tile !== null && tile !== done.slots[slot]),
+      ).toEqual([]);
     }),
     SEEDED,
   );
@@ -84,7 +99,11 @@ it('swaps two placed tiles, and a loose one turns a placed one out', () => {
 
 it('knows hat when it is spelt under the cat, and keeps an h that is on its way there', () => {
   expect(wordSpelt(english('cat', ['h', 'a', 't']), spellings.en)).toBe(named('hat'));
-  expect(textsIn(withoutStrays(english('cat', ['h', 'a', 'c']), spellings.en))).toEqual(['h', 'a', null]);
+  expect(textsIn(withoutStrays(english('cat', ['h', 'a', 'c']), spellings.en))).toEqual([
+    'h',
+    'a',
+    null,
+  ]);
 });
 
 it('lets twins stand in for each other, with the sound of the place', () => {

@@ -80,7 +80,7 @@ const TROUPES: readonly Troupe[] = [
     'room',
     'dance',
     'giggle',
-    'mum dad baby grandma grandpa doll mouth nose hand eye queen heart',
+    'mum dad baby grandma grandpa doll mouth nose hand finger eye queen heart',
     'heart',
   ],
   ['room', 'dance', 'boing', 'bag hat glove sofa rocking_horse window chair skirt box fridge'],

@@ -17,7 +17,12 @@ const anyStage = fc.oneof(
 );
 const anyWord = fc.constantFrom(
   ...Object.values(spellings).flatMap((words) =>
-    words.flatMap((word) => [[], sparesFor(word, words)].map((spares) => ({ own: word.tiles, tiles: [...word.tiles, ...spares] }))),
+    words.flatMap((word) =>
+      [[], sparesFor(word, words)].map((spares) => ({
+        own: word.tiles,
+        tiles: [...word.tiles, ...spares],
+      })),
+    ),
   ),
 );
 const SEEDED = { seed: 14, numRuns: 300 };
@@ -26,9 +31,12 @@ const overlap = (a, b) =>
   Math.min(a.y + a.height, b.y + b.height) - Math.max(a.y, b.y) > 0.01;
 
 function expectApartAndInView(boxes, stage) {
-  const outside = ({ x, y, width, height }) => x < 0 || x + width > stage.width || y < 84 || y + height > stage.height - 14;
+  const outside = ({ x, y, width, height }) =>
+    x < 0 || x + width > stage.width || y < 84 || y + height > stage.height - 14;
   expect(boxes.filter(outside)).toEqual([]);
-  expect(boxes.filter((box, index) => boxes.slice(index + 1).some((other) => overlap(box, other)))).toEqual([]);
+  expect(
+    boxes.filter((box, index) => boxes.slice(index + 1).some((other) => overlap(box, other))),
+  ).toEqual([]);
 }
 
 it('keeps everything big and apart on any stage, with no button near a tile', () => {
@@ -55,8 +63,13 @@ it('fits a page of the basket and its arrows on any stage', () => {
   fc.assert(
     fc.property(anyStage, (stage) => {
       const { card, earlier, more } = hamperFor(stage);
-      const cards = Array.from({ length: CARDS_IN_VIEW }, (_, index) => rectAround(card(index), CARD));
-      expectApartAndInView([...cards, rectAround(earlier, BUTTON), rectAround(more, BUTTON)], stage);
+      const cards = Array.from({ length: CARDS_IN_VIEW }, (_, index) =>
+        rectAround(card(index), CARD),
+      );
+      expectApartAndInView(
+        [...cards, rectAround(earlier, BUTTON), rectAround(more, BUTTON)],
+        stage,
+      );
     }),
     SEEDED,
   );
@@ -68,7 +81,9 @@ it('slides the tiles together until they touch', () => {
       const { slot, joined } = rowFor(roomFor(stage), tiles, own.length);
       const boxes = joined(own);
       expect(boxes[0].x).toBeGreaterThan(slot(0).x);
-      boxes.slice(1).forEach(({ x }, index) => expect(x).toBeCloseTo(boxes[index].x + boxes[index].width));
+      boxes
+        .slice(1)
+        .forEach(({ x }, index) => expect(x).toBeCloseTo(boxes[index].x + boxes[index].width));
     }),
     SEEDED,
   );

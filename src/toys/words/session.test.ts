@@ -6,10 +6,12 @@ import { put, textsIn } from './building';
 import { PROGRESS } from './progress';
 import { resume, withTable, withWord, wordAfter, wordPutAway } from './session';
 
-const open = (ageMonths, stored, words = spellings.en) => resume(words, ageMonths, PROGRESS.read(stored, 1), 0.3);
+const open = (ageMonths, stored, words = spellings.en) =>
+  resume(words, ageMonths, PROGRESS.read(stored, 1), 0.3);
 const reopen = ({ ageMonths, progress }) => open(ageMonths, JSON.parse(JSON.stringify(progress)));
 const place = (session, tile, slot = tile) => withTable(session, put(session.table, tile, slot));
-const build = (session) => session.table.word.tiles.reduce((now, _, tile) => place(now, tile), session);
+const build = (session) =>
+  session.table.word.tiles.reduce((now, _, tile) => place(now, tile), session);
 const next = (session) => withWord(session, wordAfter(session, session.table.word), 0.3);
 const shown = ({ table }) => table.word;
 
@@ -33,7 +35,12 @@ describe.each(Object.entries(spellings))('%s', (_, words) => {
     [48, '000111222222'],
   ])('at %i months leads on as words are built, and reaches every word once', (age, grades) => {
     const met = buildInTurn(open(age, undefined, words), words.length);
-    expect(met.slice(0, 12).map(({ grade }) => grade).join('')).toBe(grades);
+    expect(
+      met
+        .slice(0, 12)
+        .map(({ grade }) => grade)
+        .join(''),
+    ).toBe(grades);
     expect(new Set(met).size).toBe(words.length);
   });
 });
@@ -54,7 +61,10 @@ it('has spare tiles from 48 months', () => {
 
 it('gives back a word that was put away with four of its five tiles placed', () => {
   const robot = spellings.en.find(({ word }) => word === 'robot');
-  const left = [0, 1, 2, 3].reduce((session, tile) => place(session, tile), withWord(open(40), robot, 0));
+  const left = [0, 1, 2, 3].reduce(
+    (session, tile) => place(session, tile),
+    withWord(open(40), robot, 0),
+  );
   const later = reopen(next(next(left)));
   expect(wordPutAway(later)).toBe(robot);
   const back = withWord(later, robot, 0.9);
@@ -76,13 +86,20 @@ it('remembers the word that was spelt, and not the one that was asked for', () =
 });
 
 it('opens whatever was stored, keeping the parts that it knows', () => {
-  const odd = { current: 'gone', built: ['cat', 7, 'gone'], begun: [3, { word: 'hat', standing: ['z', 'a'] }] };
+  const odd = {
+    current: 'gone',
+    built: ['cat', 7, 'gone'],
+    begun: [3, { word: 'hat', standing: ['z', 'a'] }],
+  };
   expect(textsIn(open(40, odd).table)).toEqual([null, 'a', null]);
   const anything = fc.jsonValue({ maxDepth: 2 });
   fc.assert(
-    fc.property(fc.oneof(anything, fc.record({ current: anything, built: anything, begun: anything })), (stored) => {
-      expect(spellings.en).toContain(shown(open(40, stored)));
-    }),
+    fc.property(
+      fc.oneof(anything, fc.record({ current: anything, built: anything, begun: anything })),
+      (stored) => {
+        expect(spellings.en).toContain(shown(open(40, stored)));
+      },
+    ),
     { seed: 14 },
   );
 });

@@ -8,8 +8,13 @@ describe.each(Object.entries(spellings))('%s', (_, words) => {
   it('adds one or two tiles, which neither look nor sound like another', () => {
     const unfit = tables.filter(({ word, spares }) => {
       const all = [...word.tiles, ...spares];
-      const alike = (spare) => all.filter(({ text, sound }) => text === spare.text || sound === spare.sound);
-      return ![1, 2].includes(spares.length) || all.length > MOST_TILES || spares.some((spare) => alike(spare).length > 1);
+      const alike = (spare) =>
+        all.filter(({ text, sound }) => text === spare.text || sound === spare.sound);
+      return (
+        ![1, 2].includes(spares.length) ||
+        all.length > MOST_TILES ||
+        spares.some((spare) => alike(spare).length > 1)
+      );
     });
     expect(unfit).toEqual([]);
   });
@@ -17,7 +22,10 @@ describe.each(Object.entries(spellings))('%s', (_, words) => {
   it('lets a quarter of the words or more turn into another', () => {
     const turning = tables.filter(({ word, spares }) =>
       words.some(
-        (other) => other !== word && other.tiles.length === word.tiles.length && lacking(other.tiles, [...word.tiles, ...spares]).length === 0,
+        (other) =>
+          other !== word &&
+          other.tiles.length === word.tiles.length &&
+          lacking(other.tiles, [...word.tiles, ...spares]).length === 0,
       ),
     );
     expect(turning.length / words.length).toBeGreaterThanOrEqual(0.25);
