@@ -57,3 +57,10 @@ export function least<Item>(
     undefined,
   );
 }
+
+/** The area that two rectangles share. */
+export function overlapOf(one: Rect, other: Rect): number {
+  const width = Math.min(one.x + one.width, other.x + other.width) - Math.max(one.x, other.x);
+  const height = Math.min(one.y + one.height, other.y + other.height) - Math.max(one.y, other.y);
+  return width > 0 && height > 0 ? width * height : 0;
+}

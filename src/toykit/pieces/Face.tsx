@@ -10,7 +10,9 @@ const ZOOM = 1.8;
 interface FaceProps {
   art: Art;
   /** The window's centre, from the top left of the sprite that holds it. */
-  at: Point;
+  at?: Point;
+  /** For an animal, whose head is not at the top. */
+  whole?: boolean;
   size: number;
   /** Defaults to a porthole's. */
   radius?: number;
@@ -18,7 +20,14 @@ interface FaceProps {
 }
 
 /** The head of a standing figure, seen through a window of the sprite it is a child of. */
-export function Face({ art, at, size, radius = size / 2, testID }: FaceProps): ReactElement {
+export function Face({
+  art,
+  size,
+  at = { x: size / 2, y: size / 2 },
+  whole,
+  radius = size / 2,
+  testID,
+}: FaceProps): ReactElement {
   const { unit } = useStage();
   const { x, y } = rectAround(at, size);
   const side = size * unit;
@@ -36,7 +45,7 @@ export function Face({ art, at, size, radius = size / 2, testID }: FaceProps): R
         alignItems: 'center',
       }}
     >
-      <Picture art={art} width={side * ZOOM} />
+      <Picture art={art} width={whole ? side : side * ZOOM} />
     </View>
   );
 }

@@ -32,9 +32,9 @@ export function heightOf({ art, size, height }: Look): number {
 /** Whether a figure at `centre` shows at `point`. One that is more than its art fills its box. */
 export function isDrawnAt(look: Look, centre: Point, point: Point): boolean {
   const { art, children, size, flipped, turn } = look;
-  if (!art || children || turn) return true;
   const across = (point.x - centre.x) / size;
   const down = (point.y - centre.y) / heightOf(look);
+  if (!art || children || turn) return Math.abs(across) <= 0.5 && Math.abs(down) <= 0.5;
   return hasPaperAt(art.silhouette, 0.5 + (flipped ? -across : across), 0.5 + down);
 }
 

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { assistiveButton } from '@/touch/assistive';
@@ -70,28 +70,14 @@ export const Moving = memo(function Moving(props: MovingProps): ReactElement {
   });
 
   const box = rectAround({ x: 0, y: 0 }, Math.max(look.size, smallest), Math.max(height, smallest));
-  const figure = <Figure {...look} />;
-  // The button lies inside, because a browser takes twice as long to move one as a plain view.
   return (
     <Animated.View
-      testID={smallest ? undefined : testID}
+      testID={testID}
       style={[placedAt(stage.toWindow(box)), { zIndex }, OWN_LAYER, moved]}
+      {...(onActivate && assistiveButton(label, onActivate))}
     >
-      {smallest ? (
-        <View
-          testID={testID}
-          style={styles.target}
-          {...(onActivate && assistiveButton(label, onActivate))}
-        >
-          {figure}
-        </View>
-      ) : (
-        figure
-      )}
+      <Figure {...look} />
+      {lifted && <View testID="in-hand" />}
     </Animated.View>
   );
-});
-
-const styles = StyleSheet.create({
-  target: { ...StyleSheet.absoluteFillObject, alignItems: 'center', justifyContent: 'center' },
 });

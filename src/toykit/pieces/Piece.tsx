@@ -1,9 +1,9 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useImperativeHandle, useState, type ReactElement, type Ref } from 'react';
 
 import type { SoundName } from '@/assets/sounds';
 import type { ToyWord } from '@/i18n/playWords';
 import { REACH, type Grip } from '@/touch/fingers';
-import { useMotion, type Hand } from '@/toykit/motion/useMotion';
+import { useMotion, type Hand, type SpriteMotion } from '@/toykit/motion/useMotion';
 import { CHOOSES_FROM_MONTHS } from '@/toykit/stage/choosing';
 import { orderOf } from '@/toykit/stage/layers';
 import { useStage } from '@/toykit/stage/stage';
@@ -23,6 +23,7 @@ import { usePicking } from './usePicking';
 export const SMALLEST_TARGET = 64;
 /** Above every spot, so that a picked piece can always be touched again. */
 const IN_HAND = orderOf('hand', 1);
+const CARRIED: Hand = { held: true };
 
 interface Handling {
   /** Its test id is `piece-<name>`. */
@@ -43,6 +44,9 @@ interface Handling {
   /** It was picked up, or let go for any reason, a cancelled touch included. */
   onHeld?: (held: boolean) => void;
   disabled?: boolean;
+  /** Something else moves it for now, through `motionRef`. Afterwards it goes back to `at`. */
+  carried?: boolean;
+  motionRef?: Ref<SpriteMotion>;
 }
 
 /** The word is spoken on touch-down, and names it for a screen reader unless a label does. */
@@ -58,7 +62,8 @@ export function Piece(props: PieceProps): ReactElement {
   const latest = useLatest(props);
   const [hand, setHand] = useState<Hand>({ held: false });
   const { held } = hand;
-  const motion = useMotion(props, hand);
+  const motion = useMotion(props, props.carried ? CARRIED : hand);
+  useImperativeHandle(props.motionRef, () => motion, [motion]);
   const { picked, pick, putDown } = usePicking((point) =>
     afterFrame(() => latest.current.onDrop?.(point)),
   );
@@ -79,6 +84,14 @@ export function Piece(props: PieceProps): ReactElement {
       else if (word) voice.say(word);
       motion.react(reaction);
       props.onTouch?.(finger);
+    });
+
+  // A word is said only for what the finger hit, or a slap on the sky would teach "horse".
+  const stir = (finger: Point): void =>
+    afterFrame(() => {
+      voice.sound(sound ?? 'tap');
+      motion.react(reaction);
+      sparks.ripple(finger);
     });
 
   const hold = (holding: boolean, then?: () => void): void =>
@@ -114,8 +127,7 @@ export function Piece(props: PieceProps): ReactElement {
     reach: toy.answersSlaps ? Infinity : undefined,
     press: (finger) => {
       const fromAfar = gapTo(box(), finger) * unit > REACH + 1;
-      voice.withoutSilence(() => answer(finger));
-      if (fromAfar) afterFrame(() => sparks.ripple(finger));
+      voice.withoutSilence(() => (fromAfar ? stir(finger) : answer(finger)));
       return props.onDrop && !fromAfar ? pickUp(finger) : undefined;
     },
   });

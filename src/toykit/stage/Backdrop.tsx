@@ -5,7 +5,7 @@ import Svg, { Path } from 'react-native-svg';
 import { Grain } from '@/components/common/Grain';
 import { colours } from '@/constants/theme';
 
-import type { Sheet } from './sheets';
+import { merged, type Sheet } from './sheets';
 import { useStage, type Stage } from './stage';
 
 interface BackdropProps {
@@ -21,9 +21,9 @@ export const Backdrop = memo(function Backdrop({ colour, sheets }: BackdropProps
   return (
     <View style={[StyleSheet.absoluteFill, { backgroundColor: colour }]} aria-hidden>
       <Svg width="100%" height="100%" viewBox={`${x} ${y} ${width} ${height}`}>
-        {sheets?.(stage).map((sheet, index) => (
+        {merged(sheets?.(stage) ?? []).map((sheet, index) => (
           <Fragment key={index}>
-            <Path d={sheet.path} {...SHADOW} />
+            {!sheet.flat && <Path d={sheet.path} {...SHADOW} />}
             <Path d={sheet.path} fill={sheet.colour} />
           </Fragment>
         ))}

@@ -6,6 +6,8 @@ import type { Stage } from './stage';
 export interface Sheet {
   path: string;
   colour: string;
+  /** Printed on the sheet below, so it casts no shadow. */
+  flat?: boolean;
 }
 
 const SNIP = 14;
@@ -79,4 +81,19 @@ export function oval(centre: Point, width: number, height: number, colour: strin
     y: centre.y + (height / 2) * Math.sin((2 * Math.PI * snip) / snips),
   }));
   return cutOut(corners, colour);
+}
+
+export function flat(sheet: Sheet): Sheet {
+  return { ...sheet, flat: true };
+}
+
+/** Each path is a native node, so neighbours of one colour become one. */
+export function merged(sheets: readonly Sheet[]): Sheet[] {
+  const fewer: Sheet[] = [];
+  for (const sheet of sheets) {
+    const last = fewer.at(-1);
+    if (last?.colour === sheet.colour && last.flat === sheet.flat) last.path += sheet.path;
+    else fewer.push({ ...sheet });
+  }
+  return fewer;
 }

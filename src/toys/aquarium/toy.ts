@@ -1,9 +1,8 @@
-import type { Toy } from '@/toykit/stage/toy';
+import { sceneToy } from '@/toykit/world/sceneToy';
 
-import { Aquarium } from './Aquarium';
+import { scene } from './scene';
 
-export const aquarium: Toy = {
-  View: Aquarium,
-  sounds: ['sprinkle', 'bubble', 'munch', 'plop', 'click', 'boing', 'sparkle', 'swish'],
+export const aquarium = sceneToy(scene, {
+  sounds: ['tap', 'sprinkle', 'bubble', 'munch', 'click', 'boing', 'sparkle', 'swish'],
   words: ['fish'],
-};
+});

@@ -1,18 +1,5 @@
-import type { Toy } from '@/toykit/stage/toy';
+import { sceneToy } from '@/toykit/world/sceneToy';
 
-import { Dinosaurs } from './Dinosaurs';
+import { scene } from './scene';
 
-export const dinosaurs: Toy = {
-  View: Dinosaurs,
-  sounds: [
-    'dino_roar',
-    'dino_rumble',
-    'dino_squeak',
-    'stomp',
-    'munch',
-    'crack',
-    'pick',
-    'tumble',
-    'tap',
-  ],
-};
+export const dinosaurs = sceneToy(scene);

@@ -1,9 +1,5 @@
-import type { Toy } from '@/toykit/stage/toy';
+import { sceneToy } from '@/toykit/world/sceneToy';
 
-import { Farm } from './Farm';
+import { scene } from './scene';
 
-export const farm: Toy = {
-  View: Farm,
-  sounds: ['cow', 'pig', 'sheep', 'horse', 'hen', 'duck', 'dog', 'engine', 'sparkle', 'tap'],
-  answersSlaps: true,
-};
+export const farm = sceneToy(scene, { answersSlaps: true });

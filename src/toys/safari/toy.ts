@@ -1,20 +1,5 @@
-import type { Toy } from '@/toykit/stage/toy';
+import { sceneToy } from '@/toykit/world/sceneToy';
 
-import { Safari } from './Safari';
+import { scene } from './scene';
 
-export const safari: Toy = {
-  View: Safari,
-  sounds: [
-    'lion',
-    'elephant',
-    'zebra',
-    'hippo',
-    'monkey',
-    'munch',
-    'splash',
-    'slurp',
-    'spray',
-    'sparkle',
-  ],
-  answersSlaps: true,
-};
+export const safari = sceneToy(scene, { answersSlaps: true });
