@@ -9,7 +9,6 @@ export type MusicArtName =
   | 'bar_5'
   | 'bar_6'
   | 'bar_7'
-  | 'branch'
   | 'note'
 export const musicArt: Record<MusicArtName, Art> = {
   bar_0: { width: 236, height: 62, silhouette: '7effffffffffff7e', get source() { return require('./bar_0.webp'); } },
@@ -20,6 +19,5 @@ export const musicArt: Record<MusicArtName, Art> = {
   bar_5: { width: 176, height: 62, silhouette: '7effffffffffff7e', get source() { return require('./bar_5.webp'); } },
   bar_6: { width: 164, height: 62, silhouette: '7effffffffffff7e', get source() { return require('./bar_6.webp'); } },
   bar_7: { width: 152, height: 62, silhouette: '7effffffffffff7e', get source() { return require('./bar_7.webp'); } },
-  branch: { width: 120, height: 40, silhouette: '0000c0ff7f434300', get source() { return require('./branch.webp'); } },
   note: { width: 40, height: 40, silhouette: '000c0e0a38787830', get source() { return require('./note.webp'); } },
 };

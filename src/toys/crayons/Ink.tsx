@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
-import Svg, { LinearGradient, Path, Stop } from 'react-native-svg';
+import { View } from 'react-native';
+import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 
 import { useStage } from '@/toykit/stage/stage';
 import type { Rect } from '@/utils/geometry';
@@ -8,9 +9,25 @@ import type { Stretch } from './drawing';
 
 export const THICKNESS = 13;
 const INKS = ['#D9624F', '#EE9A55', '#F0C33F', '#5FA565', '#5C8FCB', '#9677BA'];
-const RAINBOW = [...INKS, ...INKS, ...INKS, ...INKS];
-const SLANT = { gradientUnits: 'userSpaceOnUse', x1: -300, y1: -200, x2: 300, y2: 200 } as const;
+const FROM_THE_MIDDLE = { position: 'absolute', left: '50%', top: '50%' } as const;
 const ROUND = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
+
+const RAINBOW = (
+  <Defs>
+    <LinearGradient
+      id="rainbow"
+      gradientUnits="userSpaceOnUse"
+      x1={-300}
+      y1={-200}
+      x2={300}
+      y2={200}
+    >
+      {[...INKS, ...INKS, ...INKS, ...INKS].map((ink, index, { length }) => (
+        <Stop key={index} offset={index / length} stopColor={ink} />
+      ))}
+    </LinearGradient>
+  </Defs>
+);
 
 const Stroke = memo(function Stroke({ crayon, path }: Stretch): ReactElement {
   return (
@@ -28,27 +45,15 @@ interface InkProps {
 export function Ink({ stretches, part, scale }: InkProps): ReactElement {
   const zoom = scale * useStage().unit;
   const { x, y, width, height } = part;
-  const transform = [
-    { translateX: (x + width / 2) * zoom },
-    { translateY: (y + height / 2) * zoom },
-  ];
+  const place = { marginLeft: x * zoom, marginTop: y * zoom };
   return (
-    <Svg
-      width={width * zoom}
-      height={height * zoom}
-      viewBox={`${x} ${y} ${width} ${height}`}
-      style={{ position: 'absolute', transform }}
-    >
-      {stretches.some(({ crayon }) => !INKS[crayon]) && (
-        <LinearGradient id="rainbow" {...SLANT}>
-          {RAINBOW.map((ink, index) => (
-            <Stop key={index} offset={index / (RAINBOW.length - 1)} stopColor={ink} />
-          ))}
-        </LinearGradient>
-      )}
-      {stretches.map((stretch, index) => (
-        <Stroke key={index} {...stretch} />
-      ))}
-    </Svg>
+    <View style={[FROM_THE_MIDDLE, place, { width: width * zoom, height: height * zoom }]}>
+      <Svg width="100%" height="100%" viewBox={`${x} ${y} ${width} ${height}`}>
+        {stretches.some(({ crayon }) => !INKS[crayon]) && RAINBOW}
+        {stretches.map((stretch, index) => (
+          <Stroke key={index} {...stretch} />
+        ))}
+      </Svg>
+    </View>
   );
 }

@@ -1,9 +1,11 @@
 import type { Toy } from '@/toykit/stage/toy';
 
+import { DIG } from './dig';
 import { FossilDig } from './FossilDig';
 
 export const fossilDig: Toy = {
   View: FossilDig,
-  sounds: ['brush', 'sparkle', 'knock', 'pick', 'pour', 'click', 'stomp', 'tap'],
+  memory: DIG,
+  sounds: ['brush', 'sparkle', 'pick', 'pour', 'click', 'stomp', 'tap'],
   words: ['bone'],
 };

@@ -5,14 +5,15 @@ import { colours } from '@/constants/theme';
 import type { Grip } from '@/touch/fingers';
 import { Ground } from '@/toykit/pieces/Ground';
 import { Piece } from '@/toykit/pieces/Piece';
-import { Scenery, Sprite } from '@/toykit/pieces/Sprite';
+import { Sprite } from '@/toykit/pieces/Sprite';
 import { things } from '@/toykit/pieces/things';
 import { Backdrop } from '@/toykit/stage/Backdrop';
 import { cellIn } from '@/toykit/stage/grid';
 import { band, card, type Sheet } from '@/toykit/stage/sheets';
 import { useStage, type Stage } from '@/toykit/stage/stage';
 import { usePlay } from '@/toykit/stage/toy';
-import { centreOf, inset, offset, type Point, type Rect } from '@/utils/geometry';
+import { useStageTarget } from '@/toykit/stage/useStageTarget';
+import { centreOf, gapTo, inset, offset, rectAround, type Point } from '@/utils/geometry';
 import { useTimers } from '@/utils/timers';
 
 import { barBox, frameOf, noteAt, NOTES, notesCrossed, type Note } from './xylophone';
@@ -26,18 +27,24 @@ const REMEMBERED = 4;
 const BIRD_WAITS_MS = 1600;
 const CHIRP_MS = 340;
 
+function besideFrame(stage: Stage, index: number): Point {
+  const { x, y, width, height } = frameOf(stage);
+  const beside = { x: x + width + 4, y, width: stage.width - x - width - 8, height };
+  return cellIn(beside, index, 4, stage.pick(1, 2));
+}
+
 function stageFloor(stage: Stage): Sheet[] {
   const frame = frameOf(stage);
-  const rails = [-1, 1].map((side): Rect => {
-    const rail = stage.wide
-      ? inset(frame, 0, frame.height / 2 - 8)
-      : inset(frame, frame.width / 2 - 8, 0);
-    return { ...rail, ...offset(rail, stage.pick(side * 46, 0), stage.pick(0, side * 46)) };
-  });
+  const rails = [-46, 46].map((side) =>
+    stage.wide
+      ? rectAround(offset(centreOf(frame), 0, side), frame.width, 16)
+      : rectAround(offset(centreOf(frame), side, 0), 16, frame.height),
+  );
+  const perch = rectAround(offset(besideFrame(stage, 0), 0, 36), 84, 8);
   return [
     band(stage, stage.height * 0.3, colours.mint, { height: 14, phase: 0.2 }),
     card(inset(frame, -2, -4), colours.sand, 28),
-    ...rails.map((rail) => card(rail, colours.bark, 8)),
+    ...[...rails, perch].map((rail) => card(rail, colours.bark, 8)),
   ];
 }
 
@@ -47,15 +54,6 @@ export function Music(): ReactElement {
   const timers = useTimers();
   const [strikes, setStrikes] = useState<Partial<Record<Note | 'bird', number>>>({});
   const played = useRef({ tune: [] as Note[], instrument: '' });
-  const frame = frameOf(stage);
-  const left = frame.x + frame.width + 4;
-  const beside = {
-    x: left,
-    y: stage.pick(frame.y, frame.y - 30),
-    width: stage.width - left - 4,
-    height: stage.pick(frame.height, 320),
-  };
-  const place = (index: number): Point => cellIn(beside, index, 4, stage.pick(1, 2));
 
   const strike = (what: Note | 'bird'): void =>
     setStrikes((before) => ({ ...before, [what]: (before[what] ?? 0) + 1 }));
@@ -73,7 +71,7 @@ export function Music(): ReactElement {
       timers.after(beat * CHIRP_MS, () => {
         voice.sound(`chirp_${note}`);
         strike('bird');
-        sparks.burst(place(0), { art: musicArt.note, count: 1, size: 28 });
+        sparks.burst(besideFrame(stage, 0), { art: musicArt.note, count: 1, size: 28 });
       }),
     );
   };
@@ -89,7 +87,8 @@ export function Music(): ReactElement {
   const press = (finger: Point): Grip => {
     let last = noteAt(stage, finger);
     play(last);
-    introduce('xylophone');
+    // A slap anywhere plays the bar level with it, but only the xylophone says its name.
+    if (gapTo(frameOf(stage), finger) === 0) introduce('xylophone');
     return {
       move: (point) => {
         notesCrossed(last, noteAt(stage, point)).forEach(play);
@@ -97,17 +96,11 @@ export function Music(): ReactElement {
       },
     };
   };
+  useStageTarget({ box: () => stage.bleed, press, ground: true, shared: true });
 
   return (
     <>
       <Backdrop colour={colours.sky} sheets={stageFloor} />
-      <Ground
-        name="xylophone"
-        label={pack.text('xylophone')}
-        box={stage.bleed}
-        layer={-1}
-        onPress={press}
-      />
       {NOTES.map((note) => (
         <Fragment key={note}>
           <Ground
@@ -127,12 +120,11 @@ export function Music(): ReactElement {
           />
         </Fragment>
       ))}
-      <Scenery art={musicArt.branch} at={offset(place(0), 4, 44)} size={100} layer={-1} />
       <Piece
         name="bird"
         label={pack.text('bird')}
         art={things.bird}
-        at={place(0)}
+        at={besideFrame(stage, 0)}
         size={80}
         idle="breathe"
         cue={strikes.bird}
@@ -145,7 +137,7 @@ export function Music(): ReactElement {
           label={pack.text(name)}
           sound={sound}
           art={things[name]}
-          at={place(index + 1)}
+          at={besideFrame(stage, index + 1)}
           size={88}
           reaction={reaction}
           onTouch={() => introduce(name)}
