@@ -1,8 +1,9 @@
 import { DAY_MS } from '@/rules/entitlement';
-import { lockSecondsLeft } from '@/rules/gate';
+import { lockSecondsLeft, rightAnswer } from '@/rules/gate';
 
 import { LEO, moveClock, setUpDevice, wait, withFakeClock } from './support/device';
 
+const MINUTE = 60_000;
 const CLOCK_CHANGES = [
   0,
   20_000,
@@ -58,7 +59,7 @@ describe('the gate', () => {
     await wait(29_000);
     expect(await device.answerGate({ rightly: true })).toBe('ignored');
     await wait(400);
-    expect(await device.answerGate({ rightly: true })).toBe('passed');
+    expect(await device.answerGate({ rightly: true })).toBe('right');
   });
 
   it.each(CLOCK_CHANGES)(
@@ -77,6 +78,78 @@ describe('the gate', () => {
       expect(device.app.screen).toBe('grownups');
     },
   );
+
+  it('says "Not quite" only for a miss in this opening, and forgets misses in ten minutes', async () => {
+    const device = await setUpDevice();
+    await guess(device, 2);
+    expect(device.app.gateHint).toBe('wrong');
+    device.app.closeGate();
+    device.app.openGate('grownups');
+    expect(device.app.gateHint).toBeNull();
+    moveClock(10 * MINUTE);
+    await guess(await device.relaunch(), 2);
+    expect(lockSecondsLeft(device.app.gateLock)).toBe(0);
+  });
+
+  it.each([
+    ['once', 1, 'grownups'],
+    ['twice', 2, 'grownups'],
+    ['three times', 3, 'gate'],
+    ['thirty times', 30, 'gate'],
+  ])('takes the right button clicked %s', async (_, clicks, screen) => {
+    const device = await setUpDevice();
+    device.app.openGate('grownups');
+    await wait(2000);
+    const place = device.app.gateQuestion.answers.indexOf(rightAnswer(device.app.gateQuestion));
+    for (let click = 0; click < clicks; click++) {
+      device.app.answerGate(device.app.gateQuestion.answers[place]);
+      await wait(333);
+    }
+    await wait(2000);
+    expect([device.app.screen, device.app.gateLock.failedCount]).toEqual([screen, 0]);
+  });
+
+  it('asks for one finger when another is down, and counts no miss', async () => {
+    const device = await setUpDevice();
+    device.app.openGate('grownups');
+    for (const rightly of [true, false]) {
+      await wait(1000);
+      device.app.touchGate(2);
+      expect(await device.answerGate({ rightly })).toBe('ignored');
+    }
+    expect(device.app).toMatchObject({ gateHint: 'oneFinger', gateLock: { failedCount: 0 } });
+  });
+
+  it('does not pass an answer once it has been closed', async () => {
+    const device = await setUpDevice();
+    device.app.openGate('grownups');
+    await wait(1000);
+    device.app.answerGate(rightAnswer(device.app.gateQuestion));
+    device.app.closeGate();
+    device.app.openGate('grownups');
+    await wait(1000);
+    expect(device.app.screen).toBe('gate');
+  });
+
+  it('forgets a pass after three minutes with no touch or change', async () => {
+    const device = await setUpDevice();
+    await device.passGate('grownups');
+    for (const use of [() => device.app.openPage('plans'), device.app.noteUse, () => undefined]) {
+      await wait(3 * MINUTE - 1000);
+      expect(device.app.screen).not.toBe('home');
+      use();
+    }
+    await wait(1000);
+    expect(device.app.screen).toBe('home');
+  });
+
+  it('forgets a pass through hours of sleep in which no timer ran', async () => {
+    const device = await setUpDevice();
+    await device.passGate('plans');
+    moveClock(180 * MINUTE);
+    device.app.noteUse();
+    expect(device.app.screen).toBe('home');
+  });
 
   it('forgets a pass in the background', async () => {
     const device = await setUpDevice();
@@ -100,6 +173,8 @@ describe('the gate', () => {
   it('leads from setup to Plans, and from there back to the shelf', async () => {
     const device = await setUpDevice(null);
     await device.passGate('plans');
+    device.app.openPage('about');
+    device.app.back();
     expect(device.app.screen).toBe('plans');
     device.app.back();
     expect(device.app.screen).toBe('home');

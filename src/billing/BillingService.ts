@@ -13,7 +13,10 @@ export const PURCHASE_RESULTS = ['success', 'cancelled', 'failed'] as const;
 
 export type PurchaseResult = (typeof PURCHASE_RESULTS)[number];
 
-/** All the app knows of a store. Any call rejects when the store cannot be reached. */
+/**
+ * All the app knows of a store. Any call rejects when the store cannot be reached, and a plan that
+ * has lapsed keeps its `kind` and `expiresAt`. tests/support/billingContract.ts holds the rest.
+ */
 export interface BillingService {
   getProducts(): Promise<Product[]>;
   purchase(productId: string): Promise<PurchaseResult>;

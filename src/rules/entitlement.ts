@@ -1,3 +1,5 @@
+import { fields, flag, instant, oneOf, orNull, text } from './shape';
+
 export const DAY_MS = 24 * 60 * 60_000;
 const TRUSTED_FOR_MS = 30 * DAY_MS;
 
@@ -13,6 +15,15 @@ export interface Entitlement {
   expiresAt: string | null;
   checkedAt: string;
 }
+
+export const entitlementShape = fields<Entitlement>({
+  active: flag,
+  productId: orNull(text),
+  kind: oneOf([...PLAN_KINDS, 'none']),
+  inTrial: flag,
+  expiresAt: orNull(instant),
+  checkedAt: instant,
+});
 
 /** What can truthfully be said of a plan. `until` and `on` are null where there is no such date. */
 export type PlanStory =

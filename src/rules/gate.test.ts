@@ -29,6 +29,16 @@ it('favours no place for the right answer', () => {
   }
 });
 
+it('never puts the right answer in the place just tried', () => {
+  fc.assert(
+    fc.property(chances, fc.nat(3), (chance, tried) => {
+      const question = makeQuestion(chance, null, tried);
+      expect(question.answers).toHaveLength(4);
+      expect(question.answers[tried]).not.toBe(rightAnswer(question));
+    }),
+  );
+});
+
 it('locks for 30 s at the third wrong answer', () => {
   expect(lockSecondsLeft(afterWrongAnswer(afterWrongAnswer(UNLOCKED, NOW), NOW))).toBe(0);
   expect(lockSecondsLeft(LOCKED)).toBe(30);

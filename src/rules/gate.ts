@@ -1,7 +1,6 @@
 export const GATE_LOCK_SECONDS = 30;
 export const GATE_TRIES = 3;
-/** Answers sooner than this after a question appears are stray taps. */
-export const GATE_READING_MS = 500;
+const FORGET_MISSES_MS = 10 * 60_000;
 
 const FACTORS = [2, 3, 4, 5, 6, 7, 8, 9];
 
@@ -10,6 +9,7 @@ export interface GateLock {
   lockedUntil: string | null;
   /** How much of the lock the app has counted. A date cannot tell, since the clock can be moved. */
   servedSeconds?: number;
+  lastFailedAt?: string;
 }
 
 export const UNLOCKED: GateLock = { failedCount: 0, lockedUntil: null };
@@ -33,7 +33,12 @@ export function rightAnswer({ factors }: GateQuestion): number {
   return factors[0] * factors[1];
 }
 
-export function makeQuestion(chance: Chance, previous: GateQuestion | null): GateQuestion {
+/** The right answer is in a random place, but never in `triedPlace`. */
+export function makeQuestion(
+  chance: Chance,
+  previous: GateQuestion | null,
+  triedPlace?: number,
+): GateQuestion {
   const pairs = FACTORS.flatMap((a) => FACTORS.map((b) => [a, b] as const)).filter(
     ([a, b]) => !previous || a * b !== rightAnswer(previous),
   );
@@ -44,12 +49,16 @@ export function makeQuestion(chance: Chance, previous: GateQuestion | null): Gat
     [...nearby].filter((n) => n !== a * b),
     chance,
   ).slice(0, 3);
-  return { factors: [a, b], answers: shuffled([a * b, ...wrong], chance) };
+  const places = [0, 1, 2, 3].filter((place) => place !== triedPlace);
+  const place = places[Math.floor(chance() * places.length)];
+  return { factors: [a, b], answers: [...wrong.slice(0, place), a * b, ...wrong.slice(place)] };
 }
 
 export function afterWrongAnswer(lock: GateLock, now: Date): GateLock {
-  const failedCount = lock.failedCount + 1;
-  if (failedCount < GATE_TRIES) return { failedCount, lockedUntil: null };
+  const sinceLast = lock.lastFailedAt ? now.getTime() - Date.parse(lock.lastFailedAt) : 0;
+  const failedCount = Math.abs(sinceLast) < FORGET_MISSES_MS ? lock.failedCount + 1 : 1;
+  if (failedCount < GATE_TRIES)
+    return { failedCount, lockedUntil: null, lastFailedAt: now.toISOString() };
   return {
     failedCount,
     lockedUntil: new Date(now.getTime() + GATE_LOCK_SECONDS * 1000).toISOString(),

@@ -49,6 +49,13 @@ it('starts an unfinished session afresh on a later day, and not when the clock g
   expect([NOW, TOMORROW, new Date(2020, 0)].map(elapsedAt)).toEqual([200, 0, 200]);
 });
 
+it('renews the next day after a date that was years ahead is corrected', () => {
+  const underWrongDate = afterPlaying(settled(limitOf(5), new Date(2031, 0)), 200);
+  const corrected = settled(underWrongDate, NOW);
+  expect(corrected.session.elapsedPlaySeconds).toBe(200);
+  expect(settled(corrected, TOMORROW).session.elapsedPlaySeconds).toBe(0);
+});
+
 it('rests once the limit is set below the time already played', () => {
   expect(isResting(settled(withLimitMinutes(afterPlaying(limitOf(20), 400), 5), NOW))).toBe(true);
 });

@@ -14,6 +14,8 @@ export interface PlayTime {
   timeLimitOn: boolean;
   timeLimitMinutes: number;
   session: Session;
+  /** The stored limit could not be read, and no grown-up has read of that yet. */
+  guessed?: boolean;
 }
 
 function newSession(now: Date): Session {
@@ -22,6 +24,12 @@ function newSession(now: Date): Session {
 
 export function defaultPlayTime(now: Date): PlayTime {
   return { timeLimitOn: false, timeLimitMinutes: LIMIT_MINUTES.initial, session: newSession(now) };
+}
+
+/** In place of a limit that cannot be read: the toys rest, so that a grown-up comes to look. */
+export function cautiousPlayTime(now: Date): PlayTime {
+  const session: Session = { ...newSession(now), state: 'resting' };
+  return { timeLimitOn: true, timeLimitMinutes: LIMIT_MINUTES.initial, session, guessed: true };
 }
 
 export function restarted(playTime: PlayTime, now: Date): PlayTime {
@@ -59,8 +67,11 @@ export function afterPlaying(playTime: PlayTime, seconds: number): PlayTime {
 export function settled(playTime: PlayTime, now: Date): PlayTime {
   if (!playTime.timeLimitOn || isResting(playTime)) return playTime;
   const midnight = new Date(now.getFullYear(), now.getMonth(), now.getDate());
-  const startedEarlier = Date.parse(playTime.session.startedAt) < midnight.getTime();
-  return startedEarlier ? restarted(playTime, now) : afterPlaying(playTime, 0);
+  const started = Date.parse(playTime.session.startedAt);
+  if (started < midnight.getTime()) return restarted(playTime, now);
+  // A session begun under a wrong, later date would never become yesterday's.
+  const startedAt = started > now.getTime() ? now.toISOString() : playTime.session.startedAt;
+  return afterPlaying({ ...playTime, session: { ...playTime.session, startedAt } }, 0);
 }
 
 /** How much of the gap between two ticks counts as play. */

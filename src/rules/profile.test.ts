@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { checkDraft, tidyName } from './profile';
+import { checkDraft, nameProblem, tidyName } from './profile';
 
 const NOW = new Date(2027, 5, 15);
 const MIA = { name: 'Mia', birthYear: 2025, birthMonth: 3, avatarId: 'avatar_0' };
@@ -25,7 +25,7 @@ it.each(['', ' \t\n', '\u3000', '\u200B\u200D', '\u3164', '\u2800', '\u202E', '\
   },
 );
 
-it('accepts only names of 1 to 20 code points, and accepts them again once stored', () => {
+it('never calls 20 code points too long, and accepts a name again once stored', () => {
   fc.assert(
     fc.property(fc.string({ unit: 'binary', maxLength: 30, size: 'max' }), (name) => {
       const { details, problems } = check({ name });
@@ -33,7 +33,6 @@ it('accepts only names of 1 to 20 code points, and accepts them again once store
         return expect(problems).toEqual([
           [...tidyName(name)].length > 20 ? 'nameTooLong' : 'nameEmpty',
         ]);
-      expect([...details.name].length).toBeLessThanOrEqual(20);
       expect(check(details)).toEqual({ details });
     }),
   );
@@ -63,4 +62,15 @@ it('lets a child who has grown past eight be renamed, but not be made older', ()
   const saved = { birthYear: 2016, birthMonth: 1 };
   expect(check({ ...saved, name: 'Max' }, saved).details.name).toBe('Max');
   expect(check({ ...saved, birthYear: 2015 }, saved).problems).toEqual(['tooOld']);
+});
+
+it.each(['👨‍👩‍👧‍👦', '👩🏽‍🚀', '❤️', '🇧🇷', '🏴󠁧󠁢󠁳󠁣󠁴󠁿', '1️⃣', 'ก้', 'कि', 'e\u0301', '\u1112\u1161\u11AB'])(
+  'counts %s as the one character that it looks like',
+  (seen) => {
+    expect([20, 21].map((times) => nameProblem(seen.repeat(times)))).toEqual([null, 'nameTooLong']);
+  },
+);
+
+it('refuses a letter under a pile of accents', () => {
+  expect(nameProblem('a' + '\u0301'.repeat(500))).toBe('nameTooLong');
 });

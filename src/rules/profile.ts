@@ -45,6 +45,16 @@ export type ProfileProblem = NameProblem | BirthProblem | 'tooManyProfiles';
 // Spaces, controls, format marks and lone accents, then the letters and symbols that draw nothing.
 const INVISIBLE = /^[\p{Z}\p{Cc}\p{Cf}\p{M}\u115F\u1160\u2800\u3164\uFFA0]*$/u;
 
+// Accents, skin tones, what a joiner ties on, and other format marks.
+const ADDS_NO_WIDTH = /\u200D[\u2190-\u2BFF\u{1F000}-\u{1FAFF}]|[\p{M}\p{Cf}\u{1F3FB}-\u{1F3FF}]/gu;
+const FLAG = /[\u{1F1E6}-\u{1F1FF}]{2}/gu;
+/** No real name needs more code units for each character seen; a pile of accents does. */
+const MOST_UNITS_EACH = 16;
+
+function seenLength(name: string): number {
+  return [...name.replace(ADDS_NO_WIDTH, '').replace(FLAG, '#')].length;
+}
+
 export function tidyName(typed: string): string {
   return typed
     .replace(/[\p{Cc}\u2028\u2029]+/gu, ' ')
@@ -55,7 +65,8 @@ export function tidyName(typed: string): string {
 export function nameProblem(typed: string): NameProblem | null {
   const name = tidyName(typed);
   if (INVISIBLE.test(name)) return 'nameEmpty';
-  return [...name].length > MAX_NAME_LENGTH ? 'nameTooLong' : null;
+  const length = Math.max(seenLength(name), name.length / MOST_UNITS_EACH);
+  return length > MAX_NAME_LENGTH ? 'nameTooLong' : null;
 }
 
 function birthOf({ birthYear, birthMonth }: ProfileDraft): Birth | null {

@@ -25,17 +25,35 @@ export function optional<T>(shape: Shape<T>): Shape<T | undefined> {
   return (value): value is T | undefined => value === undefined || shape(value);
 }
 
-/** A list in which nothing appears twice. */
-export function setOf<T>(shape: Shape<T>): Shape<T[]> {
-  return (value): value is T[] =>
-    Array.isArray(value) && value.every(shape) && new Set(value).size === value.length;
+export function listOf<T>(shape: Shape<T>): Shape<T[]> {
+  return (value): value is T[] => Array.isArray(value) && value.every(shape);
 }
 
-export function fields<T>(shapes: { [K in keyof T]: Shape<T[K]> }): Shape<T> {
+/** A list in which nothing appears twice. */
+export function setOf<T>(shape: Shape<T>): Shape<T[]> {
+  return (value): value is T[] => listOf(shape)(value) && new Set(value).size === value.length;
+}
+
+export type Shapes<T> = { [K in keyof T]: Shape<T[K]> };
+
+export function fields<T>(shapes: Shapes<T>): Shape<T> {
   return (value): value is T =>
     typeof value === 'object' &&
     value !== null &&
     Object.entries<Shape<unknown>>(shapes).every(([key, shape]) => shape(Reflect.get(value, key)));
+}
+
+/** Those of a value's fields that have their shape. */
+export function fieldsThatFit<T>(shapes: Shapes<T>, value: unknown): Partial<T> {
+  const fitting = Object.entries(Object(value)).filter(
+    ([key, field]) => Object.keys(shapes).includes(key) && shapes[key as keyof T](field),
+  );
+  return Object.fromEntries(fitting) as Partial<T>;
+}
+
+/** Whether two values would be stored differently. */
+export function differs(a: unknown, b: unknown): boolean {
+  return a !== b && JSON.stringify(a) !== JSON.stringify(b);
 }
 
 /** The value of a JSON text, or undefined if it is not JSON. */

@@ -6,6 +6,7 @@ import type { ToyId } from '@/rules/catalogue';
 import type { Child } from '@/rules/child';
 import type { Entitlement } from '@/rules/entitlement';
 import type { GateLock, GateQuestion } from '@/rules/gate';
+import type { GateObjection } from '@/rules/gateTouches';
 import type { Language } from '@/rules/language';
 import type { PlayTime } from '@/rules/playTime';
 import type { ProfileDraft, ProfileProblem } from '@/rules/profile';
@@ -21,11 +22,18 @@ export interface Keepsake {
 }
 
 export interface LifecycleSlice extends StorageHealth {
+  /** Where setup leads once the first profile is on the device, and whether storage refused it. */
+  setupExit: { to: 'home' | 'plans'; refused: boolean } | null;
   /** Reads what is stored and opens the app. Later calls change nothing. */
   start(): Promise<void>;
   enterBackground(): void;
   returnToApp(): void;
+  /** Call it after the first `addProfile`. Setup stays, with a warning, if that was not saved. */
+  finishSetup(to: 'home' | 'plans'): Promise<void>;
+  /** Goes where `finishSetup` was told to, saved or not. */
+  leaveSetup(): void;
   retrySaving(): Promise<void>;
+  markStorageNewsRead(): void;
   keepsakeFor(profileId: string, name: string): Keepsake;
 }
 
@@ -34,15 +42,15 @@ export interface NavigationSlice {
   screen: ScreenName | null;
   /** The toy opened last. */
   toyId: ToyId | null;
-  /** Where `back` leads from a grown-ups page. */
-  pageParent: 'grownups' | 'home';
+  /** The grown-ups' screens that `back` returns through, before the shelf. */
+  trail: ScreenName[];
   /** The shelf, unless setup or Rest comes first. */
   goHome(): void;
   /** Where an opening of the app starts: as `goHome`, with the picker for two or more profiles. */
   goToStart(): void;
   pickProfile(profileId: string): void;
-  /** False if the toy is locked. */
-  openToy(toyId: ToyId): boolean;
+  /** `answer` hears whether it opened: at once, unless the plan may just have renewed. */
+  openToy(toyId: ToyId, answer?: (opened: boolean) => void): void;
   countPlay(seconds: number): void;
   openPage(page: GrownupPage): void;
   /** One level up from the gate or the grown-ups area. It does nothing on a child's screen. */
@@ -90,12 +98,30 @@ export interface SettingsSlice {
 export interface GateSlice {
   gateLock: GateLock;
   gateQuestion: GateQuestion | null;
+  /** A right answer, which passes unless poking follows it. */
+  gateChoice: number | null;
+  /** What went amiss in this opening. */
+  gateHint: GateObjection | 'wrong' | null;
   openGate(errand: Errand): void;
   closeGate(): void;
-  answerGate(answer: number): 'passed' | 'wrong' | 'ignored';
+  /** A finger has landed somewhere in the window, making `fingers` in all. */
+  touchGate(fingers: number): void;
+  answerGate(answer: number): 'right' | 'wrong' | 'ignored';
   /** Counts down a stored lock on the monotonic clock, wherever the app is. */
   serveGateLock(): void;
 }
+
+export interface IdleSlice {
+  /** Any touch, click or key. Three minutes without one close the gate and all behind it. */
+  noteUse(): void;
+}
+
+/**
+ * How the last purchase or restore stands. `slow`: the store has not answered, and still may.
+ * `unconfirmed`: it took the purchase, then did not give the plan. `nothing`: none to restore.
+ */
+export type StoreNews =
+  PurchaseResult | 'waiting' | 'slow' | 'unconfirmed' | 'restored' | 'nothing' | 'unreachable';
 
 export interface PlanSlice {
   /** The store's last answer; null if it has never been reached. */
@@ -105,17 +131,22 @@ export interface PlanSlice {
   unlocked: boolean;
   products: Product[];
   plansStatus: 'loading' | 'ready' | 'unreachable';
+  /** Kept until a grown-up has left a page that showed it. */
+  storeNews: StoreNews | null;
   /** False if the store could not be reached. */
   checkPlan(): Promise<boolean>;
+  /** For a cache that could only be read after the start. */
+  takeInStoredPlan(stored: Entitlement): void;
   loadPlans(): Promise<void>;
-  /** `unconfirmed`: the store took the purchase, then could not be asked for the plan. */
-  buy(productId: string): Promise<PurchaseResult | 'unconfirmed'>;
-  restorePurchases(): Promise<'restored' | 'nothing' | 'failed'>;
+  buy(productId: string): Promise<StoreNews>;
+  restorePurchases(): Promise<StoreNews>;
+  markStoreNewsRead(): void;
   /** Leaves the app, so it goes through `openGate`. False if the page could not be opened. */
   manageSubscription(): Promise<boolean>;
 }
 
 export type AppState = GateSlice &
+  IdleSlice &
   LifecycleSlice &
   NavigationSlice &
   PlanSlice &

@@ -1,10 +1,15 @@
 import { isNewOpening } from '@/rules/rotation';
-import { text } from '@/rules/shape';
 
 import type { AppStore, LifecycleSlice } from './appState';
-import { keepsakeKey, loadSaved, saveChanges } from './records';
-import { isBehindGate } from './screens';
+import { openKeepsake } from './childRecords';
+import { readSaved, saveChanges, SAVED_PARTS } from './records';
+import { recoverUnread } from './recovery';
+import { isGuarded } from './screens';
 import { type Disk, openVault } from './vault';
+import { within } from './within';
+
+/** Setup goes on without its answer if storage is slower than this. */
+const SAVE_PATIENCE_MS = 2000;
 
 export function lifecycleSlice(store: AppStore, disk: Disk): LifecycleSlice {
   const { getState: get, setState: set } = store;
@@ -13,24 +18,33 @@ export function lifecycleSlice(store: AppStore, disk: Disk): LifecycleSlice {
   let leftAt: number | null = null;
 
   async function start(): Promise<void> {
-    set(await loadSaved(vault));
+    const { found, unread } = await readSaved(vault, SAVED_PARTS);
+    set(found);
     store.subscribe((next, previous) => saveChanges(vault, next, previous));
+    recoverUnread(store, vault, unread);
     get().serveGateLock();
     get().goToStart();
     void get().checkPlan();
   }
 
+  store.subscribe(({ screen, setupExit, saveFailed, leaveSetup }) => {
+    if (!setupExit) return;
+    if (screen !== 'setup') set({ setupExit: null });
+    else if (setupExit.refused && !saveFailed) leaveSetup();
+  });
+
   return {
     saveFailed: false,
-    readFailed: false,
+    readFaults: [],
+    damageFound: false,
+    setupExit: null,
 
     start: () => (starting ??= start()),
 
     enterBackground() {
       // The wall clock, because a monotonic one stops while a phone sleeps.
       leftAt ??= Date.now();
-      const { screen, goHome } = get();
-      if (screen === 'gate' || isBehindGate(screen)) goHome();
+      if (isGuarded(get().screen)) get().goHome();
       void vault.flush();
     },
 
@@ -48,17 +62,31 @@ export function lifecycleSlice(store: AppStore, disk: Disk): LifecycleSlice {
       void checkPlan();
     },
 
+    async finishSetup(to) {
+      set({ setupExit: { to, refused: false } });
+      await within(SAVE_PATIENCE_MS, vault.flush());
+      if (get().saveFailed) set({ setupExit: { to, refused: true } });
+      else get().leaveSetup();
+    },
+
+    leaveSetup() {
+      const { setupExit, openGate, goHome } = get();
+      set({ setupExit: null });
+      if (setupExit?.to === 'plans') openGate('plans');
+      else if (setupExit) goHome();
+    },
+
     retrySaving: vault.flush,
 
+    markStorageNewsRead() {
+      const { damageFound, playTime } = get();
+      if (damageFound) vault.markDamageRead();
+      if (playTime.guessed) set({ playTime: { ...playTime, guessed: undefined } });
+    },
+
     keepsakeFor(profileId, name) {
-      const key = keepsakeKey(profileId, name);
-      return {
-        load: () => vault.read(key, text),
-        save(keepsake) {
-          if (get().children.some(({ profile }) => profile.id === profileId))
-            vault.write(key, keepsake);
-        },
-      };
+      const isKept = (): boolean => get().children.some(({ profile }) => profile.id === profileId);
+      return openKeepsake(vault, { profileId, isKept }, name);
     },
   };
 }

@@ -1,8 +1,13 @@
+import type { ToyId } from '@/rules/catalogue';
 import { unlocksToys } from '@/rules/entitlement';
 import { afterPlaying, isResting, settled } from '@/rules/playTime';
 
 import type { AppStore, NavigationSlice } from './appState';
 import { isBehindGate } from './screens';
+import { within } from './within';
+
+/** How long a touch on a toy waits to hear of a renewal. */
+const RENEWAL_PATIENCE_MS = 3000;
 
 export function navigationSlice(store: AppStore): NavigationSlice {
   const { getState: get, setState: set } = store;
@@ -18,17 +23,27 @@ export function navigationSlice(store: AppStore): NavigationSlice {
   }
 
   function enter(wanted: 'home' | 'picker'): void {
+    const wasUnlocked = get().unlocked;
     catchUp();
+    if (wasUnlocked && !get().unlocked) void get().checkPlan();
     if (get().children.length === 0) return set({ screen: 'setup' });
     if (isResting(get().playTime)) return set({ screen: 'rest' });
     if (wanted === 'home') get().layOutShelf();
     set({ screen: wanted });
   }
 
+  function openIfUnlocked(toyId: ToyId): boolean {
+    const { screen, unlocked, playTime } = get();
+    // A slap lands on several tiles at once, and only the first counts.
+    if (screen === 'home' && unlocked)
+      set(isResting(playTime) ? { screen: 'rest' } : { screen: 'toy', toyId });
+    return unlocked;
+  }
+
   return {
     screen: null,
     toyId: null,
-    pageParent: 'grownups',
+    trail: [],
 
     goHome: () => enter('home'),
 
@@ -40,14 +55,15 @@ export function navigationSlice(store: AppStore): NavigationSlice {
       enter('home');
     },
 
-    openToy(toyId) {
+    openToy(toyId, answer = () => undefined) {
       catchUp();
-      const { screen, unlocked, playTime, checkPlan } = get();
-      // A slap lands on several tiles at once, and only the first counts.
-      if (screen !== 'home') return unlocked;
-      void checkPlan();
-      if (unlocked) set(isResting(playTime) ? { screen: 'rest' } : { screen: 'toy', toyId });
-      return unlocked;
+      const { screen, unlocked, entitlement, checkPlan } = get();
+      const settle = (): void => answer(openIfUnlocked(toyId));
+      if (screen !== 'home') return settle();
+      const checked = checkPlan();
+      // A plan that was active when last seen has most likely renewed since.
+      if (unlocked || !entitlement?.active) return settle();
+      void within(RENEWAL_PATIENCE_MS, checked).then(() => get().screen === 'home' && settle());
     },
 
     countPlay(seconds) {
@@ -57,16 +73,24 @@ export function navigationSlice(store: AppStore): NavigationSlice {
     },
 
     openPage(page) {
-      if (isBehindGate(get().screen)) set({ screen: page });
+      const { screen, trail, markStoreNewsRead } = get();
+      if (!screen || !isBehindGate(screen) || screen === page) return;
+      markStoreNewsRead();
+      set({ screen: page, trail: [...trail, screen] });
     },
 
     back() {
-      const { screen, pageParent, closeGate } = get();
+      const { screen, trail, closeGate } = get();
       if (screen === 'gate') return closeGate();
       if (!isBehindGate(screen)) return;
-      if (screen === 'grownups') get().markShelfNewsRead();
-      if (screen === 'grownups' || pageParent === 'home') return enter('home');
-      set({ screen: 'grownups' });
+      get().markStoreNewsRead();
+      if (screen === 'grownups') {
+        get().markShelfNewsRead();
+        get().markStorageNewsRead();
+      }
+      const above = trail[trail.length - 1];
+      if (above) set({ screen: above, trail: trail.slice(0, -1) });
+      else enter('home');
     },
   };
 }

@@ -40,7 +40,9 @@ export function profilesSlice({ getState: get, setState: set }: AppStore): Profi
     resetOfferedTo: null,
 
     addProfile(draft) {
-      const { children, settings } = get();
+      const { children, settings, setupExit } = get();
+      // A second tap on Save, while the first is still being stored.
+      if (setupExit) return [];
       if (children.length >= MAX_PROFILES) return ['tooManyProfiles'];
       const check = checkDraft(draft, new Date());
       if ('problems' in check) return check.problems;

@@ -1,27 +1,27 @@
 import { randomUUID } from 'expo-crypto';
 
-import { TOY_IDS, type ToyId } from '@/rules/catalogue';
 import type { Child } from '@/rules/child';
-import { type Entitlement, PLAN_KINDS } from '@/rules/entitlement';
+import { type Entitlement, entitlementShape } from '@/rules/entitlement';
 import { GATE_LOCK_SECONDS, type GateLock, UNLOCKED } from '@/rules/gate';
 import { isLanguage } from '@/rules/language';
-import { defaultPlayTime, LIMIT_MINUTES, type PlayTime } from '@/rules/playTime';
-import { AVATAR_IDS, nameProblem } from '@/rules/profile';
-import { SHELF_SIZE } from '@/rules/rotation';
+import { cautiousPlayTime, defaultPlayTime, LIMIT_MINUTES, type PlayTime } from '@/rules/playTime';
 import { DEFAULT_SETTINGS, type Settings } from '@/rules/settings';
 import {
+  differs,
   fields,
+  fieldsThatFit,
   flag,
   instant,
   oneOf,
   optional,
   orNull,
-  setOf,
   type Shape,
+  type Shapes,
   text,
   whole,
 } from '@/rules/shape';
 
+import { readChildren, saveChildren } from './childRecords';
 import type { Vault } from './vault';
 
 /** The part of the state that outlives a run. */
@@ -34,42 +34,19 @@ export interface Saved {
   anonymousId: string;
 }
 
-const KEYS = {
-  settings: 'toyroom/settings',
-  playTime: 'toyroom/play-time',
-  gateLock: 'toyroom/gate-lock',
-  entitlement: 'toyroom/entitlement',
-  anonymousId: 'toyroom/anonymous-id',
-} as const;
+export type SavedPart = keyof Saved;
+type RecordName = Exclude<SavedPart, 'children'>;
 
-const CHILD_KEY = /^toyroom\/profile\/[^.]+$/;
-const childKey = (profileId: string): string => `toyroom/profile/${profileId}`;
-
-export function keepsakeKey(profileId: string, name: string): string {
-  return `toyroom/keepsake/${profileId}/${name}`;
+interface RecordKind<T> {
+  key: string;
+  shape: Shape<T>;
+  /** The value when nothing is stored. */
+  fresh(): T;
+  /** The value in place of damaged data, or of a record that is out of sight. */
+  mend?(data: unknown): T;
 }
 
-const toyIds = setOf(oneOf(TOY_IDS));
-
-function childShape(key: string): Shape<Child> {
-  return fields<Child>({
-    profile: fields({
-      id: (id): id is string => text(id) && childKey(id) === key,
-      name: (name): name is string => text(name) && nameProblem(name) === null,
-      birthYear: whole(1, 9999),
-      birthMonth: whole(1, 12),
-      avatarId: oneOf(AVATAR_IDS),
-      createdAt: instant,
-    }),
-    selection: fields({ toyIds, customized: flag, formerToyIds: optional(toyIds) }),
-    rotation: fields({
-      lastShownIds: (ids): ids is ToyId[] => toyIds(ids) && ids.length <= SHELF_SIZE,
-      cursor: whole(0),
-    }),
-  });
-}
-
-const settingsShape = fields<Settings>({
+const SETTINGS_FIELDS: Shapes<Settings> = {
   playLanguage: orNull(isLanguage),
   narrationVolume: whole(0, 100),
   effectsVolume: whole(0, 100),
@@ -78,80 +55,87 @@ const settingsShape = fields<Settings>({
   setupDone: flag,
   quiet: optional(flag),
   holdTipDue: optional(flag),
-});
+};
 
-const playTimeShape = fields<PlayTime>({
-  timeLimitOn: flag,
-  timeLimitMinutes: whole(LIMIT_MINUTES.min, LIMIT_MINUTES.max),
-  session: fields({
-    startedAt: instant,
-    elapsedPlaySeconds: whole(0),
-    state: oneOf(['playing', 'resting']),
-  }),
-});
+const timeLimitMinutes = whole(LIMIT_MINUTES.min, LIMIT_MINUTES.max);
 
-const gateLockShape = fields<GateLock>({
-  failedCount: whole(0),
-  lockedUntil: orNull(instant),
-  servedSeconds: optional(whole(0, GATE_LOCK_SECONDS - 1)),
-});
+const RECORDS: { [Name in RecordName]: RecordKind<Saved[Name]> } = {
+  settings: {
+    key: 'toyroom/settings',
+    shape: fields(SETTINGS_FIELDS),
+    fresh: () => DEFAULT_SETTINGS,
+    mend: (data) => ({ ...DEFAULT_SETTINGS, ...fieldsThatFit(SETTINGS_FIELDS, data) }),
+  },
+  playTime: {
+    key: 'toyroom/play-time',
+    shape: fields<PlayTime>({
+      timeLimitOn: flag,
+      timeLimitMinutes,
+      session: fields({
+        startedAt: instant,
+        elapsedPlaySeconds: whole(0),
+        state: oneOf(['playing', 'resting']),
+      }),
+      guessed: optional(flag),
+    }),
+    fresh: () => defaultPlayTime(new Date()),
+    mend: (data) => ({
+      ...cautiousPlayTime(new Date()),
+      ...fieldsThatFit({ timeLimitMinutes }, data),
+    }),
+  },
+  gateLock: {
+    key: 'toyroom/gate-lock',
+    shape: fields<GateLock>({
+      failedCount: whole(0),
+      lockedUntil: orNull(instant),
+      servedSeconds: optional(whole(0, GATE_LOCK_SECONDS - 1)),
+      lastFailedAt: optional(instant),
+    }),
+    fresh: () => UNLOCKED,
+  },
+  entitlement: { key: 'toyroom/entitlement', shape: entitlementShape, fresh: () => null },
+  anonymousId: { key: 'toyroom/anonymous-id', shape: text, fresh: () => randomUUID() },
+};
 
-const entitlementShape = fields<Entitlement>({
-  active: flag,
-  productId: orNull(text),
-  kind: oneOf([...PLAN_KINDS, 'none']),
-  inTrial: flag,
-  expiresAt: orNull(instant),
-  checkedAt: instant,
-});
+const RECORD_NAMES = Object.keys(RECORDS) as RecordName[];
 
-async function loadChildren(vault: Vault): Promise<Child[]> {
-  const keys = (await vault.keys()).filter((key) => CHILD_KEY.test(key));
-  const children = await Promise.all(keys.map((key) => vault.read(key, childShape(key))));
-  return children
-    .filter((child) => child !== null)
-    .sort((a, b) => Date.parse(a.profile.createdAt) - Date.parse(b.profile.createdAt));
+export const SAVED_PARTS: SavedPart[] = ['children', ...RECORD_NAMES];
+
+async function readRecord(
+  vault: Vault,
+  name: RecordName,
+): Promise<{ value: unknown; unread: boolean }> {
+  const { key, shape, fresh, mend }: RecordKind<unknown> = RECORDS[name];
+  const { data, fault } = await vault.read(key, shape, mend);
+  const value = data ?? (fault && mend ? mend(undefined) : fresh());
+  // The other defaults come out the same at every start.
+  if (name === 'anonymousId' && data === null) vault.write(key, value);
+  return { value, unread: fault === 'unread' };
 }
 
-/** Each record that is missing or unreadable falls back alone. */
-export async function loadSaved(vault: Vault): Promise<Saved> {
-  const [children, settings, playTime, gateLock, entitlement, storedId] = await Promise.all([
-    loadChildren(vault),
-    vault.read(KEYS.settings, settingsShape),
-    vault.read(KEYS.playTime, playTimeShape),
-    vault.read(KEYS.gateLock, gateLockShape),
-    vault.read(KEYS.entitlement, entitlementShape),
-    vault.read(KEYS.anonymousId, text),
-  ]);
-  const anonymousId = storedId ?? randomUUID();
-  if (storedId === null) vault.write(KEYS.anonymousId, anonymousId);
+/** Each part falls back alone. `unread` names those that are worth reading again. */
+export async function readSaved(
+  vault: Vault,
+  parts: SavedPart[],
+  heldChildren: Child[] = [],
+): Promise<{ found: Partial<Saved>; unread: SavedPart[] }> {
+  const readings = await Promise.all(
+    parts.map((part) =>
+      part === 'children' ? readChildren(vault, heldChildren) : readRecord(vault, part),
+    ),
+  );
   return {
-    children,
-    settings: settings ?? DEFAULT_SETTINGS,
-    playTime: playTime ?? defaultPlayTime(new Date()),
-    gateLock: gateLock ?? UNLOCKED,
-    entitlement,
-    anonymousId,
+    found: Object.fromEntries(parts.map((part, index) => [part, readings[index]!.value])),
+    unread: parts.filter((_, index) => readings[index]!.unread),
   };
 }
 
 /** Writes the records that differ between two states. */
-export function saveChanges(vault: Vault, next: Saved, previous: Saved): void {
-  function writeIfChanged(key: string, data: unknown, before: unknown): void {
-    if (data !== before && JSON.stringify(data) !== JSON.stringify(before)) vault.write(key, data);
-  }
-
-  const formerChildren = new Map(previous.children.map((child) => [child.profile.id, child]));
-  for (const child of next.children) {
-    writeIfChanged(childKey(child.profile.id), child, formerChildren.get(child.profile.id));
-    formerChildren.delete(child.profile.id);
-  }
-  for (const deletedId of formerChildren.keys()) {
-    // Keepsakes go first, so that stopping half-way leaves none without a profile.
-    for (const toyId of TOY_IDS) vault.remove(keepsakeKey(deletedId, toyId));
-    vault.remove(childKey(deletedId));
-  }
-  for (const name of Object.keys(KEYS) as (keyof typeof KEYS)[]) {
-    writeIfChanged(KEYS[name], next[name], previous[name]);
-  }
+export function saveChanges(vault: Vault, next: Saved, previous: Partial<Saved>): void {
+  if (previous.children && next.children !== previous.children)
+    saveChildren(vault, next.children, previous.children);
+  for (const name of RECORD_NAMES)
+    if (name in previous && differs(next[name], previous[name]))
+      vault.write(RECORDS[name].key, next[name]);
 }

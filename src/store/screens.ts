@@ -21,8 +21,13 @@ export function isBehindGate(screen: ScreenName | null): boolean {
   return screen === 'grownups' || GROWNUP_PAGES.some((page) => page === screen);
 }
 
+/** The gate, and all behind it. */
+export function isGuarded(screen: ScreenName | null): boolean {
+  return screen === 'gate' || isBehindGate(screen);
+}
+
 export function isForAdults(screen: ScreenName | null): boolean {
-  return screen === 'setup' || screen === 'gate' || isBehindGate(screen);
+  return screen === 'setup' || isGuarded(screen);
 }
 
 export function pathOf(screen: ScreenName): '/' | `/${Exclude<ScreenName, 'home'>}` {

@@ -5,6 +5,7 @@ import { connectBilling } from '@/billing/connectBilling';
 
 import type { AppState, AppStore } from './appState';
 import { gateSlice } from './gateSlice';
+import { idleSlice } from './idleSlice';
 import { lifecycleSlice } from './lifecycleSlice';
 import { navigationSlice } from './navigationSlice';
 import { type ConnectBilling, planSlice } from './planSlice';
@@ -19,6 +20,7 @@ export function createAppStore(disk: Disk, connect: ConnectBilling): UseBoundSto
     ...profilesSlice(store),
     ...settingsSlice(store),
     ...gateSlice(store),
+    ...idleSlice(store),
     ...planSlice(store, connect),
   }));
 }

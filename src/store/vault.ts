@@ -3,6 +3,8 @@ import { fields, parseJson, type Shape, whole } from '@/rules/shape';
 export const FORMAT = 1;
 const READ_TRIES = 3;
 const RETRY_MS = 3000;
+/** Stored from the finding of damage until a grown-up has read of it. */
+const DAMAGE_NOTICE_KEY = 'toyroom/damage-notice';
 
 /** The part of AsyncStorage that the app uses. */
 export interface Disk {
@@ -12,24 +14,41 @@ export interface Disk {
   removeItem(key: string): Promise<void>;
 }
 
+/** Why a record that may be good is out of sight. Such a record is never written over. */
+export type ReadFault = 'unread' | 'newer';
+
 export interface StorageHealth {
   /** A change is not on the device yet. It is kept in memory and retried. */
   saveFailed: boolean;
-  /** Something stored could not be read in this run. It has been kept. */
-  readFailed: boolean;
+  readFaults: ReadFault[];
+  /** A damaged record was set aside, and no grown-up has read of it yet. */
+  damageFound: boolean;
+}
+
+export interface Reading<T> {
+  data: T | null;
+  fault?: ReadFault;
 }
 
 /** Versioned, checked records on a disk that may fail. No call throws. */
 export interface Vault {
-  keys(): Promise<readonly string[]>;
-  read<T>(key: string, shape: Shape<T>): Promise<T | null>;
+  keys(): Promise<Reading<readonly string[]>>;
+  /** A damaged record is set aside, and replaced with what `mend` makes of it. */
+  read<T>(key: string, shape: Shape<T>, mend?: (data: unknown) => T | null): Promise<Reading<T>>;
   write(key: string, data: unknown): void;
-  remove(key: string): void;
+  /** Removes a record, its set-aside copies, and every key that begins with `prefix`. */
+  erase(key: string, prefix: string): void;
+  markDamageRead(): void;
   /** Tries every waiting change now. */
   flush(): Promise<void>;
 }
 
+/** A key's new text, null to remove it, or an erasure. */
+type Change = string | null | { prefix: string };
+
+const EVERY_KEY = '*';
 const hasFormat = fields<{ format: number }>({ format: whole(1) });
+const asidePrefix = (key: string): string => `${key}.set-aside.`;
 
 async function retrying<T>(read: () => Promise<T>, tries = READ_TRIES): Promise<T> {
   try {
@@ -41,38 +60,45 @@ async function retrying<T>(read: () => Promise<T>, tries = READ_TRIES): Promise<
 }
 
 export function openVault(disk: Disk, report: (health: Partial<StorageHealth>) => void): Vault {
-  /** The newest unsaved text of each key, oldest change first; null removes the key. */
-  const waiting = new Map<string, string | null>();
+  /** The newest unsaved change of each key, oldest first. */
+  const waiting = new Map<string, Change>();
   /** Damaged texts, each to be copied before its key is touched. */
   const damaged = new Map<string, string>();
-  /** Keys that may hold good data which this run cannot see. They are never written. */
-  const sealed = new Set<string>();
+  const sealed = new Map<string, ReadFault>();
   let lastFlush = Promise.resolve();
   let retry: ReturnType<typeof setTimeout> | undefined;
 
   async function setAside(key: string, stored: string): Promise<void> {
     for (let copy = 0; ; copy++) {
-      const asideKey = `${key}.set-aside.${copy}`;
+      const asideKey = asidePrefix(key) + copy;
       const there = await disk.getItem(asideKey);
       if (there === null || there === stored) return disk.setItem(asideKey, stored);
     }
   }
 
-  async function save(key: string, json: string | null): Promise<void> {
-    if (sealed.has(key)) throw new Error(`${key} was not read, so it is not written.`);
+  async function removeAll(key: string, prefix: string): Promise<void> {
+    for (const other of await disk.getAllKeys())
+      if (other.startsWith(prefix) || other.startsWith(asidePrefix(key)))
+        await disk.removeItem(other);
+    // Last, so that stopping half-way leaves nothing without its owner.
+    await disk.removeItem(key);
+  }
+
+  async function save(key: string, change: Change): Promise<void> {
+    if (change !== null && typeof change === 'object') return removeAll(key, change.prefix);
     const stored = damaged.get(key);
     if (stored !== undefined) await setAside(key, stored);
     damaged.delete(key);
-    await (json === null ? disk.removeItem(key) : disk.setItem(key, json));
+    await (change === null ? disk.removeItem(key) : disk.setItem(key, change));
   }
 
   async function saveWaiting(): Promise<void> {
     if (waiting.size === 0) return;
     let saveFailed = false;
-    for (const [key, json] of [...waiting]) {
+    for (const [key, change] of [...waiting]) {
       try {
-        await save(key, json);
-        if (waiting.get(key) === json) waiting.delete(key);
+        await save(key, change);
+        if (waiting.get(key) === change) waiting.delete(key);
       } catch {
         saveFailed = true;
       }
@@ -87,56 +113,80 @@ export function openVault(disk: Disk, report: (health: Partial<StorageHealth>) =
     return lastFlush;
   }
 
-  function queue(key: string, json: string | null): void {
+  function queue(key: string, change: Change): void {
     waiting.delete(key);
-    waiting.set(key, json);
+    waiting.set(key, change);
     void flush();
   }
 
-  function seal(key: string): null {
-    sealed.add(key);
-    report({ readFailed: true });
-    return null;
+  function write(key: string, data: unknown): void {
+    if (sealed.has(key)) return;
+    queue(key, data === null ? null : JSON.stringify({ format: FORMAT, data }));
   }
 
-  async function newest(key: string): Promise<string | null> {
-    const unsaved = waiting.get(key);
-    if (unsaved !== undefined) return unsaved;
-    const stored = await retrying(() => disk.getItem(key));
-    sealed.delete(key);
-    return stored;
+  function reportFaults(): void {
+    report({ readFaults: [...new Set(sealed.values())] });
   }
 
-  async function read<T>(key: string, shape: Shape<T>): Promise<T | null> {
-    let stored: string | null;
-    try {
-      stored = await newest(key);
-    } catch {
-      return seal(key);
+  function seal(key: string, fault: ReadFault): Reading<never> {
+    if (sealed.get(key) !== fault) {
+      sealed.set(key, fault);
+      reportFaults();
     }
-    if (stored === null) return null;
-    const record = parseJson(stored);
-    if (hasFormat(record) && record.format > FORMAT) return seal(key);
-    if (hasFormat(record) && 'data' in record && shape(record.data)) return record.data;
-    damaged.set(key, stored);
-    report({ readFailed: true });
-    if (!waiting.has(key)) queue(key, null);
-    return null;
+    return { data: null, fault };
+  }
+
+  function unseal(key: string): void {
+    if (sealed.delete(key)) reportFaults();
+  }
+
+  /** A key's newest text, saved or not. Undefined if the disk will not say. */
+  async function newest(key: string): Promise<string | null | undefined> {
+    const unsaved = waiting.get(key);
+    if (unsaved !== undefined) return typeof unsaved === 'string' ? unsaved : null;
+    return retrying(() => disk.getItem(key)).catch(() => undefined);
   }
 
   return {
-    read,
+    write,
     flush,
-    keys: () =>
-      retrying(() => disk.getAllKeys()).catch(() => {
-        report({ readFailed: true });
-        return [];
-      }),
-    write: (key, data) => queue(key, JSON.stringify({ format: FORMAT, data })),
-    remove(key) {
-      // Deleting is deliberate, so it needs no sight of what was there.
-      sealed.delete(key);
-      queue(key, null);
+
+    async read(key, shape, mend) {
+      const stored = await newest(key);
+      if (stored === undefined) return seal(key, 'unread');
+      const record = stored === null ? null : parseJson(stored);
+      if (hasFormat(record) && record.format > FORMAT) return seal(key, 'newer');
+      unseal(key);
+      if (stored === null) return { data: null };
+      const data = hasFormat(record) && 'data' in record ? record.data : undefined;
+      if (shape(data)) return { data };
+      const mended = mend?.(data) ?? null;
+      damaged.set(key, stored);
+      report({ damageFound: true });
+      write(DAMAGE_NOTICE_KEY, true);
+      if (!waiting.has(key)) write(key, mended);
+      return { data: mended };
+    },
+
+    async keys() {
+      const keys = await retrying(() => disk.getAllKeys()).catch(() => null);
+      if (!keys) return seal(EVERY_KEY, 'unread');
+      unseal(EVERY_KEY);
+      if (keys.includes(DAMAGE_NOTICE_KEY)) report({ damageFound: true });
+      return { data: keys };
+    },
+
+    erase(key, prefix) {
+      for (const known of [waiting, damaged, sealed])
+        for (const other of [...known.keys()])
+          if (other === key || other.startsWith(prefix)) known.delete(other);
+      reportFaults();
+      queue(key, { prefix });
+    },
+
+    markDamageRead() {
+      report({ damageFound: false });
+      write(DAMAGE_NOTICE_KEY, null);
     },
   };
 }

@@ -1,4 +1,5 @@
 import { createLocalBilling } from '@/billing/localBilling';
+import { GATE_CALM_MS } from '@/rules/gateTouches';
 import { activeChild } from '@/store/appState';
 import { createAppStore } from '@/store/store';
 
@@ -14,9 +15,15 @@ export function withFakeClock() {
   afterEach(() => jest.useRealTimers());
 }
 
+export function receiptsInMemory() {
+  let kept = null;
+  return { latest: async () => kept, keep: (receipt) => void (kept = receipt) };
+}
+
 /** A phone with no screen: its storage, its store, and the app running on them. */
 export class Device {
-  store = { nextPurchase: 'success', latencyMs: 0, offline: false };
+  store = { nextPurchase: 'success', latencyMs: 0, offline: false, renews: true };
+  receipts = receiptsInMemory();
   /** Runs before each call to storage, and may throw or make it wait. */
   beforeRead = () => undefined;
   beforeWrite = () => undefined;
@@ -26,7 +33,7 @@ export class Device {
   }
 
   /** A cold start. Whatever ran before is killed, and can write nothing more. */
-  async launch(connect = async ({ cached }) => createLocalBilling(cached, this.store)) {
+  async launch(connect = ({ cached }) => createLocalBilling(cached, this.store, this.receipts)) {
     // Clearing Jest's timers also winds its clock back to the start.
     const now = Date.now();
     jest.clearAllTimers();
@@ -76,17 +83,32 @@ export class Device {
     return this.app.children.map(({ profile }) => profile.name);
   }
 
+  /** Touches a toy on the shelf. True if it opened, and false if it chimed as locked. */
+  async touchToy(toyId = 'farm') {
+    let opened;
+    this.app.openToy(toyId, (answer) => (opened = answer));
+    while (opened === undefined) await wait(100);
+    return opened;
+  }
+
   async answerGate({ rightly }) {
     await wait(600);
     const { factors, answers } = this.app.gateQuestion;
-    return this.app.answerGate(
+    const result = this.app.answerGate(
       answers.find((answer) => (answer === factors[0] * factors[1]) === rightly),
     );
+    if (result === 'right') await wait(GATE_CALM_MS);
+    return result;
   }
 
   async passGate(errand) {
     this.app.openGate(errand);
     await this.answerGate({ rightly: true });
+  }
+
+  async readGrownupsList() {
+    await this.passGate('grownups');
+    this.app.back();
   }
 }
 

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { Notice } from '@/components/common/Notice';
 import { PageFrame, type PageFrameProps } from '@/components/common/PageFrame';
 import { useAdultText } from '@/i18n/menus/useAdultText';
 import { useApp } from '@/store/store';
+
+import { StorageNotice } from './StorageNotice';
+import { usePinnedNotices } from './usePinnedNotices';
 
 export interface AdultPageProps extends Omit<PageFrameProps, 'back'> {
   /** One level up unless told otherwise. Setup has no way back. */
@@ -14,8 +16,7 @@ export interface AdultPageProps extends Omit<PageFrameProps, 'back'> {
 export function AdultPage({ onBack, footer, children, ...page }: AdultPageProps): ReactElement {
   const t = useAdultText();
   const screen = useApp((state) => state.screen);
-  const saveFailed = useApp((state) => state.saveFailed);
-  const readFailed = useApp((state) => state.readFailed);
+  const notices = usePinnedNotices();
   const back = {
     label: screen === 'grownups' ? t('menu.toShelf') : t('common.back'),
     onPress: onBack ?? useApp.getState().back,
@@ -27,19 +28,15 @@ export function AdultPage({ onBack, footer, children, ...page }: AdultPageProps)
       back={screen === 'setup' ? undefined : back}
       footer={
         // In the footer, since the change that failed may be far down the page.
-        (saveFailed || footer) && (
+        (notices || footer) && (
           <>
-            {saveFailed && (
-              <Notice testID="save-failed" tone="problem" text={t('storage.failed')} />
-            )}
+            {notices}
             {footer}
           </>
         )
       }
     >
-      {readFailed && (screen === 'grownups' || screen === 'setup') && (
-        <Notice testID="read-failed" text={t('storage.setAside')} />
-      )}
+      {(screen === 'grownups' || screen === 'setup') && <StorageNotice />}
       {children}
     </PageFrame>
   );

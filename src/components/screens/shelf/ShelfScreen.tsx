@@ -40,7 +40,8 @@ export function ShelfScreen(): ReactElement | null {
       testID: `toy-${toyId}`,
       name,
       label: unlocked ? name : t('shelf.locked', { toy: name }),
-      onTouch: () => mixer.effect(openToy(toyId) ? sounds.tap : sounds.lock_chime),
+      onTouch: () =>
+        openToy(toyId, (opened) => mixer.effect(opened ? sounds.tap : sounds.lock_chime)),
       draw: ({ height }) => (
         <ToyCard toyId={toyId} language={language} height={height} locked={!unlocked} />
       ),

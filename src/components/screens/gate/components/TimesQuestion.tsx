@@ -6,29 +6,30 @@ import { Touchable } from '@/components/common/Touchable';
 import { colours, radius, space, tints } from '@/constants/theme';
 import { useAdultText } from '@/i18n/menus/useAdultText';
 import type { GateQuestion } from '@/rules/gate';
+import { useApp } from '@/store/store';
 
-interface TimesQuestionProps {
-  question: GateQuestion;
-  /** Whether the last answer was wrong. */
-  missed: boolean;
-  onAnswer: (answer: number) => void;
-}
+const HINTS = { wrong: 'gate.wrong', oneFinger: 'gate.oneFinger', slowly: 'gate.slowly' } as const;
 
-export function TimesQuestion({ question, missed, onAnswer }: TimesQuestionProps): ReactElement {
+export function TimesQuestion({ question }: { question: GateQuestion }): ReactElement {
   const t = useAdultText();
+  const choice = useApp((state) => state.gateChoice);
+  const hint = useApp((state) => state.gateHint);
+  const answerGate = useApp((state) => state.answerGate);
   const [left, right] = question.factors;
   const spoken = t('gate.spoken', { left, right });
   useEffect(() => AccessibilityInfo.announceForAccessibility(spoken), [spoken]);
 
   return (
     <>
-      <Copy kind="note" centred colour={missed ? tints.brick : undefined}>
-        {missed ? t('gate.wrong') : t('gate.prompt')}
-      </Copy>
       <View role="status">
-        <Copy testID="gate-question" kind="figure" centred style={styles.sum}>
+        <Copy testID="gate-question" kind="title" centred style={styles.sum}>
           {left} × {right}
         </Copy>
+        <View style={styles.hint}>
+          <Copy testID="gate-hint" kind="note" centred colour={hint ? tints.brick : undefined}>
+            {t(hint ? HINTS[hint] : 'gate.prompt')}
+          </Copy>
+        </View>
       </View>
       <View role="group" aria-label={spoken} style={styles.answers}>
         {question.answers.map((answer, place) => (
@@ -36,10 +37,11 @@ export function TimesQuestion({ question, missed, onAnswer }: TimesQuestionProps
             key={place}
             testID={`gate-answer-${place}`}
             label={String(answer)}
-            onPress={() => onAnswer(answer)}
-            style={styles.answer}
+            edge={tints.outline}
+            onPress={() => answerGate(answer)}
+            style={[styles.answer, answer === choice && styles.chosen]}
           >
-            <Copy kind="figure" colour={colours.pine} centred style={styles.digits}>
+            <Copy kind="figure" centred style={styles.digits}>
               {answer}
             </Copy>
           </Touchable>
@@ -50,15 +52,11 @@ export function TimesQuestion({ question, missed, onAnswer }: TimesQuestionProps
 }
 
 const styles = StyleSheet.create({
-  sum: { fontSize: 44, lineHeight: 56, marginVertical: 4 },
+  sum: { fontSize: 46, lineHeight: 56 },
+  // Room for two lines, so that a new hint does not move the answers.
+  hint: { minHeight: 42, justifyContent: 'center' },
   answers: { flexDirection: 'row', gap: space.small },
-  answer: {
-    flex: 1,
-    minHeight: 60,
-    borderRadius: radius.row,
-    borderWidth: 1,
-    borderColor: colours.grass,
-    backgroundColor: tints.pineWash,
-  },
-  digits: { fontSize: 22 },
+  answer: { flex: 1, minHeight: 60, borderRadius: radius.row, backgroundColor: colours.paper },
+  chosen: { backgroundColor: colours.grass },
+  digits: { fontSize: 24 },
 });

@@ -5,26 +5,18 @@ import type { Product } from '@/billing/BillingService';
 import { Button } from '@/components/common/Button';
 import { Copy } from '@/components/common/Copy';
 import { Panel } from '@/components/common/Panel';
-import { colours, tints } from '@/constants/theme';
+import type { ToldPlan } from '@/components/screens/shared/usePlanStory';
+import { tints } from '@/constants/theme';
 import { useAdultText } from '@/i18n/menus/useAdultText';
-import { useDates } from '@/i18n/menus/useDates';
-import type { Entitlement } from '@/rules/entitlement';
 
-export function CurrentPlan({ kind, inTrial, expiresAt }: Entitlement): ReactElement {
+export function CurrentPlan({ story, summary, advice }: ToldPlan): ReactElement {
   const t = useAdultText();
-  const dates = useDates();
-  const until = inTrial ? 'plans.trialUntil' : 'plans.activeUntil';
+  const held = 'kind' in story;
   return (
-    <Panel testID="current-plan" style={styles.current}>
-      <Copy kind="label" colour={colours.pine}>
-        {t('plans.current')}
-      </Copy>
-      <Copy kind="figure">{t(`plans.${kind}`)}</Copy>
-      <Copy>
-        {expiresAt
-          ? t(until, { plan: t(`plans.${kind}`), date: dates.day(new Date(expiresAt)) })
-          : t('plans.lifetimeTerms')}
-      </Copy>
+    <Panel testID="current-plan" title={t('plans.current')} style={held && styles.held}>
+      <Copy kind="strong">{summary}</Copy>
+      {held && <Copy>{t(`plans.${story.kind}Terms`)}</Copy>}
+      {story.state === 'ended' && <Copy>{advice}</Copy>}
     </Panel>
   );
 }
@@ -42,19 +34,15 @@ export function Offer({ product, firstPlan, busy, onBuy }: OfferProps): ReactEle
   const t = useAdultText();
   const { kind, price, trialDays } = product;
   const trial = firstPlan && trialDays > 0;
-  const action = trial ? t('plans.startTrial') : t('plans.choose');
   return (
-    <Panel style={[styles.offer, trial && styles.featured]}>
-      <Copy kind="heading">{t(`plans.${kind}`)}</Copy>
+    <Panel title={t(`plans.${kind}`)} style={styles.offer}>
       <Copy kind="figure">{t(`plans.${kind}Price`, { price })}</Copy>
       {trial && <Copy>{t('plans.trial', { days: trialDays })}</Copy>}
-      <Copy kind="note" style={styles.terms}>
-        {t(`plans.${kind}Terms`)}
-      </Copy>
+      <Copy style={styles.terms}>{t(`plans.${kind}Terms`)}</Copy>
       <Button
         testID={`buy-${kind}`}
         look={trial ? 'primary' : 'secondary'}
-        label={action}
+        label={trial ? t('plans.startTrial') : t('plans.choose')}
         context={`${t(`plans.${kind}`)}, ${price}`}
         disabled={busy}
         onPress={onBuy}
@@ -64,8 +52,7 @@ export function Offer({ product, firstPlan, busy, onBuy }: OfferProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  current: { gap: 2, backgroundColor: tints.pineWash, borderColor: colours.grass },
+  held: { gap: 2, backgroundColor: tints.pineWash },
   offer: { gap: 2 },
-  featured: { borderColor: colours.pine },
-  terms: { marginBottom: 10 },
+  terms: { marginBottom: 8 },
 });
