@@ -1,17 +1,15 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import Animated, { css } from 'react-native-reanimated';
 
 import { colours } from '@/constants/theme';
 import { Piece } from '@/toykit/pieces/Piece';
-import { stackingOf } from '@/toykit/pieces/Sprite';
 import { things } from '@/toykit/pieces/things';
-import { useStage } from '@/toykit/stage/stage';
+import { orderOf } from '@/toykit/stage/layers';
+import { TOP_BAR, useStage } from '@/toykit/stage/stage';
 import { usePlay } from '@/toykit/stage/toy';
 import { distance, least, rectAround, type Point } from '@/utils/geometry';
 import { placedAt } from '@/utils/placement';
 import { useTimers } from '@/utils/timers';
-
-import type { Gaze } from './useGaze';
 
 const BUZZ_MS = 900;
 const LICK_MS = 200;
@@ -27,7 +25,7 @@ function Tongue({ mouth, fly }: { mouth: Point; fly: Point }): ReactElement {
   const length = distance(mouth, fly);
   const box = useStage().toWindow(rectAround(mouth, 2 * length, 8));
   const rotate = `${Math.atan2(fly.y - mouth.y, fly.x - mouth.x)}rad`;
-  const zIndex = stackingOf({ at: mouth, size: 0, layer: 3 });
+  const zIndex = orderOf('over');
   return (
     <Animated.View
       testID="tongue"
@@ -50,10 +48,8 @@ function Tongue({ mouth, fly }: { mouth: Point; fly: Point }): ReactElement {
 }
 
 interface FlyProps {
-  perch: Point;
-  /** Of the frogs that are sitting still and awake. */
-  mouths: Point[];
-  gaze: Gaze;
+  /** Gives the mouths of the frogs that are sitting still and awake. */
+  mouths: { readonly current: () => Point[] };
 }
 
 type Flight = 'hovering' | 'buzzing' | 'licked' | 'caught' | 'away';
@@ -67,12 +63,16 @@ const NEXT: Record<Flight, [next: Flight, afterMs: number] | null> = {
 };
 
 /** Touched, it buzzes down to a frog, who catches it. Another soon comes. */
-export function Fly({ perch, mouths, gaze }: FlyProps): ReactElement {
+export const Fly = memo(function Fly({ mouths }: FlyProps): ReactElement {
+  const stage = useStage();
+  const perch = { x: stage.pick(stage.width - 40, stage.width / 2), y: TOP_BAR + 32 };
   const { voice } = usePlay();
   const timers = useTimers();
   const [flight, setFlight] = useState<Flight>('hovering');
-  const mouth = least(mouths, (point) => distance(point, perch));
-  const within = mouth ? { x: (mouth.x * 2 + perch.x) / 3, y: mouth.y - 96 } : perch;
+  const [mouth, setMouth] = useState<Point>();
+  const within = mouth
+    ? { x: (mouth.x * 2 + perch.x) / 3, y: Math.max(TOP_BAR, mouth.y - 96) }
+    : perch;
 
   const goOn = (to: Flight): void => {
     setFlight(to);
@@ -101,7 +101,7 @@ export function Fly({ perch, mouths, gaze }: FlyProps): ReactElement {
         art={things.fly}
         at={places[flight]}
         size={42}
-        layer={flight === 'hovering' ? 0 : 4}
+        layer={flight === 'hovering' ? 'far' : 'air'}
         gait="drift"
         travelMs={flight === 'caught' ? LICK_MS : BUZZ_MS}
         scale={gone ? 0 : 1}
@@ -110,11 +110,11 @@ export function Fly({ perch, mouths, gaze }: FlyProps): ReactElement {
         reaction="wiggle"
         disabled={flight !== 'hovering'}
         onTouch={() => {
-          if (!mouth) return;
-          gaze.watch(within);
-          goOn('buzzing');
+          const nearest = least(mouths.current(), (point) => distance(point, perch));
+          setMouth(nearest);
+          if (nearest) goOn('buzzing');
         }}
       />
     </>
   );
-}
+});

@@ -1,87 +1,113 @@
-import { useCallback, useMemo, useReducer, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 
+import { frogBalanceArt } from '@/assets/art/frog_balance';
 import { colours } from '@/constants/theme';
-import { IdlePaused } from '@/toykit/motion/Idle';
+import { Spot } from '@/toykit/pieces/Spot';
+import { Scenery } from '@/toykit/pieces/Sprite';
 import { Backdrop } from '@/toykit/stage/Backdrop';
-import { band, oval, type Sheet } from '@/toykit/stage/sheets';
 import { useStage, type Stage } from '@/toykit/stage/stage';
 import { usePlay } from '@/toykit/stage/toy';
-import { offset, type Point } from '@/utils/geometry';
+import { offset, rectAround, type Point } from '@/utils/geometry';
+import { useLatest } from '@/utils/useLatest';
 
 import { Fly } from './Fly';
-import type { Mood } from './FrogLook';
-import { layOut, seatOf, sizeOf, SWAY_SHARE, type PondLayout } from './layout';
-import { difference, play, pondFor, type Pond, type Swimmer } from './pond';
+import { layOut, SWAY_SHARE, type PondLayout } from './layout';
+import { Pad } from './Pad';
+import { difference, heavierSide, shownTotal, SIDES, type Rider } from './pond';
+import { RiderPiece, type Mood } from './RiderPiece';
 import { Scales } from './Scales';
+import { banksAndLeaves } from './scenery';
+import { homeOf, seatsOf, type Seat } from './seats';
 import { Sky } from './Sky';
-import { SwimmerPiece } from './SwimmerPiece';
 import { restingAngle, swayAt } from './tilt';
 import { useBeam } from './useBeam';
 import { useCommentary } from './useCommentary';
-import { useGaze } from './useGaze';
+import { usePicked } from './usePicked';
+import { usePond } from './usePond';
 import { WaterLife } from './WaterLife';
 
-function banksAndLeaves(stage: Stage, layout: PondLayout, cast: Pond): Sheet[] {
-  const { pivot, waterline } = layout;
-  const leaves = cast.map((swimmer) => {
-    const size = sizeOf(swimmer, layout);
-    const under = offset(seatOf(cast, swimmer, layout), 0, size * 0.4);
-    return oval(under, size * 1.08, size * 0.32, colours.grass);
-  });
-  return [
-    band(stage, pivot.y - 34, colours.mint, { height: 20, length: 460, phase: 0.45 }),
-    band(stage, pivot.y + 16, colours.grass, { height: 9, phase: 0.55 }),
-    band(stage, waterline - 22, colours.water, { height: 5, phase: 0.1 }),
-    band(stage, (waterline + stage.height) / 2 + 4, colours.deepWater, { height: 7, phase: 0.5 }),
-    ...leaves,
-  ];
+interface ChoiceProps {
+  rider: Rider;
+  seat: Seat;
+  layout: PondLayout;
 }
 
-function mouthsOf(pond: Pond, layout: PondLayout): Point[] {
-  const sway = swayAt(restingAngle(difference(pond)), layout.arm);
-  return pond
-    .filter(({ species, doing }) => species === 'frog' && doing === 'sitting')
-    .map((frog) => offset(seatOf(pond, frog, layout), 0, sway.y * SWAY_SHARE[frog.place]));
+/** A halo round the picked rider. One picked on a pad can also be sent to its empty leaf. */
+function Choice({ rider, seat, layout }: ChoiceProps): ReactElement {
+  const { pack } = usePlay();
+  const size = Math.max(seat.width, seat.height) * 1.4;
+  return (
+    <>
+      <Scenery testID="picked" art={frogBalanceArt.halo} at={seat} size={size} layer="ground" />
+      {rider.place !== 'water' && (
+        <Spot name="water" label={pack.text('water')} box={rectAround(homeOf(rider, layout), 68)} />
+      )}
+    </>
+  );
 }
 
 export function FrogBalance(): ReactElement {
   const stage = useStage();
-  const { ageMonths } = usePlay();
-  const [cast] = useState(() => pondFor(ageMonths));
-  const [pond, dispatch] = useReducer(play, cast);
+  const { cast, pond, dispatch } = usePond();
   const [night, setNight] = useState(false);
   const layout = useMemo(() => layOut(stage, cast), [stage, cast]);
   const sheets = useCallback((cut: Stage) => banksAndLeaves(cut, layout, cast), [layout, cast]);
-  const { beam, rocking } = useBeam(difference(pond), layout.arm);
-  const gaze = useGaze();
-  const commentary = useCommentary(pond);
+  const seats = useMemo(() => seatsOf(pond, layout), [pond, layout]);
+  const lean = difference(pond);
+  const heavier = heavierSide(pond);
+  const beam = useBeam(lean, layout.arm);
+  const swayRest = useMemo(() => swayAt(restingAngle(lean), layout.arm), [lean, layout]);
+  const { singing, counted, meant, speaker } = useCommentary(pond);
+  const { pickedId, onTouch } = usePicked();
 
-  const moodOf = ({ place }: Swimmer): Mood => {
-    if (commentary.singing && place !== 'water') return 'singing';
-    return night ? 'asleep' : 'awake';
+  const seated = pond.map((rider, index) => {
+    const seat = seats[index] ?? homeOf(rider, layout);
+    const share = SWAY_SHARE[rider.place];
+    return { rider, seat, resting: offset(seat, swayRest.x * share, swayRest.y * share) };
+  });
+  const picked = seated.find(({ rider }) => rider.id === pickedId);
+  const mouths = useLatest((): Point[] =>
+    seated
+      .filter(({ rider }) => !night && rider.kind === 'frog' && rider.doing === 'sitting')
+      .map(({ resting }) => resting),
+  );
+  const moodOf = ({ id, place }: Rider): Mood => {
+    if (singing && place !== 'water') return 'singing';
+    return night && id !== pickedId ? 'asleep' : 'awake';
   };
 
   return (
-    <IdlePaused value={rocking}>
+    <>
       <Backdrop colour={colours.sky} sheets={sheets} />
-      <Sky night={night} onNight={setNight} gaze={gaze} />
-      <WaterLife layout={layout} gaze={gaze} />
-      <Scales {...{ pond, layout, beam, gaze, commentary }} />
-      {pond.map((swimmer, index) => (
-        <SwimmerPiece
-          key={swimmer.id}
-          {...seatOf(pond, swimmer, layout)}
-          mood={moodOf(swimmer)}
-          litSpot={commentary.counted?.id === swimmer.id ? commentary.counted.spot : undefined}
+      <Sky night={night} onNight={setNight} />
+      <WaterLife layout={layout} />
+      <Scales {...{ layout, beam, heavier, speaker }} />
+      {SIDES.map((side) => (
+        <Pad
+          key={side}
+          total={shownTotal(pond, side)}
+          verdict={!heavier ? 'the_same' : side === heavier ? 'heavier_side' : 'lighter_side'}
+          meant={meant?.side === side && meant}
+          lit={!!picked && picked.rider.place !== side}
           sway={beam.sway}
-          {...{ swimmer, index, layout, gaze, dispatch }}
+          {...{ side, layout, swayRest, speaker }}
         />
       ))}
-      <Fly
-        perch={{ x: stage.width / 2 + 12, y: stage.pick(layout.pivot.y * 0.42, 130) }}
-        mouths={night ? [] : mouthsOf(pond, layout)}
-        gaze={gaze}
-      />
-    </IdlePaused>
+      {seated.map(({ rider, seat }) => (
+        <RiderPiece
+          key={rider.id}
+          {...seat}
+          mood={moodOf(rider)}
+          litSpot={counted?.id === rider.id ? counted.spot : undefined}
+          sway={beam.sway}
+          swayRest={rider.place === 'water' ? undefined : swayRest}
+          {...{ rider, layout, onTouch, dispatch }}
+        />
+      ))}
+      {picked && (
+        <Choice rider={picked.rider} seat={{ ...picked.seat, ...picked.resting }} layout={layout} />
+      )}
+      <Fly mouths={mouths} />
+    </>
   );
 }

@@ -4,63 +4,85 @@ import type { SharedValue } from 'react-native-reanimated';
 import { frogBalanceArt } from '@/assets/art/frog_balance';
 import { Piece } from '@/toykit/pieces/Piece';
 import { Spot } from '@/toykit/pieces/Spot';
-import { Sprite } from '@/toykit/pieces/Sprite';
 import { Writing } from '@/toykit/pieces/Writing';
 import { usePlay } from '@/toykit/stage/toy';
 import { offset, rectAround, type Point } from '@/utils/geometry';
 
 import { beamEnd, padCentre, SWAY_SHARE, type PondLayout } from './layout';
 import type { Side } from './pond';
+import type { Speaker } from './useCommentary';
+
+/** A second tap this far above or below a pad means that pad. */
+const SPOT_HEIGHT = 190;
 
 interface PadProps {
   side: Side;
-  /** Null while it carries a visitor of unknown weight. */
+  /** Null while it carries a thing of unknown weight. */
   total: number | null;
+  verdict: 'the_same' | 'heavier_side' | 'lighter_side';
   /** It swells whenever this is a new object. */
-  called: object | false;
+  meant: object | false;
+  /** A rider has been picked, and could come here. */
+  lit: boolean;
   layout: PondLayout;
   sway: SharedValue<Point>;
-  onCount: (side: Side) => void;
+  swayRest: Point;
+  speaker: Speaker;
 }
 
 /** A lily pad at one end of the beam, with its total hanging below. */
 export const Pad = memo(function Pad(props: PadProps): ReactElement {
-  const { side, total, called, layout, sway, onCount } = props;
+  const { side, total, verdict, meant, lit, layout, sway, swayRest, speaker } = props;
   const { pack } = usePlay();
   const { padWidth } = layout;
-  const padHeight = (padWidth * 78) / 180;
-  const riding = { sway, swayShare: SWAY_SHARE[side] };
+  const centre = padCentre(layout, side);
+  const riding = { sway, swayRest, swayShare: SWAY_SHARE[side] };
+  const shown = `${total ?? '?'}`;
   const number = useMemo(
     () => (
       <Writing testID={`total-${side}`} size={30} script="latin">
-        {total ?? '?'}
+        {shown}
       </Writing>
     ),
-    [side, total],
+    [side, shown],
   );
+  const rest = offset(centre, 0, swayRest.y * SWAY_SHARE[side]);
 
   return (
     <>
-      <Spot name={side} box={rectAround(padCentre(layout, side), padWidth - 16, 100)} />
-      <Sprite
-        art={frogBalanceArt.pad}
-        at={offset(padCentre(layout, side), 0, padHeight * 0.2)}
-        size={padWidth - 12}
-        layer={-1}
+      <Spot
+        name={side}
+        label={`${shown}, ${pack.text(verdict)}`}
+        box={rectAround(rest, padWidth + 16, SPOT_HEIGHT)}
+        glow={null}
+      />
+      <Piece
+        name={`pad-${side}`}
+        label={pack.text(verdict)}
+        sound="plop"
+        art={lit ? frogBalanceArt.pad_lit : frogBalanceArt.pad}
+        at={offset(centre, 0, padWidth * 0.083)}
+        size={padWidth}
+        layer="ground"
+        depth={3}
         reaction="swell"
-        cue={called}
+        cue={meant}
+        onTouch={() => speaker.compare(side)}
         {...riding}
       />
       <Piece
         name={`total-${side}`}
-        label={total === null ? '?' : pack.text(`number_${total}`)}
+        label={shown}
         sound="click"
         art={frogBalanceArt.tag}
         at={offset(beamEnd(layout, side), 0, 42)}
         size={64}
+        height={96}
+        layer="ground"
+        depth={2}
         reaction="swell"
-        cue={called || (total ?? -1)}
-        onTouch={() => onCount(side)}
+        cue={shown}
+        onTouch={() => speaker.count(side)}
         {...riding}
       >
         {number}

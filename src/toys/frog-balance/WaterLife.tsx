@@ -12,7 +12,6 @@ import { clamp, offset, type Point } from '@/utils/geometry';
 import { useTimers } from '@/utils/timers';
 
 import type { PondLayout } from './layout';
-import type { Gaze } from './useGaze';
 
 const GROWING = [frogBalanceArt.tadpole, frogBalanceArt.tadpole_legs, things.frog];
 const RIPPLES_TO_A_FISH = 3;
@@ -30,7 +29,7 @@ function Tadpole({ at }: { at: Point }): ReactElement {
       label={pack.text(words[age] ?? '')}
       art={GROWING[age]}
       at={at}
-      size={[50, 58, 44][age] ?? 0}
+      size={[44, 52, 36][age] ?? 0}
       idle="float"
       reaction="wiggle"
       onTouch={() => {
@@ -55,7 +54,7 @@ function Lily({ at }: { at: Point }): ReactElement {
           size={34}
           gait="drift"
           idle="float"
-          layer={-1}
+          layer="back"
         />
       )}
       <Piece
@@ -64,7 +63,7 @@ function Lily({ at }: { at: Point }): ReactElement {
         sound="sparkle"
         art={open ? frogBalanceArt.lily_open : frogBalanceArt.lily_closed}
         at={at}
-        size={58}
+        size={52}
         reaction="swell"
         onTouch={() => setOpen(!open)}
       />
@@ -72,9 +71,9 @@ function Lily({ at }: { at: Point }): ReactElement {
   );
 }
 
-/** Every touch makes a ripple, and now and then a fish jumps out of one. */
-function Water({ waterline, gaze }: { waterline: number; gaze: Gaze }): ReactElement {
-  const { voice, sparks, pack } = usePlay();
+/** A touch makes a ripple and calls a picked rider home. Now and then a fish jumps out of one. */
+function Water({ waterline }: { waterline: number }): ReactElement {
+  const { voice, sparks, pack, picking } = usePlay();
   const { bleed, width } = useStage();
   const timers = useTimers();
   const [ripples, setRipples] = useState(0);
@@ -100,10 +99,9 @@ function Water({ waterline, gaze }: { waterline: number; gaze: Gaze }): ReactEle
         onPress={(finger) => {
           voice.sound('plop');
           sparks.ripple(finger);
-          gaze.watch(finger);
+          picking.getState()?.placeAt(finger);
           setRipples(ripples + 1);
           if (!fish && (ripples + 1) % RIPPLES_TO_A_FISH === 0) jumpFrom(finger);
-          return { move: gaze.watch };
         }}
       />
       {fish && (
@@ -115,43 +113,32 @@ function Water({ waterline, gaze }: { waterline: number; gaze: Gaze }): ReactEle
           gait="leap"
           travelMs={FISH_LEAP_MS}
           flipped={fish.at.x > fish.from.x}
-          layer={3}
+          layer="air"
         />
       )}
     </>
   );
 }
 
-export const WaterLife = memo(function WaterLife({
-  layout,
-  gaze,
-}: {
-  layout: PondLayout;
-  gaze: Gaze;
-}): ReactElement {
+export const WaterLife = memo(function WaterLife({ layout }: { layout: PondLayout }): ReactElement {
   const stage = useStage();
-  const { waterline } = layout;
-  const edge = stage.pick(33, stage.width / 2 - 290);
+  const { waterline, lily, tadpole } = layout;
   return (
     <>
-      <Water waterline={waterline} gaze={gaze} />
-      <Scenery
-        art={frogBalanceArt.reeds}
-        at={{ x: stage.pick(14, 30), y: waterline - 50 }}
-        size={56}
-        idle="sway"
-        layer={-4}
-      />
-      <Scenery
-        art={frogBalanceArt.reeds}
-        at={{ x: stage.width - stage.pick(16, 30), y: waterline - 56 }}
-        size={60}
-        idle="sway"
-        flipped
-        layer={-4}
-      />
-      <Lily at={{ x: edge, y: waterline - 10 }} />
-      <Tadpole at={{ x: stage.width - edge, y: waterline }} />
+      <Water waterline={waterline} />
+      {[14, stage.width - 14].map((x, right) => (
+        <Scenery
+          key={right}
+          art={frogBalanceArt.reeds}
+          at={{ x, y: waterline - 26 }}
+          size={54}
+          idle="sway"
+          flipped={!!right}
+          layer="far"
+        />
+      ))}
+      <Lily at={lily} />
+      <Tadpole at={tadpole} />
     </>
   );
 });

@@ -1,13 +1,22 @@
-import type { Stage } from '@/toykit/stage/stage';
-import { offset, type Point } from '@/utils/geometry';
+import { TOP_BAR, type Stage } from '@/toykit/stage/stage';
+import { offset, type Point, type Size } from '@/utils/geometry';
 
-import { stackOn, type Place, type Pond, type Side, type Swimmer } from './pond';
+import type { Place, Pond, Rider, Side } from './pond';
+import { THINGS, type ThingFacts } from './weights';
 
-/** From the beam up to where frogs put their feet. */
-const PAD_RISE = 44;
-/** Neighbours on a pad snuggle up to this share of their width. */
-const SNUG = 0.8;
-const FEET = 0.44;
+/** From a pad's pin up to where feet go, as a share of the pad's width. */
+const PAD_RISE = 0.25;
+/** The bank this near the water counts as water, so that wet feet always swim. */
+const SHALLOWS = 20;
+const FROG_GROWTH = 9;
+const FROG_TALL = 0.96;
+const WATER_LIFE_SIZE = 52;
+const IN_THE_FRONT_ROW = 4;
+/** Places for things, two on each side of the trunk. The lily takes one that is free. */
+const FLOATS = 4;
+const WIDEST_ROW = 840;
+/** From the middle of a drawing down to its feet, as a share of its height. */
+export const FEET = 0.44;
 
 export const SWAY_SHARE: Record<Place, number> = { left: -1, right: 1, water: 0 };
 
@@ -15,71 +24,98 @@ export const SWAY_SHARE: Record<Place, number> = { left: -1, right: 1, water: 0 
 export interface PondLayout {
   pivot: Point;
   arm: number;
+  /** From the pivot down to the island. */
+  trunk: number;
   padWidth: number;
-  /** From one row of a stack to the next, as a share of a frog's size. */
-  rowRise: number;
+  /** No pile is higher than this line. */
+  ceiling: number;
   waterline: number;
   /** Of the smallest frog. */
   frogSize: number;
-  /** Each swimmer's own leaf in the water. */
-  homes: Point[];
+  /** Where each rider's feet go in the water, by its id. */
+  homes: Record<string, Point>;
+  lily: Point;
+  tadpole: Point;
 }
 
-export function sizeOf(
-  { species, weight }: Swimmer,
-  { frogSize }: Pick<PondLayout, 'frogSize'>,
-): number {
-  // Every visitor is the same size, so that its looks give nothing away.
-  return species === 'frog' ? frogSize + 14 * (weight - 1) : 76;
+export function sizeOf({ kind, weight }: Rider, frogSize: number): Size {
+  const facts: ThingFacts =
+    kind === 'frog'
+      ? { weight, size: frogSize + FROG_GROWTH * (weight - 1), tall: FROG_TALL }
+      : THINGS[kind];
+  return { width: facts.size, height: facts.size * (facts.tall ?? 1) };
 }
 
-// Small ones at the back and big ones in front; on a wide stage, one row with the big in the middle.
-function waterRows({ length }: Pond, wide: boolean): number[][] {
-  if (length === 6)
-    return wide
-      ? [[0, 1, 2, 3, 4, 5]]
-      : [
-          [0, 1, 2],
-          [3, 4, 5],
-        ];
-  const guest = length > 8 ? [8] : [];
-  return wide
-    ? [[0, 1, 4, 6, ...guest, 7, 5, 2, 3]]
-    : [
-        [0, 1, ...guest, 2, 3],
-        [4, 6, 7, 5],
-      ];
+/** The first two at the ends and the last in the middle, so that each has a nearer pad. */
+function fromTheEnds<Item>(items: readonly Item[]): Item[] {
+  const every = (parity: number): Item[] => items.filter((_, index) => index % 2 === parity);
+  return [...every(0), ...every(1).reverse()];
+}
+
+/** The middles of things this wide, spread evenly across the stage. */
+function spread(widths: number[], stage: Stage): number[] {
+  const room = Math.min(stage.width, WIDEST_ROW);
+  const gap = (room - widths.reduce((sum, width) => sum + width, 0)) / (widths.length + 1);
+  let edge = (stage.width - room) / 2;
+  return widths.map((width) => {
+    edge += gap + width;
+    return edge - width / 2;
+  });
 }
 
 export function layOut(stage: Stage, cast: Pond): PondLayout {
   const spare = stage.height - stage.pick(640, 480);
-  const pivot = { x: stage.width / 2, y: stage.pick(358, 272) + spare * 0.55 };
-  const arm = stage.pick(Math.min(stage.width / 2 - 92, 124), 160);
-  const frogSize = cast.length === 6 ? stage.pick(70, 80) : 64;
-  const homes: Point[] = [];
+  const middle = stage.width / 2;
+  const pivot = { x: middle, y: stage.pick(306, 258) + spare * 0.16 };
+  const trunk = Math.min(stage.pick(114, 106) + spare * 0.36, 176);
+  const island = pivot.y + trunk;
+  const frogs = cast.filter(({ kind }) => kind === 'frog');
+  const frogSize = frogs.every(({ weight }) => weight === 1) ? 74 : 58;
+  const homes: Record<string, Point> = {};
 
-  waterRows(cast, stage.wide).forEach((row, depth) => {
-    const sizes = row.map((index) => (cast[index] ? sizeOf(cast[index], { frogSize }) : 0));
-    const free = Math.min(stage.width, 840) - sizes.reduce((sum, size) => sum + size, 0);
-    const gap = free / (row.length + 1);
-    const feet = pivot.y + stage.pick(170, 180) + spare * 0.12 + depth * (84 + spare * 0.16);
-    let left = Math.max(0, stage.width - 840) / 2 + gap;
-    row.forEach((index, column) => {
-      const size = sizes[column] ?? 0;
-      homes[index] = { x: left + size / 2, y: feet - size * FEET };
-      left += size + gap;
-    });
+  const thingsFeet = island + stage.pick(44, 16) + spare * 0.1;
+  const frontFeet = stage.height - 26 - spare * 0.14;
+  const backFeet = thingsFeet + (frontFeet - thingsFeet) * 0.47;
+  const [inner, outer] = stage.pick([middle * 0.31, middle * 0.76], [86, 246]);
+  const float = (slot: number): Point => ({
+    x: middle + (slot % 2 ? 1 : -1) * ((slot < 2 ? inner : outer) ?? 0),
+    y: thingsFeet,
   });
-  const padWidth = stage.pick(184, 260);
-  const rowRise = Math.min(0.82, 0.7 + spare / 1000);
+  // The tallest are beside the trunk, clear of the totals.
+  const things = cast
+    .filter(({ kind }) => kind !== 'frog')
+    .sort((one, other) => sizeOf(other, 0).height - sizeOf(one, 0).height);
+  things.forEach(({ id }, slot) => (homes[id] = float(slot)));
+
+  const seatRow = (row: Rider[], y: number, margin: number[]): void => {
+    const widths = row.map((frog) => sizeOf(frog, frogSize).width);
+    const middles = spread([...margin, ...widths, ...margin], stage).slice(margin.length);
+    row.forEach(({ id }, index) => (homes[id] = { x: middles[index] ?? middle, y }));
+  };
+  if (stage.wide) {
+    // The biggest are at the ends, where nothing stands behind them.
+    seatRow(fromTheEnds([...frogs].reverse()).reverse(), frontFeet, []);
+  } else {
+    seatRow(fromTheEnds(frogs.slice(0, -IN_THE_FRONT_ROW)), backFeet, [WATER_LIFE_SIZE]);
+    seatRow(fromTheEnds(frogs.slice(-IN_THE_FRONT_ROW)), frontFeet, []);
+  }
+
+  const tadpole = stage.pick({ x: 32, y: backFeet - 18 }, { x: middle - 324, y: island - 24 });
+  const arm = stage.pick(Math.min(middle - 80, 128), 165);
   return {
     pivot,
     arm,
-    padWidth,
-    rowRise,
-    waterline: pivot.y + stage.pick(86, 76),
+    trunk,
+    padWidth: stage.pick(148 + (arm - 100), 228),
+    ceiling: stage.pick(TOP_BAR, TOP_BAR - 16),
+    waterline: island - 36,
     frogSize,
     homes,
+    lily:
+      things.length < FLOATS
+        ? offset(float(things.length), 0, -18)
+        : { x: stage.width - tadpole.x, y: tadpole.y },
+    tadpole,
   };
 }
 
@@ -88,47 +124,14 @@ export function beamEnd({ pivot, arm }: PondLayout, side: Side): Point {
 }
 
 export function padCentre(layout: PondLayout, side: Side): Point {
-  return offset(beamEnd(layout, side), 0, -PAD_RISE);
+  return offset(beamEnd(layout, side), 0, -PAD_RISE * layout.padWidth);
 }
 
-function rowWidth(sizes: number[]): number {
-  return sizes.reduce((sum, size) => sum + size * SNUG, 0) + (sizes[0] ?? 0) * (1 - SNUG);
-}
-
-/** Packs a pad from the bottom row up, each row a little narrower than the pad. */
-function stackedAt(sizes: number[], pad: Point, { padWidth, rowRise }: PondLayout): Point[] {
-  const rows: number[][] = [];
-  for (const size of sizes) {
-    const row = rows.at(-1);
-    const room = rows.length > 1 ? padWidth * 0.93 : padWidth;
-    if (row && rowWidth([...row, size]) <= room) row.push(size);
-    else rows.push([size]);
-  }
-
-  let feet = pad.y;
-  return rows.flatMap((row) => {
-    let left = pad.x - row.reduce((sum, size) => sum + size * SNUG, 0) / 2;
-    const centres = row.map((size) => {
-      left += size * SNUG;
-      return { x: left - (size * SNUG) / 2, y: feet - size * FEET };
-    });
-    feet -= Math.max(...row) * rowRise;
-    return centres;
-  });
-}
-
-/** Where a swimmer belongs: its leaf, or its place in a stack. */
-export function seatOf(pond: Pond, swimmer: Swimmer, layout: PondLayout): Point {
-  const home = layout.homes[pond.indexOf(swimmer)] ?? layout.pivot;
-  if (swimmer.place === 'water') return home;
-  const stack = stackOn(pond, swimmer.place);
-  const sizes = stack.map((other) => sizeOf(other, layout));
-  const seats = stackedAt(sizes, padCentre(layout, swimmer.place), layout);
-  return seats[stack.indexOf(swimmer)] ?? home;
-}
-
-/** Anything let go above the water lands on the nearer pad. */
-export function placeUnder(point: Point, { pivot, waterline }: PondLayout): Place {
-  if (point.y > waterline) return 'water';
+export function nearerSide(point: Point, { pivot }: PondLayout): Side {
   return point.x < pivot.x ? 'left' : 'right';
+}
+
+/** What is let go over the water swims home, and anything higher lands on the nearer pad. */
+export function placeUnder(point: Point, layout: PondLayout): Place {
+  return point.y > layout.waterline - SHALLOWS ? 'water' : nearerSide(point, layout);
 }

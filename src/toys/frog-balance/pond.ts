@@ -1,81 +1,67 @@
+import { THINGS, type FrogWeight, type ThingName } from './weights';
+
 export type Side = 'left' | 'right';
 export type Place = Side | 'water';
-export type SwimmerKind = 'frog' | Visitor['species'];
-export type FrogWeight = 1 | 2 | 3;
 
 export const SIDES: readonly Side[] = ['left', 'right'];
 
-const VISITORS = [
-  { species: 'duck', weight: 4 },
-  { species: 'snail', weight: 2 },
-  { species: 'turtle', weight: 5 },
-] as const;
-
-type Visitor = (typeof VISITORS)[number];
-
-export interface Swimmer {
-  /** As in `frog-2-0`: the first frog of weight 2. */
+/** A frog or a thing: whatever can ride on a pad. */
+export interface Rider {
+  /** As in `frog-2-0`, the first frog of weight 2, or `thing-stone`. */
   id: string;
-  species: SwimmerKind;
+  kind: 'frog' | ThingName;
   weight: number;
-  /** A visitor's weight is hidden until frogs balance it. */
-  weightShows: boolean;
-  /** Where it sits, is heading, or was picked up from. */
+  /** A thing's weight is hidden until the balance has shown it. */
+  known: boolean;
+  /** Where it sits, is heading, or was lifted from. */
   place: Place;
-  doing: 'sitting' | 'held' | 'leaping' | 'dropping';
-  /** Counts up with every move, to keep a stack in the order of arrival. */
+  doing: 'sitting' | 'lifted' | 'leaping' | 'dropping';
+  /** Counts up with every move, to keep a pile in the order of arrival. */
   turn: number;
 }
 
-export type Pond = readonly Swimmer[];
+export type Pond = readonly Rider[];
 
 export type Move =
-  | { type: 'lift' | 'letGo' | 'tap' | 'land'; id: string }
-  | { type: 'drop'; id: string; place: Place };
+  | { type: 'lift' | 'letGo' | 'land'; id: string }
+  | { type: 'leap' | 'drop'; id: string; place: Place };
 
 const AT_HOME = { place: 'water', doing: 'sitting', turn: 0 } as const;
 
-function visitor(index: number): Swimmer {
-  const guest = VISITORS[index % VISITORS.length] ?? VISITORS[0];
-  return { ...guest, ...AT_HOME, id: 'visitor', weightShows: false };
+export function pondOf(frogs: readonly FrogWeight[], things: readonly ThingName[]): Pond {
+  return [
+    ...frogs.map((weight, index): Rider => {
+      const id = `frog-${weight}-${index - frogs.indexOf(weight)}`;
+      return { ...AT_HOME, id, kind: 'frog', weight, known: true };
+    }),
+    ...things.map((kind): Rider => {
+      return { ...AT_HOME, id: `thing-${kind}`, kind, weight: THINGS[kind].weight, known: false };
+    }),
+  ];
 }
 
-export function pondFor(ageMonths: number): Pond {
-  const weights = ageMonths < 36 ? [1, 1, 1, 1, 1, 1] : [1, 1, 1, 1, 2, 2, 3, 3];
-  const frogs = weights.map((weight, index): Swimmer => {
-    const id = `frog-${weight}-${index - weights.indexOf(weight)}`;
-    return { ...AT_HOME, id, species: 'frog', weight, weightShows: true };
-  });
-  return ageMonths < 48 ? frogs : [...frogs, visitor(0)];
+export function otherSide(side: Side): Side {
+  return side === 'left' ? 'right' : 'left';
 }
 
-// A visitor always counts as middling, so that its place in the stack gives nothing away.
-function bulkOf({ species, weight }: Swimmer): number {
-  return species === 'frog' ? weight : 1.5;
-}
-
-/** Those with a place in the stack, landed or not. The biggest come first, for the bottom row. */
-export function stackOn(pond: Pond, side: Side): Swimmer[] {
+/** Those whose weight is on the pad, in the order of their arrival. */
+export function sittingOn(pond: Pond, side: Side): Rider[] {
   return pond
-    .filter(({ place, doing }) => place === side && doing !== 'held')
-    .sort((one, other) => bulkOf(other) - bulkOf(one) || one.turn - other.turn);
+    .filter(({ place, doing }) => place === side && doing === 'sitting')
+    .sort((one, other) => one.turn - other.turn);
 }
 
-export function sittingOn(pond: Pond, side: Side): Swimmer[] {
-  return stackOn(pond, side).filter(({ doing }) => doing === 'sitting');
-}
-
-function weightOf(swimmers: Swimmer[]): number {
-  return swimmers.reduce((total, { weight }) => total + weight, 0);
+export function weightOf(riders: readonly Rider[]): number {
+  return riders.reduce((total, { weight }) => total + weight, 0);
 }
 
 export function loadOn(pond: Pond, side: Side): number {
   return weightOf(sittingOn(pond, side));
 }
 
-/** Null while the pad carries a visitor whose weight is still a mystery. */
+/** Null while the pad carries a thing whose weight is still hidden. */
 export function shownTotal(pond: Pond, side: Side): number | null {
-  return sittingOn(pond, side).every(({ weightShows }) => weightShows) ? loadOn(pond, side) : null;
+  return sittingOn(pond, side).every(({ known }) => known) ? loadOn(pond, side) : null;
 }
 
 /** Positive when the right pad is heavier. */
@@ -83,46 +69,49 @@ export function difference(pond: Pond): number {
   return loadOn(pond, 'right') - loadOn(pond, 'left');
 }
 
+export function heavierSide(pond: Pond): Side | null {
+  const lean = difference(pond);
+  if (lean === 0) return null;
+  return lean > 0 ? 'right' : 'left';
+}
+
+export function onPads(pond: Pond): Rider[] {
+  return SIDES.flatMap((side) => sittingOn(pond, side));
+}
+
+/** Level, and not just for want of any weight. */
 export function isBalanced(pond: Pond): boolean {
-  return difference(pond) === 0 && loadOn(pond, 'left') > 0;
+  return difference(pond) === 0 && onPads(pond).some(({ weight }) => weight !== 0);
 }
 
-// Frogs still in the air count, so that quick taps take turns between the pads.
-function lighterSide(pond: Pond): Side {
-  return weightOf(stackOn(pond, 'right')) < weightOf(stackOn(pond, 'left')) ? 'right' : 'left';
-}
-
-function moved(pond: Pond, swimmer: Swimmer, move: Move): Swimmer {
-  const turn = Math.max(...pond.map((other) => other.turn)) + 1;
+function moved(pond: Pond, rider: Rider, move: Move): Rider {
+  const { doing } = rider;
   switch (move.type) {
     case 'lift':
-      return { ...swimmer, doing: 'held' };
+      return doing === 'lifted' ? rider : { ...rider, doing: 'lifted' };
     case 'letGo':
-      return { ...swimmer, doing: 'dropping' };
-    case 'drop':
-      return { ...swimmer, doing: 'dropping', place: move.place, turn };
-    case 'tap': {
-      const place = swimmer.place === 'water' ? lighterSide(pond) : 'water';
-      return { ...swimmer, doing: 'leaping', place, turn };
-    }
+      return doing === 'lifted' ? { ...rider, doing: 'dropping' } : rider;
     case 'land':
-      return swimmer.doing === 'held' ? swimmer : landed(swimmer);
+      return doing === 'lifted' || doing === 'sitting' ? rider : { ...rider, doing: 'sitting' };
+    default: {
+      const neverLeftItsPad = doing === 'sitting' && rider.place === move.place;
+      if (neverLeftItsPad && move.place !== 'water') return rider;
+      const turn = Math.max(...pond.map((other) => other.turn)) + 1;
+      const flight = move.type === 'leap' ? 'leaping' : 'dropping';
+      return { ...rider, doing: flight, place: move.place, turn };
+    }
   }
 }
 
-// A visitor that has been weighed swims off when it gets back, and the next one comes.
-function landed(swimmer: Swimmer): Swimmer {
-  const index = VISITORS.findIndex(({ species }) => species === swimmer.species);
-  const leaves = index >= 0 && swimmer.weightShows && swimmer.place === 'water';
-  return leaves ? visitor(index + 1) : { ...swimmer, doing: 'sitting' };
+// A level beam tells one hidden weight. With two on it, it tells neither.
+function withDiscovery(pond: Pond): Pond {
+  const hidden = onPads(pond).filter(({ known }) => !known);
+  if (difference(pond) !== 0 || hidden.length !== 1) return pond;
+  return pond.map((rider) => (rider === hidden[0] ? { ...rider, known: true } : rider));
 }
 
+/** A move that changes nothing gives back the same pond. */
 export function play(pond: Pond, move: Move): Pond {
-  const next = pond.map((swimmer) =>
-    swimmer.id === move.id ? moved(pond, swimmer, move) : swimmer,
-  );
-  if (!isBalanced(next)) return next;
-  const isWeighed = ({ weightShows, place, doing }: Swimmer): boolean =>
-    !weightShows && place !== 'water' && doing === 'sitting';
-  return next.map((swimmer) => (isWeighed(swimmer) ? { ...swimmer, weightShows: true } : swimmer));
+  const next = pond.map((rider) => (rider.id === move.id ? moved(pond, rider, move) : rider));
+  return next.every((rider, index) => rider === pond[index]) ? pond : withDiscovery(next);
 }

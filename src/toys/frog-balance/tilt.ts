@@ -1,7 +1,7 @@
 import type { Point } from '@/utils/geometry';
 
-const SOFT_STOP_DEGREES = 20;
-const HALFWAY_DIFFERENCE = 3.2;
+const SOFT_STOP_DEGREES = 17;
+const HALFWAY_DIFFERENCE = 2.4;
 
 /** Clockwise degrees. Every extra unit tips it further, by a little less each time. */
 export function restingAngle(difference: number): number {

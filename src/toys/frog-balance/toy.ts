@@ -1,8 +1,11 @@
 import type { Toy } from '@/toykit/stage/toy';
 
 import { FrogBalance } from './FrogBalance';
+import { LAST_VISIT } from './visits';
 
 export const frogBalance: Toy = {
   View: FrogBalance,
-  sounds: ['croak_1', 'croak_2', 'croak_3', 'drop', 'splash', 'plop', 'knock', 'click', 'tap'],
+  memory: LAST_VISIT,
+  sounds: ['croak_1', 'croak_2', 'croak_3', 'drop', 'splash', 'plop', 'pick', 'click', 'tap'],
+  words: ['number_1', 'heavy'],
 };

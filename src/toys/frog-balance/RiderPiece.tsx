@@ -1,0 +1,137 @@
+import { memo, useEffect, useMemo, useState, type Dispatch, type ReactElement } from 'react';
+import type { SharedValue } from 'react-native-reanimated';
+
+import { frogBalanceArt } from '@/assets/art/frog_balance';
+import type { SoundName } from '@/assets/sounds';
+import type { Art } from '@/components/common/Picture';
+import { colours } from '@/constants/theme';
+import { Piece } from '@/toykit/pieces/Piece';
+import { things } from '@/toykit/pieces/things';
+import { usePlay } from '@/toykit/stage/toy';
+import { distance, offset, type Point } from '@/utils/geometry';
+import { lightTick } from '@/utils/haptics';
+import { useTimers } from '@/utils/timers';
+import { useLatest } from '@/utils/useLatest';
+
+import { nearerSide, placeUnder, SWAY_SHARE, type PondLayout } from './layout';
+import { Markings } from './Markings';
+import type { Move, Rider } from './pond';
+import type { Seat } from './seats';
+import type { FrogWeight } from './weights';
+
+const FLIGHT_MS = { leaping: 480, dropping: 200, sitting: 240, lifted: 0 };
+/** A finger must carry it this far before its weight leaves the pad. */
+const LIFT_OFF = 30;
+/** Frogs on the pads look across at each other. */
+const LOOKS = { left: 'right', right: 'left', water: 'ahead' } as const;
+const LANDINGS: Partial<Record<Rider['kind'], SoundName>> = {
+  feather: 'swish',
+  ball: 'boing',
+  balloon: 'swish',
+  key: 'ding',
+  bell: 'bell',
+  stone: 'knock',
+  mouse: 'mouse',
+  bird: 'bird',
+};
+
+export type Mood = 'awake' | 'asleep' | 'singing';
+
+function artOf({ kind, weight, place }: Rider, mood: Mood, dangles: boolean): Art {
+  if (kind === 'feather' || kind === 'balloon') return frogBalanceArt[kind];
+  if (kind !== 'frog') return things[kind];
+  const seated = mood === 'awake' ? LOOKS[place] : mood;
+  return frogBalanceArt[`frog_${weight as FrogWeight}_${dangles ? 'dangling' : seated}`];
+}
+
+/** Its seat comes as plain numbers, so that an unmoved rider is not rendered again. */
+interface RiderPieceProps extends Seat {
+  rider: Rider;
+  mood: Mood;
+  litSpot?: number;
+  layout: PondLayout;
+  sway: SharedValue<Point>;
+  /** Only for one that is on a pad. */
+  swayRest?: Point;
+  onTouch: (id: string) => void;
+  dispatch: Dispatch<Move>;
+}
+
+/** A frog or a thing. It is dragged or leaps, and it weighs from landing until it is lifted off. */
+export const RiderPiece = memo(function RiderPiece(props: RiderPieceProps): ReactElement {
+  const { rider, x, y, width, height, depth, mood, litSpot, layout, swayRest, dispatch } = props;
+  const { id, kind, weight, known, place, doing, turn } = rider;
+  const { voice, sparks, pack } = usePlay();
+  const timers = useTimers();
+  const [inHand, setInHand] = useState(false);
+  const seat = { x, y };
+  const share = SWAY_SHARE[place];
+  const feet = useLatest(offset(seat, 0, height * 0.3));
+  const inTheAir = doing === 'leaping' || doing === 'dropping';
+  const isFrog = kind === 'frog';
+
+  useEffect(() => {
+    if (!inTheAir) return undefined;
+    timers.after(FLIGHT_MS[doing], () => {
+      dispatch({ type: 'land', id });
+      voice.sound(place === 'water' ? 'splash' : (LANDINGS[kind] ?? 'drop'));
+      if (place !== 'water') lightTick();
+      else sparks.burst(feet.current, { colour: colours.sky, count: 7, size: 11 });
+    });
+    return () => timers.clear();
+  }, [inTheAir, doing, place, turn, id, kind, dispatch, feet, timers, voice, sparks]);
+
+  const hold = (held: boolean): void => {
+    setInHand(held);
+    if (held && inTheAir) dispatch({ type: 'lift', id });
+    if (!held) dispatch({ type: 'letGo', id });
+  };
+  const carry = (centre: Point): void => {
+    if (!swayRest || doing === 'lifted') return;
+    const resting = offset(seat, swayRest.x * share, swayRest.y * share);
+    if (distance(centre, resting) > LIFT_OFF) dispatch({ type: 'lift', id });
+  };
+  const tap = (): void =>
+    dispatch({ type: 'leap', id, place: place === 'water' ? nearerSide(seat, layout) : 'water' });
+  // What a second tap places is not in a hand, so it has the whole way to leap.
+  const drop = (centre: Point): void =>
+    dispatch({ type: inHand ? 'drop' : 'leap', id, place: placeUnder(centre, layout) });
+
+  const markings = useMemo(() => {
+    if (litSpot === undefined && (isFrog || !known)) return undefined;
+    return <Markings {...{ rider, litSpot, width, height }} />;
+  }, [rider, litSpot, width, height, isFrog, known]);
+  const dangles = doing === 'lifted' || doing === 'leaping' || (inHand && place === 'water');
+  const name = pack.text(kind);
+  const amount = weight < 0 ? pack.text('pulls_up') : pack.text(`number_${weight}`);
+
+  return (
+    <Piece
+      name={id}
+      label={known ? `${name}, ${amount}` : name}
+      word={isFrog ? undefined : kind}
+      sound={isFrog ? `croak_${weight as FrogWeight}` : undefined}
+      art={artOf(rider, mood, dangles)}
+      at={seat}
+      size={width}
+      layer={inTheAir ? 'air' : 'front'}
+      depth={depth}
+      gait={doing === 'leaping' ? 'leap' : 'glide'}
+      travelMs={FLIGHT_MS[doing]}
+      sway={props.sway}
+      swayShare={share}
+      swayRest={swayRest}
+      idle={isFrog ? 'breathe' : undefined}
+      reaction={mood === 'singing' ? 'hop' : 'squash'}
+      cue={doing === 'sitting' && (mood === 'singing' ? 'song' : turn)}
+      picks
+      onTouch={() => props.onTouch(id)}
+      onHeld={hold}
+      onDrag={carry}
+      onTap={tap}
+      onDrop={drop}
+    >
+      {markings}
+    </Piece>
+  );
+});
