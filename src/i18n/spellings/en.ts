@@ -29,7 +29,6 @@ export const words = bySounds([
     egg: 'e gg:g',
     bell: 'b e ll:l',
     shell: 'sh e ll:l',
-    doll: 'd o ll:l',
     chick: 'ch i ck:k',
     frog: 'f r o g',
     crab: 'c:k r a b',

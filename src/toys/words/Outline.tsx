@@ -11,9 +11,10 @@ import { orderOf } from '@/toykit/stage/layers';
 import { useStage } from '@/toykit/stage/stage';
 import { usePlay } from '@/toykit/stage/toy';
 import { useStageTarget } from '@/toykit/stage/useStageTarget';
-import { centreOf, type Rect } from '@/utils/geometry';
+import { centreOf, inset, type Rect } from '@/utils/geometry';
 import { placedAt } from '@/utils/placement';
 
+import type { Table } from './building';
 import type { Row } from './layout';
 import { Lettering } from './Lettering';
 import { sayTile } from './TilePiece';
@@ -27,10 +28,11 @@ interface SlotProps {
   box: Rect;
   /** Whether a touch on it can be heard. */
   speaks: boolean;
+  empty: boolean;
 }
 
 /** An empty slot says the sound that it is waiting for, so that a word can be spelt by ear. */
-function Slot({ index, tile, box, speaks }: SlotProps): ReactElement {
+function Slot({ index, tile, box, speaks, empty }: SlotProps): ReactElement {
   const t = useMenuText();
   const { voice, sparks } = usePlay();
   useStageTarget({
@@ -42,11 +44,19 @@ function Slot({ index, tile, box, speaks }: SlotProps): ReactElement {
       sparks.ripple(centreOf(box));
     },
   });
-  return <Spot name={`tile-${index}`} box={box} label={t('words.place', { place: index + 1 })} />;
+  return (
+    <Spot
+      name={`tile-${index}`}
+      box={box}
+      glow={empty ? inset(box, -3) : null}
+      label={t('words.place', { place: index + 1 })}
+    />
+  );
 }
 
 interface OutlineProps {
   tiles: readonly Tile[];
+  slots: Table['slots'];
   row: Row;
   lettered: boolean;
   /** The slots are hidden once the word has closed up. */
@@ -57,6 +67,7 @@ interface OutlineProps {
 /** The word's slots, each with its letter pencilled in. */
 export const Outline = memo(function Outline({
   tiles,
+  slots,
   row,
   lettered,
   gone,
@@ -89,7 +100,12 @@ export const Outline = memo(function Outline({
         </Animated.View>
       </View>
       {tiles.map((tile, index) => (
-        <Slot key={index} {...{ index, tile, speaks }} box={row.slot(index)} />
+        <Slot
+          key={index}
+          {...{ index, tile, speaks }}
+          box={row.slot(index)}
+          empty={slots[index] === null}
+        />
       ))}
     </>
   );

@@ -64,6 +64,7 @@ export function Spelling(props: SpellingProps): ReactElement {
     <>
       <Outline
         tiles={table.word.tiles}
+        slots={table.slots}
         row={row}
         lettered={lettered}
         gone={!!joined || leaving}

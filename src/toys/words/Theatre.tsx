@@ -114,7 +114,10 @@ export function Theatre({ word, shows, nudges, width, curtained }: TheatreProps)
           </Animated.View>
         ))}
       </View>
-      <Picture art={wordsArt.theatre} width={wordsArt.theatre.width * zoom} />
+      {/* In a view, or a browser would paint it under the scene. */}
+      <View>
+        <Picture art={wordsArt.theatre} width={wordsArt.theatre.width * zoom} />
+      </View>
     </View>
   );
 }

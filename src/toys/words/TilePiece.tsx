@@ -49,7 +49,7 @@ interface TilePieceProps extends Point {
 
 export const TilePiece = memo(function TilePiece(props: TilePieceProps): ReactElement {
   const { index, tile, row, x, y, slot, joinedWidth, movable, leaving, cue, hushed } = props;
-  const { voice, ageMonths } = usePlay();
+  const { voice } = usePlay();
   const timers = useTimers();
   const [held, setHeld] = useState(false);
   const [tapped, setTapped] = useState(false);

@@ -58,7 +58,7 @@ export const WordCard = memo(function WordCard({
       <View style={styles.paper}>
         <Picture art={built ? wordsArt.card_built : wordsArt.card_new} width={CARD * unit} />
       </View>
-      {built ? <Idle kind={index % 2 ? 'float' : 'sway'}>{picture}</Idle> : picture}
+      {built ? <Idle kind={index % 2 ? 'float' : 'sway'}>{picture}</Idle> : <View>{picture}</View>}
       {built && <Writing size={text.length > 8 ? 14 : text.length > 4 ? 16 : 18}>{text}</Writing>}
     </View>
   );

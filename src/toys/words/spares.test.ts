@@ -31,3 +31,15 @@ describe.each(Object.entries(spellings))('%s', (_, words) => {
     expect(turning.length / words.length).toBeGreaterThanOrEqual(0.25);
   });
 });
+
+it('offers no spare that would make a rude word', () => {
+  const offered = (language, key) => {
+    const words = spellings[language];
+    return sparesFor(
+      words.find(({ word }) => word === key),
+      words,
+    ).map(({ text }) => text);
+  };
+  expect(offered('en', 'duck')).not.toContain('s');
+  expect(offered('zh', 'milk')).not.toContain('大');
+});
