@@ -7,7 +7,6 @@ export type BedtimeArtName =
   | 'bunting'
   | 'doll_asleep'
   | 'drawers'
-  | 'footboard'
   | 'window'
 export const bedtimeArt: Record<BedtimeArtName, Art> = {
   bed: { width: 220, height: 220, silhouette: 'bdffffffffffff00', get source() { return require('./bed.webp'); } },
@@ -16,6 +15,5 @@ export const bedtimeArt: Record<BedtimeArtName, Art> = {
   bunting: { width: 170, height: 70, silhouette: '0000c3ffff3c0000', get source() { return require('./bunting.webp'); } },
   doll_asleep: { width: 120, height: 120, silhouette: '183c3c7e3e3c3c18', get source() { return require('./doll_asleep.webp'); } },
   drawers: { width: 96, height: 96, silhouette: 'ffff7f7f7e7e7e62', get source() { return require('./drawers.webp'); } },
-  footboard: { width: 220, height: 60, silhouette: '008181ffffffff81', get source() { return require('./footboard.webp'); } },
   window: { width: 160, height: 140, silhouette: 'ffffffffffffffff', get source() { return require('./window.webp'); } },
 };

@@ -18,8 +18,8 @@ export type ThingRule = (turn: Turn, id: string) => void;
 export interface Thing extends Placed {
   /** On touch-down, after its own sound and word have begun. */
   touched?: ThingRule;
-  /** In place of what a tap on a thing that moves does by default. */
-  tapped?: ThingRule;
+  /** In place of what a tap on a thing that moves does by default, unless it returns false. */
+  tapped?: (turn: Turn, id: string) => unknown;
   /** A finger has moved it to `point`. Any change made here costs a render. */
   dragged?: (turn: Turn, id: string, point: Point) => void;
   /** It was let go at `point`. Return true if that is dealt with. */

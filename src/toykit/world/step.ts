@@ -26,7 +26,7 @@ function tap(turn: Turn, id: string): void {
   const { tapped, range } = turn.thing(id);
   turn.alter({ follower: id });
   turn.after(FOLLOWS_FOR_MS, 'follower', (later) => later.alter({ follower: undefined }));
-  if (tapped) return tapped(turn, id);
+  if (tapped && tapped(turn, id) !== false) return;
   if (range?.(turn.stage).height === 0) return drive(turn, id);
   const eater = turn.is(id, 'food') && hungriest(turn, turn.pointOf(id));
   if (eater) return feed(turn, id, eater);

@@ -1,20 +1,5 @@
-import type { Toy } from '@/toykit/stage/toy';
+import { sceneToy } from '@/toykit/world/sceneToy';
 
-import { Bedtime } from './Bedtime';
+import { scene } from './scene';
 
-export const bedtime: Toy = {
-  View: Bedtime,
-  sounds: [
-    'giggle',
-    'pick',
-    'swish',
-    'click',
-    'lullaby',
-    'paper',
-    'owl',
-    'boing',
-    'sparkle',
-    'tap',
-  ],
-  withoutMusic: true,
-};
+export const bedtime = sceneToy(scene, { withoutMusic: true });

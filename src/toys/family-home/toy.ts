@@ -1,8 +1,5 @@
-import type { Toy } from '@/toykit/stage/toy';
+import { sceneToy } from '@/toykit/world/sceneToy';
 
-import { FamilyHome } from './FamilyHome';
+import { scene } from './scene';
 
-export const familyHome: Toy = {
-  View: FamilyHome,
-  sounds: ['pick', 'giggle', 'click', 'door', 'running_water', 'splash', 'boing', 'tap'],
-};
+export const familyHome = sceneToy(scene);

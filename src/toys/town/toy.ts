@@ -1,8 +1,5 @@
-import type { Toy } from '@/toykit/stage/toy';
+import { sceneToy } from '@/toykit/world/sceneToy';
 
-import { Town } from './Town';
+import { scene } from './scene';
 
-export const town: Toy = {
-  View: Town,
-  sounds: ['horn', 'engine', 'siren', 'door', 'pick', 'bike_bell', 'sparkle', 'giggle', 'tap'],
-};
+export const town = sceneToy(scene);
