@@ -5,6 +5,7 @@ import { Resvg } from '@resvg/resvg-js';
 import { openSync, type Font } from 'fontkit';
 
 import { alphabets } from '@/i18n/alphabets';
+import { capitalOf } from '@/toys/letter-sounds/cards';
 import { pathOf } from '@/toys/letter-sounds/strokes/curve';
 import { BOARD, boundsOf, glyphOf, type Glyph } from '@/toys/letter-sounds/strokes/glyph';
 import type { Point } from '@/utils/geometry';
@@ -33,7 +34,7 @@ function printed(text: string, font: Font, glyph: Glyph): string {
 
 function numbered(stroke: readonly Point[], index: number, pen: number): string {
   const ink = INKS[index % INKS.length];
-  const line = `d="${pathOf(stroke)}" fill="none" stroke="${ink}"`;
+  const line = `d="${pathOf([stroke])}" fill="none" stroke="${ink}"`;
   const { x = 0, y = 0 } = stroke[0] ?? {};
   return `<path ${line} stroke-width="${pen}" opacity=".16"/><path ${line} stroke-width="3"/>
     <circle cx="${x}" cy="${y}" r="12" fill="${ink}"/>
@@ -44,12 +45,14 @@ mkdirSync(path.join(ROOT, 'out'), { recursive: true });
 for (const [name, face] of Object.entries(FACES)) {
   const font = openSync(path.join(ROOT, 'assets/fonts', `${name}.ttf`)) as Font;
   const cards = face.languages.flatMap((language) => alphabets[language].cards);
-  const cells = [...new Set(cards.map(({ text }) => text))].map((text, place) => {
-    const glyph = glyphOf(text);
-    const strokes = glyph.strokes.map((stroke, index) => numbered(stroke, index, glyph.pen));
-    const corner = `${(place % COLUMNS) * BOARD} ${Math.floor(place / COLUMNS) * BOARD}`;
-    return `<g transform="translate(${corner})">${printed(text, font, glyph)}${strokes.join('')}</g>`;
-  });
+  const cells = [...new Set(cards.flatMap(({ text }) => [text, capitalOf(text) ?? text]))].map(
+    (text, place) => {
+      const glyph = glyphOf(text);
+      const strokes = glyph.strokes.map((stroke, index) => numbered(stroke, index, glyph.pen));
+      const corner = `${(place % COLUMNS) * BOARD} ${Math.floor(place / COLUMNS) * BOARD}`;
+      return `<g transform="translate(${corner})">${printed(text, font, glyph)}${strokes.join('')}</g>`;
+    },
+  );
   const size = `width="${COLUMNS * BOARD}" height="${Math.ceil(cells.length / COLUMNS) * BOARD}"`;
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" ${size} stroke-linecap="round" stroke-linejoin="round">${cells.join('')}</svg>`;
   const file = path.join(ROOT, 'out', `strokes-${name}.png`);

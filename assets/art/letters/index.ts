@@ -4,6 +4,7 @@ export type LettersArtName =
   | 'arrow'
   | 'basket'
   | 'card_consonant'
+  | 'card_plain'
   | 'card_syllable'
   | 'card_vowel'
   | 'dot'
@@ -25,6 +26,7 @@ export const lettersArt: Record<LettersArtName, Art> = {
   arrow: { width: 64, height: 64, silhouette: '183e7effff7e7e18', get source() { return require('./arrow.webp'); } },
   basket: { width: 140, height: 108, silhouette: 'ffffff7f7e7e7e7e', get source() { return require('./basket.webp'); } },
   card_consonant: { width: 72, height: 88, silhouette: '7effffffffffff7e', get source() { return require('./card_consonant.webp'); } },
+  card_plain: { width: 72, height: 88, silhouette: '7effffffffffff7e', get source() { return require('./card_plain.webp'); } },
   card_syllable: { width: 72, height: 88, silhouette: '7effffffffffff7e', get source() { return require('./card_syllable.webp'); } },
   card_vowel: { width: 72, height: 88, silhouette: '7effffffffffff7e', get source() { return require('./card_vowel.webp'); } },
   dot: { width: 48, height: 48, silhouette: '003e7e7f7f7e7e18', get source() { return require('./dot.webp'); } },

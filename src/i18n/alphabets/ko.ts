@@ -23,7 +23,7 @@ export const alphabet: Alphabet = {
     vowel('ㅓ', 'eo', { mum: '[엄:eom]마', zebra: '[얼:eol]룩말' }),
     vowel('ㅕ', 'yeo', { fox: '[여]우', queen: '[여]왕', pencil: '[연:yeon]필' }),
     vowel('ㅗ', 'o', { duck: '[오]리', cucumber: '[오]이', orange: '[오]렌지' }),
-    vowel('ㅛ', 'yo', { yoyo: '[요]요', yogurt: '[요]구르트' }),
+    vowel('ㅛ', 'yo', { yoyo: '[요]요', yogurt: '[요]거트' }),
     vowel('ㅜ', 'u', { milk: '[우]유', umbrella: '[우]산' }),
     vowel('ㅠ', 'yu', { stroller: '[유]모차', unicorn: '[유]니콘' }),
     vowel('ㅡ', 'eu', { bus: '버[스:seu]', cheese: '치[즈:jeu]', heart: '하[트:teu]' }),

@@ -1,19 +1,20 @@
-import { useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated, { css } from 'react-native-reanimated';
+import { memo, useEffect, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import Animated, { css, type CSSAnimationProperties } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import { lettersArt } from '@/assets/art/letters';
 import { Picture } from '@/components/common/Picture';
-import type { LetterCard } from '@/i18n/alphabets/alphabet';
 import { assistiveButton } from '@/touch/assistive';
-import { Sprite } from '@/toykit/pieces/Sprite';
+import { orderOf } from '@/toykit/stage/layers';
 import { useStage } from '@/toykit/stage/stage';
 import { useStageTarget } from '@/toykit/stage/useStageTarget';
-import { centreOf, offset, type Point } from '@/utils/geometry';
+import { afterFrame } from '@/utils/afterFrame';
+import { centreOf, offset, rectAround, type Point } from '@/utils/geometry';
 import { placedAt } from '@/utils/placement';
 import { useTimers } from '@/utils/timers';
 
+import type { Laid } from './cards';
 import { Face } from './Face';
 import { GrowingStrokes, TURNING_MS } from './GrowingStrokes';
 import { GuideDot } from './GuideDot';
@@ -22,104 +23,124 @@ import { Letter } from './Letter';
 import { Origin } from './Origin';
 import { BOARD } from './strokes/glyph';
 import { FINGER_WIDTH } from './tracing';
-import { useTracer } from './useTracer';
+import { useTracer, type Surroundings } from './useTracer';
 
 const LAYING_MS = 320;
-const FIRST_HINT_MS = 650;
-const ROOM_FOR_PINYIN = 18;
+const FIRST_HINT_MS = 900;
+/** A letter makes room under itself for its pinyin or its other form. */
+const OVER_A_FOOT = { size: 0.88, rise: 24 };
+const ALONE = { size: 1, rise: 0 };
 
-interface BoardProps {
-  card: LetterCard;
-  /** Its place in the tray. */
+interface BoardProps extends Omit<Surroundings, 'toStage'> {
+  laid: Laid;
+  /** Where the small card was. */
   from?: Point;
   layout: Layout;
-  onWake: () => void;
+  hasFoot: boolean;
 }
 
-/** The card laid large, to be traced. Give each laying its own key. */
-export function Board({ card, from, layout, onWake }: BoardProps): ReactElement {
-  const stage = useStage();
+function flyingIn(translateX: number, translateY: number): CSSAnimationProperties {
+  return {
+    animationName: { from: { transform: [{ translateX }, { translateY }, { scale: 0.22 }] } },
+    animationDuration: LAYING_MS,
+    animationTimingFunction: 'ease-out',
+  };
+}
+
+/** The card laid large, to be traced. Give each letter its own key. */
+export const Board = memo(function Board(props: BoardProps): ReactElement {
+  const { laid, from, layout, hasFoot, intent, onRide } = props;
+  const { card, written } = laid;
+  const { toWindow, unit } = useStage();
   const timers = useTimers();
-  const { board, scale } = layout;
-  const zoom = scale * stage.unit;
-  const middle = offset(centreOf(board), 0, card.pinyin ? -ROOM_FOR_PINYIN * scale : 0);
-  const { tracer, dances, isSpeaking } = useTracer(card, middle, onWake);
-  const isAwake = useStore(tracer.state, (state) => state.isAwake);
-  const [isTurning, setTurning] = useState(card.origin !== undefined);
-
-  useEffect(() => {
-    const turningMs = card.origin ? TURNING_MS : 0;
-    timers.after(turningMs, () => setTurning(false));
-    tracer.hintAfter(turningMs + FIRST_HINT_MS);
-  }, [card, timers, tracer]);
-
-  const onBoard = ({ x, y }: Point): Point => ({
+  const { size, rise } = hasFoot ? OVER_A_FOOT : ALONE;
+  const centre = centreOf(layout.board);
+  const middle = offset(centre, 0, -rise * layout.scale);
+  const scale = layout.scale * size;
+  const toStage = ({ x, y }: Point): Point =>
+    offset(middle, (x - BOARD / 2) * scale, (y - BOARD / 2) * scale);
+  const toBoard = ({ x, y }: Point): Point => ({
     x: BOARD / 2 + (x - middle.x) / scale,
     y: BOARD / 2 + (y - middle.y) / scale,
   });
+
+  const { tracer, dances, isSpeaking } = useTracer(laid, { intent, toStage, onRide });
+  const isAwake = useStore(tracer.state, (state) => state.isAwake);
+  const [isTurning, setTurning] = useState(card.origin !== undefined);
+  const [arrival] = useState(
+    () => from && flyingIn((from.x - centre.x) * unit, (from.y - centre.y) * unit),
+  );
+  useEffect(() => {
+    const turningMs = card.origin ? TURNING_MS : 0;
+    if (card.origin) timers.after(turningMs, () => setTurning(false));
+    tracer.hintAfter(turningMs + FIRST_HINT_MS);
+  }, [card, timers, tracer]);
+
   useStageTarget({
-    box: () => board,
+    box: () => layout.board,
     shared: true,
-    // Pictures hide behind the board, and must not be touched through it.
-    layer: 1,
+    layer: orderOf('back'),
     press: (finger) => {
-      setTurning(false);
-      const grip = tracer.press(onBoard(finger), FINGER_WIDTH / zoom);
-      return { move: (point) => grip.move?.(onBoard(point)) };
+      if (isTurning) afterFrame(() => setTurning(false));
+      const grip = tracer.press(toBoard(finger), FINGER_WIDTH / (scale * unit));
+      return { ...grip, move: (point) => grip.move?.(toBoard(point)) };
     },
   });
+  const activate = (): void => {
+    setTurning(false);
+    tracer.traceNextStroke();
+  };
 
-  const arrival = { from, travelMs: LAYING_MS };
-  const growth = from && animations.grow;
+  const cardZoom = layout.scale * unit;
+  const zoom = scale * unit;
+  const face = rectAround(centre, FACE.width * layout.scale, FACE.height * layout.scale);
+  const down = FACE.height / 2 - rise;
+  const letter = rectAround({ x: (FACE.width / 2) * cardZoom, y: down * cardZoom }, BOARD * zoom);
+  const dance = dances > 0 && (dances % 2 ? animations.squash : animations.wiggle);
   return (
     <>
       <View
         testID="piece-board"
-        style={placedAt(stage.toWindow(board))}
-        {...assistiveButton(card.text, () => tracer.traceNextStroke())}
-      />
-      <Sprite
-        {...arrival}
-        at={centreOf(board)}
-        size={FACE.width * scale}
-        height={FACE.height * scale}
-        layer={2}
+        style={placedAt(toWindow(layout.board))}
+        {...assistiveButton(written, activate)}
       >
-        <Animated.View style={growth}>
-          <Picture art={lettersArt[`face_${card.kind}`]} width={FACE.width * zoom} />
-        </Animated.View>
-      </Sprite>
-      {card.origin && (
-        <Origin
-          picture={card.origin}
-          pinyin={card.pinyin}
-          {...{ layout, middle }}
-          isLarge={isTurning}
-          cue={dances}
-        />
-      )}
-      <Sprite
-        {...arrival}
-        at={middle}
-        size={BOARD * scale}
-        layer={4}
-        reaction={dances % 2 ? 'squash' : 'wiggle'}
-        cue={dances}
-      >
-        <Animated.View testID="letter" style={[StyleSheet.absoluteFill, growth]} aria-hidden>
+        <Picture art={lettersArt.frame} width={layout.board.width * unit} />
+      </View>
+      <Animated.View style={[placedAt(toWindow(face)), arrival]} aria-hidden>
+        <Picture art={lettersArt[`face_${card.kind}`]} width={FACE.width * cardZoom} />
+        {card.origin && (
+          <Origin
+            picture={card.origin}
+            pinyin={card.pinyin}
+            zoom={cardZoom}
+            middle={down}
+            isLarge={isTurning}
+          />
+        )}
+        <Animated.View testID="letter" style={[placedAt(letter), dance]}>
           {isTurning ? <GrowingStrokes glyph={tracer.glyph} /> : <Letter tracer={tracer} />}
           {isAwake && <Face glyph={tracer.glyph} {...{ zoom, isSpeaking }} />}
-          <GuideDot tracer={tracer} zoom={zoom} />
+          {!isTurning && <GuideDot tracer={tracer} zoom={zoom} />}
         </Animated.View>
-      </Sprite>
+      </Animated.View>
     </>
   );
-}
+});
 
 const animations = css.create({
-  grow: {
-    animationName: css.keyframes({ from: { transform: [{ scale: 0.22 }] } }),
-    animationDuration: LAYING_MS,
-    animationTimingFunction: 'ease-out',
+  squash: {
+    transformOrigin: '50% 90%',
+    animationName: css.keyframes({
+      '25%': { transform: [{ scaleX: 1.1 }, { scaleY: 0.88 }] },
+      '60%': { transform: [{ scaleX: 0.96 }, { scaleY: 1.06 }] },
+    }),
+    animationDuration: 520,
+  },
+  wiggle: {
+    animationName: css.keyframes({
+      '25%': { transform: [{ rotate: '7deg' }] },
+      '60%': { transform: [{ rotate: '-5deg' }] },
+    }),
+    animationDuration: 520,
   },
 });

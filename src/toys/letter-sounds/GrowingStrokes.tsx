@@ -1,9 +1,11 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
+import { useSharedValue } from 'react-native-reanimated';
 
 import { colours } from '@/constants/theme';
 import { useTimers } from '@/utils/timers';
 
-import { Layer, Lines } from './Lines';
+import { Layer, LiveLines, NO_PATH } from './Lines';
+import { pathOf } from './strokes/curve';
 import type { Glyph } from './strokes/glyph';
 
 export const PICTURE_ALONE_MS = 900;
@@ -14,26 +16,30 @@ const LINGER_MS = 450;
 /** How long a picture takes to turn into its character. */
 export const TURNING_MS = PICTURE_ALONE_MS + GROWING_MS + LINGER_MS;
 
+function grownPath({ strokes }: Glyph, share: number): string {
+  const grown = Math.ceil(strokes.flat().length * share);
+  const lines = strokes.map((stroke, index) =>
+    stroke.slice(0, Math.max(0, grown - strokes.slice(0, index).flat().length)),
+  );
+  return pathOf(lines.filter((line) => line.length > 0));
+}
+
 /** A character's strokes growing out of its picture, in school order. */
 export function GrowingStrokes({ glyph }: { glyph: Glyph }): ReactElement {
-  const [frame, setFrame] = useState(0);
+  const path = useSharedValue(NO_PATH);
   const timers = useTimers();
   useEffect(() => {
-    for (let next = 1; next <= FRAMES; next++) {
-      timers.after(PICTURE_ALONE_MS + next * FRAME_MS, () => setFrame(next), next);
-    }
-  }, [timers]);
+    const grow = (frame: number): void => {
+      path.set(grownPath(glyph, frame / FRAMES));
+      if (frame < FRAMES) timers.after(FRAME_MS, () => grow(frame + 1), 'growth');
+    };
+    timers.after(PICTURE_ALONE_MS, () => grow(1), 'growth');
+  }, [glyph, path, timers]);
 
-  const grown = Math.ceil((glyph.strokes.flat().length * frame) / FRAMES);
-  const lines = glyph.strokes
-    .map((stroke, index) =>
-      stroke.slice(0, Math.max(0, grown - glyph.strokes.slice(0, index).flat().length)),
-    )
-    .filter((line) => line.length > 0);
   return (
     <Layer>
-      <Lines lines={lines} colour={colours.card} width={glyph.pen} />
-      <Lines lines={lines} colour={colours.ink} width={glyph.pen * 0.6} />
+      <LiveLines path={path} colour={colours.card} width={glyph.pen} />
+      <LiveLines path={path} colour={colours.ink} width={glyph.pen * 0.6} />
     </Layer>
   );
 }

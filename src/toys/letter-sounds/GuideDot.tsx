@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { memo, useEffect, type ReactElement } from 'react';
 import Animated, {
   Easing,
   ReduceMotion,
@@ -25,8 +25,8 @@ interface GuideDotProps {
 }
 
 /** Shows the strokes in order, and rides under a finger. It moves without rendering. */
-export function GuideDot({ tracer, zoom }: GuideDotProps): ReactElement {
-  const route = useSharedValue<readonly Pose[]>([]);
+export const GuideDot = memo(function GuideDot({ tracer, zoom }: GuideDotProps): ReactElement {
+  const route = useSharedValue<readonly Pose[]>(tracer.state.getState().route);
   const moment = useSharedValue(0);
 
   useEffect(
@@ -69,4 +69,4 @@ export function GuideDot({ tracer, zoom }: GuideDotProps): ReactElement {
       <Picture art={lettersArt.dot} width={size} />
     </Animated.View>
   );
-}
+});

@@ -1,10 +1,12 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useEffect, useMemo, type ReactElement } from 'react';
+import { useSharedValue } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import { colours } from '@/constants/theme';
 
-import { Layer, Lines } from './Lines';
+import { Layer, Lines, LiveLines, NO_PATH } from './Lines';
 import { dotsOf } from './route';
+import { pathOf } from './strokes/curve';
 import type { Tracer } from './Tracer';
 import { piecesOf } from './tracing';
 
@@ -15,62 +17,59 @@ function crayonFor(round: number): string {
   return CRAYONS[round % CRAYONS.length] ?? colours.coral;
 }
 
-/** The only thing that is drawn again as a finger moves. */
-function FreshColour({ tracer, round }: { tracer: Tracer; round: number }): ReactElement {
-  const { glyph } = tracer;
-  const colouring = useStore(tracer.state, (state) => state.colouring);
-  const lines = piecesOf(glyph, colouring, true);
-  return (
-    <Layer>
-      <Lines
-        testID="colouring"
-        lines={lines}
-        colour={crayonFor(round)}
-        width={glyph.pen * (1 - PAPER_EDGE)}
-      />
-    </Layer>
-  );
+/** What is coloured. Where strokes go in order, a spot of colour marks the place to begin. */
+function colouredPath({ glyph, inOrder, state }: Tracer): string {
+  const { colouring, isAwake } = state.getState();
+  const start = inOrder && !isAwake ? piecesOf(glyph, colouring, false)[0]?.slice(0, 1) : undefined;
+  return pathOf([...piecesOf(glyph, colouring, true), ...(start ? [start] : [])]) || NO_PATH;
 }
 
 /** The letter cut from white paper. A new round is coloured over the last, so no work is lost. */
 export const Letter = memo(function Letter({ tracer }: { tracer: Tracer }): ReactElement {
   const { glyph } = tracer;
-  const { strokes, pen } = glyph;
+  const { pen } = glyph;
   const isAwake = useStore(tracer.state, (state) => state.isAwake);
   const round = useStore(tracer.state, (state) => state.round);
   const finished = isAwake ? round : round - 1;
+  const [whole, dots, begun] = useMemo(
+    () => [pathOf(glyph.strokes), pathOf(dotsOf(glyph).map((dot) => [dot])), colouredPath(tracer)],
+    [glyph, tracer],
+  );
+  const coloured = useSharedValue(begun);
+  useEffect(
+    () =>
+      tracer.state.subscribe((now, before) => {
+        const isSame = now.colouring === before.colouring && now.isAwake === before.isAwake;
+        if (!isSame) coloured.set(colouredPath(tracer));
+      }),
+    [tracer, coloured],
+  );
+  const crayon = pen * (1 - PAPER_EDGE);
 
   return (
     <>
       <Layer>
         <Lines
-          lines={strokes}
+          path={whole}
           colour={colours.shadow}
-          width={pen + 3}
-          opacity={0.07}
-          transform="translate(.6 2.4)"
+          width={pen + 1.5}
+          opacity={0.18}
+          transform="translate(.5 2)"
         />
-        <Lines
-          lines={strokes}
-          colour={colours.shadow}
-          width={pen}
-          opacity={0.16}
-          transform="translate(.5 1.8)"
-        />
-        <Lines testID="letter-line" lines={strokes} colour={colours.card} width={pen} />
+        <Lines testID="letter-line" path={whole} colour={colours.card} width={pen} />
         {finished >= 0 && (
           <Lines
-            lines={strokes}
+            path={whole}
             colour={crayonFor(finished)}
-            width={pen * (1 - PAPER_EDGE)}
+            width={crayon}
             opacity={isAwake ? 1 : 0.3}
           />
         )}
-        {!isAwake && (
-          <Lines lines={dotsOf(glyph).map((dot) => [dot])} colour={crayonFor(round)} width={4.5} />
-        )}
+        {!isAwake && <Lines path={dots} colour={crayonFor(round)} width={4.5} />}
       </Layer>
-      <FreshColour tracer={tracer} round={round} />
+      <Layer>
+        <LiveLines testID="colouring" path={coloured} colour={crayonFor(round)} width={crayon} />
+      </Layer>
     </>
   );
 });

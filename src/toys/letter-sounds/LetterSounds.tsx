@@ -1,75 +1,124 @@
-import { Fragment, useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 
 import { lettersArt } from '@/assets/art/letters';
 import { colours } from '@/constants/theme';
 import { alphabets } from '@/i18n/alphabets';
 import type { LetterCard } from '@/i18n/alphabets/alphabet';
-import { Scenery } from '@/toykit/pieces/Sprite';
+import { useMenuText } from '@/i18n/menus/useMenuText';
 import { Backdrop } from '@/toykit/stage/Backdrop';
 import { band, type Sheet } from '@/toykit/stage/sheets';
 import { useStage, type Stage } from '@/toykit/stage/stage';
-import { usePlay } from '@/toykit/stage/toy';
-import { afterFrame } from '@/utils/afterFrame';
-import { centreOf, type Point } from '@/utils/geometry';
+import { useMemory, usePlay } from '@/toykit/stage/toy';
+import type { Point } from '@/utils/geometry';
 
-import { Board } from './Board';
-import { layoutFor } from './layout';
-import { Pictures } from './Pictures';
-import { linesFor } from './speech';
-import { Tray } from './Tray';
+import { Baskets } from './Baskets';
+import { initialOf, lay, openingOf, type Laid, type Reader } from './cards';
+import { Door } from './Door';
+import { Intent } from './Intent';
+import { cornerButton, tableTop } from './layout';
+import { Lesson } from './Lesson';
+import { afterLaying, LETTER_MEMORY } from './memory';
+import { deal, isUnderWay, shuffled, type Round } from './sorting';
+import { cardLines } from './speech';
+import { WholeAlphabet } from './WholeAlphabet';
 
-/** Their sounds are loaded before the first touch. */
-const FIRST_CARDS = 6;
+/** The toy is seen before it is heard. */
+const GREETING_AFTER_MS = 300;
+const WALLS = { board: colours.paper, alphabet: colours.sand, baskets: colours.mint };
 
-interface Laying {
-  card?: LetterCard;
-  from?: Point;
-  /** Laying the same card again starts it afresh. */
-  turn: number;
-}
+type Place =
+  | { name: 'board'; from?: Point }
+  | { name: 'alphabet' }
+  | { name: 'baskets'; dealt: Round; turn: number };
 
 function table(stage: Stage): Sheet[] {
-  return [band(stage, layoutFor(stage).tray.y, colours.sand)];
+  return [band(stage, tableTop(stage), colours.sand)];
 }
 
+/** The three places of the toy, and the ways between them. */
 export function LetterSounds(): ReactElement | null {
   const stage = useStage();
-  const { language, voice } = usePlay();
-  const { cards } = alphabets[language];
-  const layout = useMemo(() => layoutFor(stage), [stage]);
-  const [{ card, from, turn }, setLaying] = useState<Laying>({ card: cards[0], turn: 0 });
-  const [cheers, setCheers] = useState(0);
+  const t = useMenuText();
+  const { language, voice, ageMonths, childName } = usePlay();
+  const memory = useMemory(LETTER_MEMORY);
+  const [{ reader, intent, opening }] = useState(() => {
+    const alphabet = alphabets[language];
+    const child: Reader = { alphabet, ageMonths, initial: initialOf(alphabet, childName) };
+    return { reader: child, intent: new Intent(), opening: openingOf(child, memory.value.last) };
+  });
+  const [laid, setLaid] = useState(opening);
+  const [place, setPlace] = useState<Place>({ name: 'board' });
+  const lastRound = useRef<Round>(undefined);
+
   useEffect(() => {
-    voice.warm(cards.slice(0, FIRST_CARDS).map(({ sound }) => sound));
-  }, [cards, voice]);
-  if (!card) return null;
+    if (opening) voice.say({ ms: GREETING_AFTER_MS }, ...cardLines(opening));
+  }, [opening, voice]);
+  useEffect(() => {
+    intent.finished();
+    if (laid) memory.keep(afterLaying(memory.value, laid));
+  }, [laid, intent, memory]);
 
-  const lay = (next: LetterCard, place: Point): void =>
-    afterFrame(() => {
-      setLaying((last) => ({ card: next, from: place, turn: last.turn + 1 }));
-      setCheers(0);
-    });
+  const onLay = useCallback((next: Laid, from: Point) => {
+    setLaid(next);
+    setPlace({ name: 'board', from });
+  }, []);
+  const takeFromAlphabet = useCallback(
+    (card: LetterCard, from: Point) => {
+      intent.wentThrough(from);
+      onLay(lay(reader, card), from);
+    },
+    [intent, onLay, reader],
+  );
+  if (!laid) return null;
 
+  const go = (next: Place, door: Point): void => {
+    intent.wentThrough(door);
+    setPlace(next);
+  };
+  const toBoard = (door: Point): void => {
+    voice.say(...cardLines(laid));
+    go({ name: 'board' }, door);
+  };
+  const toAlphabet = (door: Point): void => {
+    voice.say();
+    go({ name: 'alphabet' }, door);
+  };
+  const dealFor = (...first: string[]): Round =>
+    deal(reader, [...first, ...shuffled(memory.value.met, Math.random)], Math.random);
+  const toBaskets = (door: Point): void => {
+    const left = lastRound.current;
+    const dealt = left && isUnderWay(left) ? left : dealFor(laid.card.text);
+    go({ name: 'baskets', dealt, turn: 0 }, door);
+  };
+
+  const isOpen = place.name === 'alphabet';
   return (
     <>
-      <Backdrop colour={colours.paper} sheets={table} />
-      <Scenery
-        art={lettersArt.frame}
-        at={centreOf(layout.board)}
-        size={layout.board.width}
-        layer={1}
+      <Backdrop colour={WALLS[place.name]} sheets={isOpen ? undefined : table} />
+      <Door
+        name={isOpen ? 'back' : 'alphabet'}
+        label={t(isOpen ? 'letters.board' : 'letters.alphabet')}
+        art={isOpen ? lettersArt.to_board : lettersArt.to_alphabet}
+        box={cornerButton(stage)}
+        intent={intent}
+        onChoose={isOpen ? toBoard : toAlphabet}
       />
-      <Fragment key={turn}>
-        <Board {...{ card, from, layout }} onWake={() => setCheers((count) => count + 1)} />
-        <Pictures {...{ card, layout, cheers }} />
-      </Fragment>
-      <Tray
-        box={layout.tray}
-        cards={cards}
-        chosen={card}
-        onTouch={(touched) => voice.say(...linesFor(touched))}
-        onChoose={lay}
-      />
+      {place.name === 'board' && (
+        <Lesson from={place.from} onBaskets={toBaskets} {...{ reader, intent, laid, onLay }} />
+      )}
+      {isOpen && (
+        <WholeAlphabet reader={reader} traced={memory.value.traced} onChoose={takeFromAlphabet} />
+      )}
+      {place.name === 'baskets' && (
+        <Baskets
+          key={place.turn}
+          dealt={place.dealt}
+          onChange={(round) => (lastRound.current = round)}
+          onDeal={() => setPlace({ name: 'baskets', dealt: dealFor(), turn: place.turn + 1 })}
+          onBack={toBoard}
+          {...{ reader, intent }}
+        />
+      )}
     </>
   );
 }

@@ -1,11 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedProps, type SharedValue } from 'react-native-reanimated';
 import Svg, { Path, type PathProps } from 'react-native-svg';
 
-import type { Point } from '@/utils/geometry';
-
-import { pathOf } from './strokes/curve';
 import { BOARD } from './strokes/glyph';
+
+const LivePath = Animated.createAnimatedComponent(Path);
+const PEN = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
+/** A path that draws nothing. An empty one is taken for no change. */
+export const NO_PATH = 'M0 0';
 
 /** A layer of the board. Android redraws a changed SVG whole, so what changes gets its own. */
 export function Layer({ children }: { children: ReactNode }): ReactElement {
@@ -21,22 +24,19 @@ export function Layer({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-interface LinesProps extends Pick<PathProps, 'opacity' | 'transform' | 'testID'> {
-  lines: readonly (readonly Point[])[];
+interface LinesProps<Data> extends Pick<PathProps, 'opacity' | 'transform' | 'testID'> {
+  path: Data;
   colour: string;
   width: number;
 }
 
-export function Lines({ lines, colour, width, ...rest }: LinesProps): ReactElement {
-  return (
-    <Path
-      d={lines.map(pathOf).join('')}
-      fill="none"
-      stroke={colour}
-      strokeWidth={width}
-      strokeLinecap="round"
-      strokeLinejoin="round"
-      {...rest}
-    />
-  );
+export function Lines({ path, colour, width, ...rest }: LinesProps<string>): ReactElement {
+  return <Path d={path} stroke={colour} strokeWidth={width} {...PEN} {...rest} />;
+}
+
+/** Lines that change with no render. */
+export function LiveLines(props: LinesProps<SharedValue<string>>): ReactElement {
+  const { path, colour, width, ...rest } = props;
+  const data = useAnimatedProps(() => ({ d: path.get() }));
+  return <LivePath animatedProps={data} stroke={colour} strokeWidth={width} {...PEN} {...rest} />;
 }

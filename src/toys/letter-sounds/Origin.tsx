@@ -1,65 +1,70 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Animated, { css } from 'react-native-reanimated';
 
-import { Scenery, Sprite } from '@/toykit/pieces/Sprite';
-import { things, type Thing } from '@/toykit/pieces/things';
+import { Picture } from '@/components/common/Picture';
 import { Writing } from '@/toykit/pieces/Writing';
-import { centreOf, offset, type Point } from '@/utils/geometry';
-import { useTimers } from '@/utils/timers';
+import { useStage } from '@/toykit/stage/stage';
+import { rectAround } from '@/utils/geometry';
+import { placedAt } from '@/utils/placement';
 
 import { GROWING_MS, PICTURE_ALONE_MS } from './GrowingStrokes';
-import type { Layout } from './layout';
+import { FACE } from './layout';
+import { pictureOf } from './pictureOf';
 
-const LARGE = 250;
-const SMALL = 50;
-const FOOT = 140;
+/** In board units. */
+const LARGE = 240;
+const SMALL = 52;
+const FOOT = FACE.height - 38;
 
 interface OriginProps {
   picture: string;
   pinyin?: string;
-  layout: Layout;
-  /** The middle of the character. */
-  middle: Point;
+  /** Points to a board unit. */
+  zoom: number;
+  /** How far down the card the middle of the character is, in board units. */
+  middle: number;
   isLarge: boolean;
-  /** It wiggles whenever this changes. */
-  cue: number;
 }
 
 /** The picture that a character came from. It melts into the strokes, then returns by the pinyin. */
-export function Origin({
-  picture,
-  pinyin,
-  layout,
-  middle,
-  isLarge,
-  cue,
-}: OriginProps): ReactElement {
-  const { board, scale } = layout;
-  const foot = offset(centreOf(board), 0, FOOT * scale);
-  const timers = useTimers();
-  const [shown, setShown] = useState(false);
-  useEffect(() => timers.after(PICTURE_ALONE_MS, () => setShown(true)), [timers]);
-  const isMelting = isLarge && shown;
+export function Origin({ picture, pinyin, zoom, middle, isLarge }: OriginProps): ReactElement {
+  const { unit } = useStage();
+  const art = pictureOf(picture);
+  const size = (isLarge ? LARGE : SMALL) * zoom;
+  const [x, y] = isLarge ? [FACE.width / 2, middle] : [FACE.width - FOOT + SMALL / 2 + 10, FOOT];
+  const foot = { x: (FACE.width / 2) * zoom, y: FOOT * zoom };
 
   return (
     <>
-      <Sprite
+      <Animated.View
+        key={size}
         testID={isLarge ? 'origin-large' : 'origin-small'}
-        art={things[picture as Thing]}
-        at={isLarge ? middle : offset(foot, -118 * scale, 0)}
-        size={LARGE * scale}
-        scale={isLarge ? 1 : SMALL / LARGE}
-        reaction="wiggle"
-        cue={cue}
-        travelMs={600}
-        opacity={isMelting ? 0.08 : 1}
-        easeMs={isMelting ? GROWING_MS : 500}
-        layer={3}
-      />
-      <Scenery at={foot} size={120} height={32} layer={3} testID="pinyin">
-        <Writing size={22 * scale} script="latin">
+        style={[
+          placedAt(rectAround({ x: x * zoom, y: y * zoom }, size)),
+          isLarge ? animations.melt : animations.appear,
+        ]}
+      >
+        {art && <Picture art={art} width={size} />}
+      </Animated.View>
+      <View testID="pinyin" style={placedAt(rectAround(foot, 140 * zoom, 40 * zoom))}>
+        <Writing size={(24 * zoom) / unit} script="latin">
           {pinyin}
         </Writing>
-      </Scenery>
+      </View>
     </>
   );
 }
+
+const animations = css.create({
+  melt: {
+    animationName: css.keyframes({ to: { opacity: 0.08 } }),
+    animationDelay: PICTURE_ALONE_MS,
+    animationDuration: GROWING_MS,
+    animationFillMode: 'forwards',
+  },
+  appear: {
+    animationName: css.keyframes({ from: { opacity: 0, transform: [{ scale: 2 }] } }),
+    animationDuration: 400,
+  },
+});

@@ -4,13 +4,16 @@ import type { Grip } from '@/touch/fingers';
 import { distance, least, type Point } from '@/utils/geometry';
 import { Timers } from '@/utils/timers';
 
-import { posesAlong, routeAlong, type Pose } from './route';
+import { colourUpTo, Follower, isByTip, tipOf } from './following';
+import { poseAt, routeAlong, type Pose } from './route';
 import type { Glyph } from './strokes/glyph';
-import { blank, colourIn, isCovered, piecesOf, type Colouring } from './tracing';
+import { blank, colourIn, isCovered, piecesOf, type Colouring, type Swipe } from './tracing';
 
 const HINT_AFTER_MS = 1400;
 /** A scribbling hand lands again at once. It must not undo the waking before it is seen. */
 const WAKING_MS = 2200;
+/** In board units. A shorter move is a tremor, and has no way. */
+const LEAST_MOVE = 6;
 
 export interface TracerState {
   colouring: Colouring;
@@ -22,78 +25,133 @@ export interface TracerState {
 }
 
 export interface TracerEvents {
-  rubbed: () => void;
+  /** The first colour since the letter was laid or begun again. */
+  began: () => void;
+  /** A finger is on the line. `isTracing` if it has moved and coloured more of it. */
+  rubbed: (isTracing: boolean) => void;
+  /** A finger is off the line. `landed` is where it has just come down. */
+  strayed: (landed?: Point) => void;
+  lifted: () => void;
   woke: () => void;
   tickled: () => void;
+}
+
+interface Finger {
+  /** In board units. */
+  width: number;
+  follower: Follower;
 }
 
 /** One letter on the board, from bare to awake and round again. Points are in board units. */
 export class Tracer {
   readonly state: StoreApi<TracerState>;
   private readonly timers = new Timers();
-  private readonly poses: Pose[];
   private isWaking = false;
+  private hasBegun = false;
 
+  /** With `inOrder` the strokes must be followed. Without it, colouring is free. */
   constructor(
     readonly glyph: Glyph,
+    readonly inOrder: boolean,
     private readonly on: TracerEvents,
+    colouring = blank(glyph),
   ) {
-    this.poses = glyph.strokes.flatMap(posesAlong);
     this.state = createStore<TracerState>(() => ({
-      colouring: blank(glyph),
-      route: [],
+      colouring,
+      route: this.waitingAt(colouring),
       isAwake: false,
       round: 0,
     }));
   }
 
-  /** Sends the dot along what is still bare, unless a finger moves first. */
-  hintAfter(ms: number): void {
+  /** Sends the dot once along the first `most` bare pieces, unless a finger moves first. */
+  hintAfter(ms: number, most = Infinity): void {
     const hint = (): void =>
       this.state.setState(({ colouring }) => ({
-        route: routeAlong(piecesOf(this.glyph, colouring, false)),
+        route: routeAlong(piecesOf(this.glyph, colouring, false).slice(0, most)),
       }));
     this.timers.after(ms, hint, 'hint');
   }
 
   press(start: Point, fingerWidth: number): Grip {
-    if (this.isWaking) this.on.tickled();
-    else if (this.state.getState().isAwake) this.beginAgain();
+    this.rouse();
+    const finger = { width: fingerWidth, follower: new Follower(this.glyph) };
+    this.swipe({ from: start, to: start }, finger);
     let from = start;
     const move = (to: Point): void => {
-      this.swipe(from, to, fingerWidth);
+      if (distance(from, to) < LEAST_MOVE) return;
+      this.swipe({ from, to }, finger);
       from = to;
     };
-    move(start);
-    return { move };
+    return { move, lift: this.on.lifted, cancel: this.on.lifted };
   }
 
-  /** For a switch or a screen reader: one press follows the next bare piece of the line. */
+  /** For a switch or a screen reader: one press colours the next stroke. */
   traceNextStroke(): void {
+    this.rouse();
     const { colouring, isAwake } = this.state.getState();
-    const [line = []] = isAwake ? this.glyph.strokes : piecesOf(this.glyph, colouring, false);
-    const grip = line[0] && this.press(line[0], 0);
-    line.forEach((point) => grip?.move?.(point));
+    const tip = tipOf(colouring);
+    if (isAwake || !tip) return;
+    this.on.rubbed(false);
+    this.colour(colourUpTo(colouring, { ...tip, at: Infinity }));
+    this.on.lifted();
   }
 
   close(): void {
     this.timers.clear();
   }
 
-  private swipe(from: Point, to: Point, fingerWidth: number): void {
-    const before = this.state.getState();
-    if (before.isAwake) return;
-    const colouring = colourIn(this.glyph, before.colouring, { from, to }, fingerWidth);
-    if (isCovered(colouring)) return this.wake();
+  private rouse(): void {
+    if (this.isWaking) return this.on.tickled();
+    if (!this.state.getState().isAwake) return;
+    this.hasBegun = false;
+    this.state.setState(({ round, colouring }) => ({
+      isAwake: false,
+      round: round + 1,
+      route: this.waitingAt(colouring),
+    }));
+  }
 
-    const pose = least(this.poses, (point) => distance(point, to));
-    if (!pose) return;
-    const isOnLetter = distance(pose, to) <= this.glyph.pen / 2 + fingerWidth;
-    if (!isOnLetter && colouring === before.colouring) return;
-    this.on.rubbed();
-    this.hintAfter(HINT_AFTER_MS);
-    // The dot rides in the line, under the finger.
-    this.state.setState({ colouring, route: [pose] });
+  /** The dot, where the next finger is wanted. */
+  private waitingAt(colouring: Colouring): Pose[] {
+    const tip = tipOf(colouring);
+    return tip ? [poseAt(this.glyph.strokes[tip.stroke] ?? [], tip.at)] : [];
+  }
+
+  /** The dot, in the line under a finger that colours freely. */
+  private ridingUnder(finger: Point): Pose[] {
+    const nearest = this.glyph.strokes.map((line) =>
+      poseAt(line, line.indexOf(least(line, (point) => distance(point, finger)) ?? finger)),
+    );
+    const pose = least(nearest, (point) => distance(point, finger));
+    return pose ? [pose] : [];
+  }
+
+  private swipe(swipe: Swipe, { width, follower }: Finger): void {
+    const { glyph, inOrder } = this;
+    const { colouring: before, isAwake } = this.state.getState();
+    if (isAwake) return;
+    const after = inOrder
+      ? follower.lead(before, swipe, Date.now())
+      : colourIn(glyph, before, swipe, width);
+    const route = inOrder ? this.waitingAt(after) : this.ridingUnder(swipe.to);
+    const isOnLine = inOrder
+      ? isByTip(glyph, after, swipe.to)
+      : route.some((dot) => distance(dot, swipe.to) <= glyph.pen / 2 + width);
+    const hasMoved = swipe.from !== swipe.to;
+
+    this.hintAfter(HINT_AFTER_MS, inOrder ? 1 : Infinity);
+    if (after === before && !isOnLine) return this.on.strayed(hasMoved ? undefined : swipe.to);
+    this.on.rubbed(hasMoved && after !== before);
+    if (after === before) this.state.setState({ route });
+    else this.colour(after, route);
+  }
+
+  private colour(colouring: Colouring, route = this.waitingAt(colouring)): void {
+    if (this.inOrder ? !tipOf(colouring) : isCovered(colouring)) return this.wake();
+    this.state.setState({ colouring, route });
+    if (!this.hasBegun) this.on.began();
+    this.hasBegun = true;
   }
 
   private wake(): void {
@@ -102,10 +160,5 @@ export class Tracer {
     this.timers.after(WAKING_MS, () => (this.isWaking = false));
     this.state.setState({ colouring: blank(this.glyph), route: [], isAwake: true });
     this.on.woke();
-  }
-
-  private beginAgain(): void {
-    this.state.setState(({ round }) => ({ isAwake: false, round: round + 1 }));
-    this.hintAfter(0);
   }
 }

@@ -1,112 +1,119 @@
-import { useCallback, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { css } from 'react-native-reanimated';
 
 import { lettersArt } from '@/assets/art/letters';
 import type { LetterCard } from '@/i18n/alphabets/alphabet';
 import { useMenuText } from '@/i18n/menus/useMenuText';
-import { OWN_LAYER } from '@/toykit/motion/ownLayer';
-import { Piece } from '@/toykit/pieces/Piece';
-import { useStage } from '@/toykit/stage/stage';
-import { useStageTarget } from '@/toykit/stage/useStageTarget';
-import { clamp, inset, type Point, type Rect } from '@/utils/geometry';
-import { placedAt } from '@/utils/placement';
-import { useLatest } from '@/utils/useLatest';
+import { orderOf } from '@/toykit/stage/layers';
+import { usePlay } from '@/toykit/stage/toy';
+import { centreOf, type Point, type Rect } from '@/utils/geometry';
+import { useTimers } from '@/utils/timers';
 
-import { CARD_HEIGHT, TrayCard } from './TrayCard';
-import { ARROW_WIDTH, cardAt, cardsInView, PITCH } from './trayRules';
-import { useTray } from './useTray';
+import { CardFace } from './CardFace';
+import { cardsOf, formsOf, lay, setIndexOf, type Reader } from './cards';
+import { Choice } from './Choice';
+import { Door } from './Door';
+import type { Intent } from './Intent';
+import { CARD, trayCard, trayEnds } from './layout';
+import { cardLines } from './speech';
 
-const CARD_TOP = 12;
+const TILTS = [-2, 1.5, -1];
+/** Making players can wait until the cards have been drawn. */
+const WARM_AFTER_MS = 100;
 
 interface TrayProps {
   box: Rect;
-  cards: readonly LetterCard[];
-  /** The card on the board. */
+  reader: Reader;
+  intent: Intent;
+  /** The card on the board. The tray opens on its set. */
   chosen: LetterCard;
-  /** On touch-down, which may yet turn into a swipe. */
-  onTouch: (card: LetterCard) => void;
   onChoose: (card: LetterCard, from: Point) => void;
+  onBaskets: (at: Point) => void;
 }
 
-/** The row of cards. It moves by a swipe or by the arrow at either end. */
-export function Tray({ box, cards, chosen, onTouch, onChoose }: TrayProps): ReactElement {
-  const stage = useStage();
+/** One set of cards. The arrow or a swipe brings another, and the board stays as it is. */
+export function Tray({
+  box,
+  reader,
+  intent,
+  chosen,
+  onChoose,
+  onBaskets,
+}: TrayProps): ReactElement {
+  const { alphabet } = reader;
+  const { voice } = usePlay();
   const t = useMenuText();
-  const inView = cardsInView(box.width);
-  const { first, position, slideBy, grip } = useTray(inView);
-  const [touched, setTouched] = useState<LetterCard>();
-  const left = (box.width - inView * PITCH) / 2;
-  const middle = box.y + CARD_TOP + CARD_HEIGHT / 2;
-  const cardIn = (slot: number): LetterCard => cards[cardAt(slot, cards.length)] ?? chosen;
-  const choose = (slot: number): void =>
-    onChoose(cardIn(slot), { x: left + (slot - first + 0.5) * PITCH, y: middle });
+  const timers = useTimers();
+  const [{ set, way }, setShown] = useState({ set: setIndexOf(alphabet, chosen), way: 0 });
+  const cards = cardsOf(alphabet, alphabet.sets[set] ?? []);
+  const [left, right] = trayEnds(box);
+  useEffect(() => {
+    const sounds = cardsOf(alphabet, alphabet.sets[set] ?? []).map(({ sound }) => sound);
+    timers.after(WARM_AFTER_MS, () => voice.warm(sounds), 'warm');
+  }, [alphabet, set, timers, voice]);
 
-  useStageTarget({
-    box: () => inset(box, ARROW_WIDTH, 0),
-    press: (finger) => {
-      const slot = first + clamp(Math.floor((finger.x - left) / PITCH), 0, inView - 1);
-      const { move, lift, cancel } = grip(finger, () => choose(slot));
-      setTouched(cardIn(slot));
-      onTouch(cardIn(slot));
-      return {
-        move,
-        lift: (point) => {
-          setTouched(undefined);
-          lift?.(point);
-        },
-        cancel: () => {
-          setTouched(undefined);
-          cancel?.();
-        },
-      };
-    },
-  });
-
-  const activation = useLatest((slot: number): void => {
-    onTouch(cardIn(slot));
-    choose(slot);
-  });
-  const activate = useCallback((slot: number) => activation.current(slot), [activation]);
-
-  const pitch = PITCH * stage.unit;
-  const slid = useAnimatedStyle(() => ({ transform: [{ translateX: -position.get() * pitch }] }));
-  const row = stage.toWindow({ x: left, y: box.y + CARD_TOP, width: PITCH, height: CARD_HEIGHT });
-  // A trayful waits on either side, ready to slide in.
-  const slots = Array.from({ length: 3 * inView + 2 }, (_, place) => first - inView - 1 + place);
+  const { length } = alphabet.sets;
+  const turn = (by: number): void =>
+    setShown((shown) => ({ set: (shown.set + by + length) % length, way: by }));
+  const onSwipe = (by: number): void => {
+    voice.sound('swish');
+    turn(by);
+  };
+  const dealing = way !== 0 && (way > 0 ? animations.fromRight : animations.fromLeft);
 
   return (
     <>
-      <View style={placedAt(row)}>
-        <Animated.View style={[placedAt({ ...row, x: 0, y: 0 }), OWN_LAYER, slid]}>
-          {slots.map((slot) => (
-            <TrayCard
-              key={slot}
-              card={cardIn(slot)}
-              index={cardAt(slot, cards.length)}
-              slot={slot}
-              isInView={slot >= first && slot < first + inView}
-              isRaised={cardIn(slot) === chosen || cardIn(slot) === touched}
-              onActivate={activate}
-            />
-          ))}
-        </Animated.View>
-      </View>
-      {[-1, 1].map((way) => (
-        <Piece
-          key={way}
-          name={way < 0 ? 'previous' : 'next'}
-          label={t(way < 0 ? 'letters.previous' : 'letters.next')}
-          art={lettersArt.arrow}
-          size={ARROW_WIDTH}
-          at={{ x: (box.width + way * (box.width - ARROW_WIDTH)) / 2, y: middle }}
-          gait="instant"
-          flipped={way < 0}
-          sound="paper"
-          reaction="swell"
-          onTouch={() => slideBy(way * inView)}
-        />
-      ))}
+      <Door
+        name="baskets"
+        label={t('letters.baskets')}
+        art={lettersArt.to_baskets}
+        box={left}
+        onChoose={onBaskets}
+        {...{ intent, onSwipe }}
+      />
+      <Animated.View key={set} style={[styles.cards, dealing]}>
+        {cards.map((card, index) => {
+          const place = trayCard(box, index, cards.length);
+          return (
+            <Choice
+              key={card.text}
+              name={`letter-${index}`}
+              label={card.text}
+              box={place}
+              tilt={TILTS[index]}
+              isRaised={card === chosen}
+              onTouch={() => voice.say(...cardLines(lay(reader, card)))}
+              onChoose={() => onChoose(card, centreOf(place))}
+              {...{ intent, onSwipe }}
+            >
+              <CardFace kind={card.kind} forms={formsOf(reader, card)} width={CARD.width} />
+            </Choice>
+          );
+        })}
+      </Animated.View>
+      <Door
+        name="next"
+        label={t('letters.next')}
+        art={lettersArt.arrow}
+        box={right}
+        onChoose={() => turn(1)}
+        {...{ intent, onSwipe }}
+      />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  cards: { ...StyleSheet.absoluteFillObject, zIndex: orderOf('front') },
+});
+
+// Less than half a card, so that a quick finger still gets the card that it sees.
+const dealtFrom = (translateX: number) =>
+  ({
+    animationName: { from: { opacity: 0, transform: [{ translateX }] } },
+    animationDuration: 220,
+    animationTimingFunction: 'ease-out',
+  }) as const;
+
+const animations = css.create({ fromRight: dealtFrom(28), fromLeft: dealtFrom(-28) });

@@ -1,11 +1,18 @@
+import { cellIn } from '@/toykit/stage/grid';
 import { TOP_BAR, type Stage } from '@/toykit/stage/stage';
-import { clamp, offset, rectAround, type Point, type Rect } from '@/utils/geometry';
+import { centreOf, clamp, offset, rectAround, type Point, type Rect } from '@/utils/geometry';
 
 /** The board's frame and the large card in it, in board units. */
 export const FRAME = { width: 334, height: 364 };
 export const FACE = { width: 308, height: 338 };
+/** In stage units. */
+export const CARD = { width: 72, height: 88 };
+export const BUTTON = 64;
 export const CAPTION_HEIGHT = 32;
-const TRAY_HEIGHT = 112;
+const TABLE_HEIGHT = 112;
+/** The way to the baskets, three cards and the way to the next set. */
+const TRAY_SLOTS = 5;
+const TRAY_WIDTH = TRAY_SLOTS * CARD.width;
 const LEAST_PICTURE = 70;
 const GUTTER = 12;
 
@@ -20,37 +27,72 @@ export interface Layout {
 
 export interface PicturePlace {
   at: Point;
-  /** Its hiding place behind the board. */
-  from: Point;
   size: number;
   /** The room for its caption. */
   width: number;
 }
 
-function tallLayout({ width }: Stage, tray: Rect): Layout {
-  const room = tray.y - TOP_BAR;
+export function tableTop(stage: Stage): number {
+  return stage.height - TABLE_HEIGHT;
+}
+
+/** Across the top bar from the home button. */
+export function cornerButton(stage: Stage): Rect {
+  return rectAround({ x: stage.width - TOP_BAR / 2, y: TOP_BAR / 2 + 2 }, BUTTON);
+}
+
+export function trayAround(stage: Stage, x: number, width: number): Rect {
+  return rectAround({ x, y: tableTop(stage) + GUTTER + CARD.height / 2 }, width, CARD.height);
+}
+
+function tallLayout(stage: Stage): Layout {
+  const { width } = stage;
+  const room = tableTop(stage) - TOP_BAR;
   const leastGallery = LEAST_PICTURE + CAPTION_HEIGHT + GUTTER;
   const scale = Math.min((width - 2 * GUTTER) / FRAME.width, (room - leastGallery) / FRAME.height);
   const height = FRAME.height * scale;
   const top = TOP_BAR + (room - height - leastGallery) * 0.15;
   const board = rectAround({ x: width / 2, y: top + height / 2 }, FRAME.width * scale, height);
-  const gallery = { x: 4, y: top + height, width: width - 8, height: tray.y - top - height };
-  return { board, scale, gallery, tray };
+  const gallery = {
+    x: 4,
+    y: top + height,
+    width: width - 8,
+    height: tableTop(stage) - top - height,
+  };
+  return { board, scale, gallery, tray: trayAround(stage, width / 2, Math.min(width, 420)) };
 }
 
-function wideLayout({ width }: Stage, tray: Rect): Layout {
-  const top = TOP_BAR - GUTTER;
-  const height = tray.y - top - GUTTER / 2;
-  const scale = Math.min(height / FRAME.height, (width / 2 - GUTTER) / FRAME.width);
-  const centre = { x: (width - FRAME.width * scale) / 2 + GUTTER, y: top + height / 2 };
-  const board = rectAround(centre, FRAME.width * scale, FRAME.height * scale);
-  const gallery = { x: width / 2 + 2 * GUTTER, y: top, width: 300, height };
-  return { board, scale, gallery, tray };
+/** The board stands on the table, with the pictures and the tray beside it. */
+function wideLayout(stage: Stage): Layout {
+  const room = stage.height - TOP_BAR - GUTTER;
+  const scale = Math.min(room / FRAME.height, (stage.width - TRAY_WIDTH - GUTTER) / FRAME.width);
+  const [width, height] = [FRAME.width * scale, FRAME.height * scale];
+  const spare = (stage.width - width - TRAY_WIDTH) / 3;
+  const board = { x: 1.2 * spare, y: stage.height - GUTTER - height, width, height };
+  const x = board.x + width + 0.6 * spare;
+  const gallery = { x, y: TOP_BAR, width: TRAY_WIDTH, height: tableTop(stage) - TOP_BAR };
+  return { board, scale, gallery, tray: trayAround(stage, centreOf(gallery).x, TRAY_WIDTH) };
 }
 
 export function layoutFor(stage: Stage): Layout {
-  const tray = { x: 0, y: stage.height - TRAY_HEIGHT, width: stage.width, height: TRAY_HEIGHT };
-  return stage.pick(tallLayout, wideLayout)(stage, tray);
+  return stage.pick(tallLayout, wideLayout)(stage);
+}
+
+/** The buttons at the two ends of a tray. */
+export function trayEnds(tray: Rect): [Rect, Rect] {
+  const end = (slot: number): Rect => rectAround(cellIn(tray, slot, TRAY_SLOTS), BUTTON);
+  return [end(0), end(TRAY_SLOTS - 1)];
+}
+
+export function trayCard(tray: Rect, index: number, count: number): Rect {
+  const across = ((index - (count - 1) / 2) * tray.width) / TRAY_SLOTS;
+  return rectAround(offset(centreOf(tray), across, 0), CARD.width, CARD.height);
+}
+
+/** The letter's other form waits in the board's lower corner. */
+export function otherFormBox({ board }: Layout): Rect {
+  const corner = offset(board, board.width, board.height);
+  return rectAround(offset(corner, -BUTTON / 2 - 6, -BUTTON / 2 - 14), BUTTON, BUTTON + 14);
 }
 
 /** One row under the board, or up to two beside it. */
@@ -67,10 +109,7 @@ export function picturePlaces({ gallery }: Layout, count: number, wide: boolean)
     Array.from({ length: inRow }, (_, column) => {
       const across = gallery.width / 2 + (column - (inRow - 1) / 2) * width;
       const at = offset(gallery, across, (row + 0.5) * height - CAPTION_HEIGHT / 2);
-      const from = wide
-        ? { x: gallery.x - size, y: at.y }
-        : offset(gallery, gallery.width / 2, -size / 2);
-      return { at, from, size, width };
+      return { at, size, width };
     }),
   );
 }

@@ -1,10 +1,12 @@
 import type { Toy } from '@/toykit/stage/toy';
 
 import { LetterSounds } from './LetterSounds';
+import { LETTER_MEMORY } from './memory';
 
 export const letterSounds: Toy = {
   View: LetterSounds,
-  sounds: ['rasp', 'sparkle', 'paper'],
+  sounds: ['rasp', 'paper', 'sparkle'],
+  memory: LETTER_MEMORY,
   // A child is listening for single, quiet sounds.
   withoutMusic: true,
 };

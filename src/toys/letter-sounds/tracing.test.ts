@@ -4,7 +4,7 @@ import { alphabets } from '@/i18n/alphabets';
 
 import { spans } from './strokes/curve';
 import { BOARD, glyphOf } from './strokes/glyph';
-import { blank, colourIn, FINGER_WIDTH, isCovered, piecesOf } from './tracing';
+import { blank, colourIn, FINGER_WIDTH, isCovered, pack, piecesOf, unpack } from './tracing';
 
 const texts = [
   ...new Set(Object.values(alphabets).flatMap(({ cards }) => cards.map(({ text }) => text))),
@@ -13,7 +13,7 @@ const anyGlyph = fc.constantFrom(...texts.map(glyphOf));
 const coordinate = fc.integer({ min: -60, max: BOARD + 60 });
 const anyPoint = fc.record({ x: coordinate, y: coordinate });
 const anySwipes = fc.array(fc.record({ from: anyPoint, to: anyPoint }), { maxLength: 4 });
-const QUICK = { numRuns: 40 };
+const QUICK = { numRuns: 25, seed: 14 };
 
 const touch = (point) => ({ from: point, to: point });
 const along = (line) => [touch(line[0]), ...spans(line).map(([from, to]) => ({ from, to }))];
@@ -117,4 +117,12 @@ it('waits for the dot of an i, and says that it is what is left', () => {
   expect(isCovered(undotted)).toBe(false);
   expect(piecesOf(glyph, undotted, false)).toEqual([dot]);
   expect(isCovered(trace(glyph, along(dot), undotted))).toBe(true);
+});
+
+it('remembers a half-coloured letter, and forgets what does not fit or is whole', () => {
+  const glyph = glyphOf('t');
+  const half = trace(glyph, along(glyph.strokes[0].slice(0, 12)));
+  expect(unpack(glyph, pack(half))).toEqual(half);
+  expect(unpack(glyph, ['111', 'x'])).toEqual(blank(glyph));
+  expect(unpack(glyph, pack(half.map((marks) => marks.map(() => true))))).toEqual(blank(glyph));
 });

@@ -62,6 +62,7 @@ export function colourIn(glyph: Glyph, before: Colouring, swipe: Swipe, finger: 
   });
   const isDabbed = (point: Point): boolean =>
     dabs.some(({ centre, radius }) => distance(centre, point) <= radius);
+  if (dabs.length === 0) return before;
   const after = glyph.strokes.map((stroke, index) =>
     closeGaps(stroke.map((point, at) => before[index]?.[at] || isDabbed(point))),
   );
@@ -85,4 +86,17 @@ export function piecesOf(glyph: Glyph, colouring: Colouring, coloured: boolean):
   return glyph.strokes.flatMap((stroke, index) =>
     runsOf(colouring[index] ?? [], coloured).map(([first, last]) => stroke.slice(first, last + 1)),
   );
+}
+
+/** A colouring as short texts, one a stroke, to be remembered. */
+export function pack(colouring: Colouring): string[] {
+  return colouring.map((marks) => marks.map(Number).join(''));
+}
+
+/** A remembered colouring. What does not fit the glyph is bare, and so is a finished one. */
+export function unpack(glyph: Glyph, packed: readonly string[] = []): Colouring {
+  const colouring = glyph.strokes.map((stroke, index) =>
+    stroke.map((_, at) => packed[index]?.length === stroke.length && packed[index][at] === '1'),
+  );
+  return colouring.some((marks) => marks.includes(false)) ? colouring : blank(glyph);
 }

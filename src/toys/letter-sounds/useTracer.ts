@@ -1,18 +1,36 @@
 import { useEffect, useState } from 'react';
 
 import { lettersArt } from '@/assets/art/letters';
-import type { LetterCard } from '@/i18n/alphabets/alphabet';
-import { usePlay } from '@/toykit/stage/toy';
+import { useMemory, usePlay } from '@/toykit/stage/toy';
 import type { Point } from '@/utils/geometry';
+import { lightTick } from '@/utils/haptics';
 import { useTimers } from '@/utils/timers';
 import { useLatest } from '@/utils/useLatest';
 
-import { linesFor } from './speech';
-import { glyphOf } from './strokes/glyph';
+import type { Laid } from './cards';
+import { FOLLOWS_FROM_MONTHS } from './following';
+import type { Intent } from './Intent';
+import { afterColouring, afterWaking, LETTER_MEMORY } from './memory';
+import { RIDE_MS } from './RidingPicture';
+import { slideOf } from './route';
+import { beginning, cardLines, pictureLines } from './speech';
+import { BOARD, glyphOf } from './strokes/glyph';
 import { Tracer } from './Tracer';
+import { pack, unpack } from './tracing';
 
+/** The sparkle is heard out before the letter speaks. */
 const YAWN_MS = 380;
-const LONGEST_OPEN_MOUTH_MS = 800;
+const OPEN_MOUTH_MS = 500;
+const SOUND_MS = 600;
+const STARS = { art: lettersArt.star, count: 7, size: 42, spread: 160 };
+
+export interface Surroundings {
+  intent: Intent;
+  /** From board units. */
+  toStage: (point: Point) => Point;
+  /** The woken letter calls a picture to slide along these points of the stage. */
+  onRide: (picture: number, slide: Point[]) => void;
+}
 
 export interface Performance {
   tracer: Tracer;
@@ -21,36 +39,73 @@ export interface Performance {
   isSpeaking: boolean;
 }
 
-/** A card's tracer, with the sounds and stars that answer it. */
-export function useTracer(card: LetterCard, middle: Point, onWake: () => void): Performance {
-  const { voice, sparks } = usePlay();
+/** A card's tracer, with the sounds, stars and memory that answer it. */
+export function useTracer(laid: Laid, surroundings: Surroundings): Performance {
+  const { voice, sparks, ageMonths } = usePlay();
+  const memory = useMemory(LETTER_MEMORY);
   const timers = useTimers();
-  const latest = useLatest({ middle, onWake });
+  const latest = useLatest(surroundings);
   const [dances, setDances] = useState(0);
   const [isSpeaking, setSpeaking] = useState(false);
 
   const [tracer] = useState(() => {
-    const speak = (): void => {
-      const ms = voice.say(...linesFor(card));
+    const { card, written } = laid;
+    const { intent } = surroundings;
+    const glyph = glyphOf(written);
+    const dance = (): void => {
       setDances((count) => count + 1);
       setSpeaking(card.sound !== undefined);
-      timers.after(Math.min(ms, LONGEST_OPEN_MOUTH_MS), () => setSpeaking(false), 'mouth');
+      timers.after(OPEN_MOUTH_MS, () => setSpeaking(false), 'mouth');
     };
-    return new Tracer(glyphOf(card.text), {
-      rubbed: () => voice.rub('rasp'),
-      tickled: speak,
-      woke: () => {
-        voice.sound('sparkle');
-        sparks.burst(latest.current.middle, {
-          art: lettersArt.star,
-          count: 9,
-          size: 42,
-          spread: 160,
+    // It is all one speech, so that whatever the child touches next puts an end to it.
+    const perform = (): void => {
+      const rides = card.pictures.flatMap((picture, index) => {
+        const lines = pictureLines(picture).map((line, at, all) =>
+          at === all.length - 1 ? { ...line, ms: RIDE_MS - at * SOUND_MS } : line,
+        );
+        return beginning(lines, () => {
+          dance();
+          latest.current.onRide(index, slideOf(glyph, index).map(latest.current.toStage));
         });
-        timers.after(YAWN_MS, speak);
-        timers.after(2 * YAWN_MS, () => latest.current.onWake());
+      });
+      const own = cardLines(laid).slice(0, 1);
+      voice.say({ ms: YAWN_MS }, ...beginning(own, dance), ...rides);
+    };
+
+    const made: Tracer = new Tracer(
+      glyph,
+      ageMonths >= FOLLOWS_FROM_MONTHS,
+      {
+        began: () => voice.say(...cardLines(laid)),
+        rubbed: (isTracing) => {
+          voice.rub('rasp');
+          if (isTracing) intent.traced();
+        },
+        strayed: (landed) => {
+          if (!landed) return voice.rub('paper');
+          voice.sound('paper');
+          sparks.ripple(latest.current.toStage(landed));
+        },
+        lifted: () => {
+          intent.lifted();
+          memory.keep(afterColouring(memory.value, written, pack(made.state.getState().colouring)));
+        },
+        tickled: () => {
+          voice.sound('giggle');
+          dance();
+        },
+        woke: () => {
+          intent.finished();
+          memory.keep(afterWaking(memory.value, laid));
+          voice.sound('sparkle');
+          lightTick();
+          sparks.burst(latest.current.toStage({ x: BOARD / 2, y: BOARD / 2 }), STARS);
+          perform();
+        },
       },
-    });
+      unpack(glyph, memory.value.begun[written]),
+    );
+    return made;
   });
   useEffect(() => () => tracer.close(), [tracer]);
 

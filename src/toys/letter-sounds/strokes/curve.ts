@@ -22,9 +22,17 @@ function handle(previous: Point, point: Point, next: Point): Point {
   return { x: point.x + x * reach, y: point.y + y * reach };
 }
 
+/** A point on the curve of two to four controls. */
 function bezier(controls: readonly Point[], share: number): Point {
-  const inner = spans(controls).map(([from, to]) => between(from, to, share));
-  return inner.length === 1 && inner[0] ? inner[0] : bezier(inner, share);
+  const degree = controls.length - 1;
+  const point = { x: 0, y: 0 };
+  controls.forEach(({ x, y }, index) => {
+    const ways = index === 0 || index === degree ? 1 : degree;
+    const weight = ways * share ** index * (1 - share) ** (degree - index);
+    point.x += weight * x;
+    point.y += weight * y;
+  });
+  return point;
 }
 
 /** A smooth line through the points, without the first. */
@@ -77,7 +85,10 @@ export function spaceEvenly(line: readonly Point[], step: number): Point[] {
 }
 
 /** SVG path data. A lone point becomes a dot under a round cap. */
-export function pathOf(line: readonly Point[]): string {
-  const pairs = line.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`);
-  return `M${pairs.join(' ')}${line.length === 1 ? 'h.1' : ''}`;
+export function pathOf(lines: readonly (readonly Point[])[]): string {
+  const paths = lines.map((line) => {
+    const pairs = line.map(({ x, y }) => `${Math.round(x * 10) / 10} ${Math.round(y * 10) / 10}`);
+    return `M${pairs.join(' ')}${line.length === 1 ? 'h.1' : ''}`;
+  });
+  return paths.join('');
 }

@@ -1,6 +1,8 @@
 import { alphabets } from '@/i18n/alphabets';
 import { distance } from '@/utils/geometry';
 
+import { capitalOf } from '../cards';
+
 import { spans } from './curve';
 import { BOARD, glyphOf, STEP } from './glyph';
 
@@ -9,13 +11,14 @@ const strokeCounts = (letters) =>
 
 describe.each(Object.entries(alphabets))('the cards of %s', (_, { cards }) => {
   it('all have unbroken strokes that lie on the board', () => {
-    const faulty = cards.filter(({ text }) => {
+    const forms = cards.flatMap(({ text }) => [text, capitalOf(text) ?? text]);
+    const faulty = forms.filter((text) => {
       const { strokes, pen } = glyphOf(text);
       const isOnBoard = ({ x, y }) => Math.min(x, y, BOARD - x, BOARD - y) >= pen / 2;
       const isUnbroken = (stroke) => spans(stroke).every(([a, b]) => distance(a, b) < STEP + 0.01);
       return !(strokes.length > 0 && strokes.flat().every(isOnBoard) && strokes.every(isUnbroken));
     });
-    expect(faulty.map(({ text }) => text)).toEqual([]);
+    expect(faulty).toEqual([]);
   });
 });
 
@@ -35,12 +38,20 @@ it.each([
   expect(strokeCounts(letters)).toBe(counts);
 });
 
-it('adds an accent after its letter, above it', () => {
-  const [letter, ...dots] = glyphOf('ü').strokes;
+it.each(['ü', 'Ü'])('adds the accent of %s after its letter, clear above it', (text) => {
+  const { strokes, pen } = glyphOf(text);
+  const [letter, ...dots] = strokes;
   expect(dots).toHaveLength(2);
   expect(Math.max(...dots.flat().map(({ y }) => y))).toBeLessThan(
-    Math.min(...letter.map(({ y }) => y)),
+    Math.min(...letter.map(({ y }) => y)) - pen,
   );
+});
+
+it('hangs a cedilla that opens to the left and never turns back, so that it is no s', () => {
+  const [, tail] = glyphOf('ç').strokes;
+  const turn = tail.findIndex(({ x }) => x > tail[0].x + 1);
+  expect(tail.slice(0, turn).every(({ x }) => x >= tail[0].x - 0.01)).toBe(true);
+  expect(tail.at(-1).x).toBeLessThan(tail[0].x);
 });
 
 it('sets the letters of one sound side by side, left to right', () => {

@@ -1,5 +1,5 @@
 import hanzi from '@/assets/strokes/hanzi.json';
-import type { Point, Rect } from '@/utils/geometry';
+import { offset, type Point, type Rect } from '@/utils/geometry';
 
 import { centreLine, spaceEvenly } from './curve';
 import { hangul } from './hangul';
@@ -27,6 +27,9 @@ export const BOARD = 300;
 export const STEP = 4;
 const MARGIN = 26;
 const LETTER_GAP_IN_PENS = 1.5;
+const ACCENT_ABOVE = /[\u0300-\u0308]/;
+/** How much taller a capital is than a small letter. */
+const CAPITAL_RISE = 25;
 
 export function boundsOf(points: readonly Point[]): Rect {
   const [xs, ys] = [points.map(({ x }) => x), points.map(({ y }) => y)];
@@ -39,7 +42,8 @@ function linesOf(letter: string, script: Script): Point[][] {
   return [...letter.normalize('NFD')].flatMap((part) => {
     const strokes = script.strokes[part];
     if (!strokes) throw new Error(`No strokes for ${letter}`);
-    return strokes.map(centreLine);
+    const rise = ACCENT_ABOVE.test(part) && letter !== letter.toLowerCase() ? CAPITAL_RISE : 0;
+    return strokes.map((stroke) => centreLine(stroke).map((point) => offset(point, 0, -rise)));
   });
 }
 
