@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Modal, ScrollView, StyleSheet } from 'react-native';
 
 import { space, tints } from '@/constants/theme';
+import { ModalShield } from '@/touch/doubleTap';
 
 import { Button } from './Button';
 import { Copy } from './Copy';
@@ -24,6 +25,7 @@ export function Question(props: QuestionProps): ReactElement {
     <Modal
       transparent
       statusBarTranslucent
+      navigationBarTranslucent
       aria-label={props.title}
       onRequestClose={props.onCancel}
     >
@@ -45,6 +47,7 @@ export function Question(props: QuestionProps): ReactElement {
           />
         </Panel>
       </ScrollView>
+      <ModalShield />
     </Modal>
   );
 }

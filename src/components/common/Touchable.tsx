@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { size } from '@/constants/theme';
+import { useShieldedPress } from '@/touch/doubleTap';
 
 import { onKeys } from './keys';
 import { chunky } from './outlines';
@@ -28,6 +29,7 @@ export function Touchable({
   style,
   ...rest
 }: TouchableProps): ReactElement {
+  const press = useShieldedPress(rest.onPress);
   return (
     <Pressable
       accessibilityRole={role}
@@ -42,6 +44,7 @@ export function Touchable({
         rest.disabled && styles.disabled,
       ]}
       {...rest}
+      onPress={press}
     />
   );
 }

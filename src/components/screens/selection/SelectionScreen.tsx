@@ -8,6 +8,7 @@ import { Notice } from '@/components/common/Notice';
 import { RowPanel } from '@/components/common/Panel';
 import { Question } from '@/components/common/Question';
 import { AdultPage } from '@/components/screens/shared/AdultPage';
+import { useLargeText } from '@/hooks/useLargeText';
 import { useAdultText } from '@/i18n/menus/useAdultText';
 import { recommendedToys } from '@/rules/age';
 import { AGE_BANDS } from '@/rules/catalogue';
@@ -19,6 +20,8 @@ import { ToyChoice } from './components/ToyChoice';
 
 export function SelectionScreen(): ReactElement | null {
   const t = useAdultText();
+  // Large notes would leave the list no room, so they go after it.
+  const largeText = useLargeText();
   const children = useApp((state) => state.children);
   const { toggleToy, resetSelection } = useApp.getState();
   const [shownId, setShownId] = useState(() => activeChild(useApp.getState())?.profile.id);
@@ -29,12 +32,17 @@ export function SelectionScreen(): ReactElement | null {
   const { profile, selection } = child;
   const recommended = recommendedToys(profile, new Date());
   const chosen = selection.toyIds.length;
-  const tally = (
+  const notes = (
     <>
       {chosen === 0 && <Notice text={t('selection.none')} />}
       {chosen > SHELF_SIZE && (
         <Notice testID="rotation-note" text={t('selection.rotation', { most: SHELF_SIZE })} />
       )}
+    </>
+  );
+  const tally = (
+    <>
+      {!largeText && notes}
       <Copy testID="selected-count" kind="strong" centred aria-live="polite">
         {t('selection.count', { chosen })}
       </Copy>
@@ -75,6 +83,7 @@ export function SelectionScreen(): ReactElement | null {
           ))}
         </RowPanel>
       ))}
+      {largeText && notes}
       <Button
         testID="reset-selection"
         look="secondary"

@@ -12,7 +12,7 @@ export function SetupScreen(): ReactElement {
   const t = useAdultText();
   const [welcomed, setWelcomed] = useState(false);
   const [draft, setDraft] = useState(() => blankDraft([]));
-  const { addProfile, goHome, openGate } = useApp.getState();
+  const { addProfile, finishSetup } = useApp.getState();
 
   if (!welcomed) return <Welcome onHeld={() => setWelcomed(true)} />;
   return (
@@ -28,13 +28,13 @@ export function SetupScreen(): ReactElement {
           <Button
             testID="setup-plans"
             label={t('setup.plans')}
-            onPress={() => saveThen(() => openGate('plans'))}
+            onPress={() => saveThen(() => finishSetup('plans'))}
           />
           <Button
             testID="profile-save"
             look="secondary"
             label={t('form.save')}
-            onPress={() => saveThen(goHome)}
+            onPress={() => saveThen(() => finishSetup('home'))}
           />
         </>
       )}

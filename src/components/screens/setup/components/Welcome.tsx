@@ -4,10 +4,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { iconsArt } from '@/assets/art/icons';
 import { Copy } from '@/components/common/Copy';
 import { Glyph } from '@/components/common/Glyph';
-import { PageFrame } from '@/components/common/PageFrame';
 import { Panel } from '@/components/common/Panel';
 import { Picture } from '@/components/common/Picture';
 import { Points } from '@/components/common/Points';
+import { AdultPage } from '@/components/screens/shared/AdultPage';
 import { colours, size, space, tints } from '@/constants/theme';
 import { useAdultText } from '@/i18n/menus/useAdultText';
 import { LANGUAGES } from '@/rules/language';
@@ -37,7 +37,7 @@ export function Welcome({ onHeld }: { onHeld: () => void }): ReactElement {
   );
 
   return (
-    <PageFrame testID="screen-setup" title={t('setup.welcome')} footer={hold}>
+    <AdultPage testID="screen-setup" title={t('setup.welcome')} footer={hold}>
       <View style={styles.middle}>
         <View style={styles.hero}>
           <Picture art={iconsArt.welcome} width={Math.min(400, width - 48, height * 0.28)} />
@@ -57,7 +57,7 @@ export function Welcome({ onHeld }: { onHeld: () => void }): ReactElement {
           />
         </Panel>
       </View>
-    </PageFrame>
+    </AdultPage>
   );
 }
 
