@@ -64,7 +64,7 @@ const MISSING_IN_HERMES = [
 ];
 
 module.exports = defineConfig([
-  { ignores: ['**/dist', 'out', '**/.expo', 'ios', 'android', '**/.venv', 'playwright-report'] },
+  { ignores: ['**/dist', '**/out', '**/.expo', 'ios', 'android', '**/.venv', 'playwright-report'] },
   expoConfig,
   {
     rules: {

@@ -11,7 +11,8 @@ import { useStage } from '@/toykit/stage/stage';
 import { rectAround } from '@/utils/geometry';
 import { placedAt } from '@/utils/placement';
 
-import { Figure, heightOf, type Look } from './Figure';
+import { Figure } from './Figure';
+import { heightOf, type Look } from './look';
 
 interface MovingProps extends Look {
   motion: SpriteMotion;

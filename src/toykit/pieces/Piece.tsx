@@ -14,7 +14,7 @@ import { gapTo, rectAround, type Point, type Rect } from '@/utils/geometry';
 import { useLatest } from '@/utils/useLatest';
 
 import { dragFrom } from './drag';
-import { heightOf, isDrawnAt, lookOf } from './Figure';
+import { heightOf, isDrawnAt, lookOf } from './look';
 import { Moving } from './Moving';
 import { stackingOf, type SpriteProps } from './Sprite';
 import { usePicking } from './usePicking';

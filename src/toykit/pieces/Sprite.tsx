@@ -7,7 +7,8 @@ import { useStage } from '@/toykit/stage/stage';
 import { rectAround, type Point } from '@/utils/geometry';
 import { placedAt } from '@/utils/placement';
 
-import { Figure, heightOf, lookOf, type Look } from './Figure';
+import { Figure } from './Figure';
+import { heightOf, lookOf, type Look } from './look';
 import { Moving } from './Moving';
 
 export interface Placing extends Pick<MotionProps, 'at'> {

@@ -1,4 +1,4 @@
-import { heightOf } from '@/toykit/pieces/Figure';
+import { heightOf } from '@/toykit/pieces/look';
 import { orderOf, type Layer } from '@/toykit/stage/layers';
 import type { Stage } from '@/toykit/stage/stage';
 import { offset, rectAround, type Point, type Rect } from '@/utils/geometry';

@@ -1,4 +1,4 @@
-import { heightOf } from '@/toykit/pieces/Figure';
+import { heightOf } from '@/toykit/pieces/look';
 import { TOP_BAR } from '@/toykit/stage/stage';
 import {
   centreOf,
