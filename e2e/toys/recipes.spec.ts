@@ -6,7 +6,6 @@ test('a recipe made in any order comes out of the oven', async ({ page, hands, o
   await hands.tap('piece-cheese');
   await hands.drag('piece-flour', 'spot-bowl');
   await hands.tap('piece-tomato');
-  await page.waitForTimeout(800);
   await hands.drag('piece-bowl', 'spot-oven');
   await expect(page.getByTestId('piece-dish-pizza')).toBeVisible();
 });

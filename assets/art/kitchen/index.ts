@@ -9,7 +9,6 @@ export type KitchenArtName =
   | 'oven_hot'
   | 'plate'
   | 'thought'
-  | 'window'
 export const kitchenArt: Record<KitchenArtName, Art> = {
   big_bowl: { width: 240, height: 170, silhouette: '3cffffffff7e7e3c', get source() { return require('./big_bowl.webp'); } },
   fried_egg: { width: 120, height: 120, silhouette: '00087e7e7e7e1800', get source() { return require('./fried_egg.webp'); } },
@@ -19,5 +18,4 @@ export const kitchenArt: Record<KitchenArtName, Art> = {
   oven_hot: { width: 160, height: 168, silhouette: '7effffffffffff7e', get source() { return require('./oven_hot.webp'); } },
   plate: { width: 100, height: 44, silhouette: '003c7effff7e3c00', get source() { return require('./plate.webp'); } },
   thought: { width: 80, height: 80, silhouette: '1c3e7e7f7e3e7c60', get source() { return require('./thought.webp'); } },
-  window: { width: 140, height: 110, silhouette: 'ffffffffffffff00', get source() { return require('./window.webp'); } },
 };

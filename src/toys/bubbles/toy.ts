@@ -1,9 +1,8 @@
-import type { Toy } from '@/toykit/stage/toy';
+import { sceneToy } from '@/toykit/world/sceneToy';
 
-import { Bubbles } from './Bubbles';
+import { scene } from './scene';
 
-export const bubbles: Toy = {
-  View: Bubbles,
-  sounds: ['bubble', 'pop', 'duck', 'frog', 'cat', 'chick', 'pig'],
+export const bubbles = sceneToy(scene, {
+  sounds: ['bubble', 'pop', 'duck', 'frog', 'pig'],
   words: ['bubble'],
-};
+});

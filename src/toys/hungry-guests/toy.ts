@@ -1,8 +1,5 @@
-import type { Toy } from '@/toykit/stage/toy';
+import { sceneToy } from '@/toykit/world/sceneToy';
 
-import { HungryGuests } from './HungryGuests';
+import { scene } from './scene';
 
-export const hungryGuests: Toy = {
-  View: HungryGuests,
-  sounds: ['pick', 'sizzle', 'ding', 'munch', 'bear', 'pig', 'boing', 'knock', 'tap'],
-};
+export const hungryGuests = sceneToy(scene);

@@ -27,3 +27,17 @@ test('only the proportions matter, and milk never darkens', () => {
     }),
   );
 });
+
+test('a drink is called white when it looks white, and only then', () => {
+  expect(mix([...Array(10).fill('milk'), 'chocolate']).word).toBe('colour_white');
+  const helpings = fc.array(fc.constantFrom(...FOODS), { minLength: 1, maxLength: 4 });
+  fc.assert(
+    fc.property(helpings, fc.nat(20), (foods, milks) => {
+      const { colour, word } = mix([...foods, ...Array(milks).fill('milk')]);
+      const darkest = Math.min(...colour.match(/\d+/g).map(Number));
+      if (word === 'colour_white') expect(darkest).toBeGreaterThan(225);
+      else expect(darkest).toBeLessThan(185);
+    }),
+    { seed: 16 },
+  );
+});

@@ -1,6 +1,10 @@
 export const FOODS = ['strawberry', 'banana', 'blueberry', 'milk', 'chocolate'] as const;
+/** Among a bowl's contents, it follows the helpings that have been stirred. */
+export const STIRRED = 'stirred';
+/** With this many milks to each other helping, a drink looks white. Short of it, colour shows well. */
+const DROWNED = 5;
 
-export type Food = (typeof FOODS)[number];
+type Food = (typeof FOODS)[number];
 type Rgb = readonly [number, number, number];
 
 export interface Mixture {
@@ -29,7 +33,7 @@ function blend(parts: (readonly [Rgb, number])[]): Rgb {
 }
 
 /** What some helpings of food look like once stirred, and what to call that colour. */
-export function mix(foods: readonly Food[]): Mixture {
+export function mix(foods: readonly string[]): Mixture {
   const amount = (food: Food): number => foods.filter((other) => other === food).length;
   const fruit = [amount('strawberry'), amount('banana'), amount('blueberry')];
   const strengths = fruit.map((helpings) => helpings / Math.max(1, ...fruit));
@@ -39,21 +43,20 @@ export function mix(foods: readonly Food[]): Mixture {
       1,
     );
   const juice = blend(CORNERS.map(([, rgb], corner) => [rgb, nearness(corner)]));
-  const helpings = foods.length - amount('milk') - amount('chocolate');
+  const helpings = fruit.reduce((sum, count) => sum + count);
+  const [milk, chocolate] = [amount('milk'), amount('chocolate')];
+  const isWhite = milk >= DROWNED * (helpings + chocolate);
   const rgb = blend([
     [juice, helpings],
-    [MILK, amount('milk')],
-    [CHOCOLATE, amount('chocolate')],
+    [MILK, isWhite ? 2 * milk : Math.min(milk, helpings + chocolate)],
+    [CHOCOLATE, chocolate],
   ]);
 
   const corner = strengths.reduce(
     (sum, strength, bit) => sum + (strength >= 0.5 ? 1 << bit : 0),
     0,
   );
-  const hue =
-    amount('chocolate') > 0 && amount('chocolate') >= helpings
-      ? 'brown'
-      : (CORNERS[corner]?.[0] ?? 'brown');
-  const isPink = hue === 'red' && amount('milk') * 2 >= helpings;
-  return { colour: `rgb(${rgb.join(', ')})`, word: `colour_${isPink ? 'pink' : hue}` };
+  const hue = chocolate >= helpings ? 'brown' : (CORNERS[corner]?.[0] ?? 'brown');
+  const name = isWhite ? 'white' : hue === 'red' && milk * 2 >= helpings ? 'pink' : hue;
+  return { colour: `rgb(${rgb.join(', ')})`, word: `colour_${name}` };
 }

@@ -1,8 +1,5 @@
-import type { Toy } from '@/toykit/stage/toy';
+import { sceneToy } from '@/toykit/world/sceneToy';
 
-import { MixingBowl } from './MixingBowl';
+import { scene } from './scene';
 
-export const mixingBowl: Toy = {
-  View: MixingBowl,
-  sounds: ['pick', 'plop', 'stir', 'pour', 'slurp', 'knock', 'ding', 'tap'],
-};
+export const mixingBowl = sceneToy(scene);

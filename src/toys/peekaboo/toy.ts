@@ -1,10 +1,5 @@
-import type { Toy } from '@/toykit/stage/toy';
+import { sceneToy } from '@/toykit/world/sceneToy';
 
-import { Peekaboo } from './Peekaboo';
+import { scene } from './scene';
 
-export const peekaboo: Toy = {
-  View: Peekaboo,
-  sounds: ['swish', 'cat', 'dog', 'cow', 'pig', 'duck', 'sheep', 'giggle'],
-  words: ['peekaboo'],
-  answersSlaps: true,
-};
+export const peekaboo = sceneToy(scene, { answersSlaps: true, words: ['peekaboo'] });

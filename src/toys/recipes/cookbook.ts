@@ -21,7 +21,7 @@ export const RECIPES: Record<RecipeName, readonly Food[]> = {
 };
 
 /** Order and extras never matter, and nothing fails: what is no recipe makes pancakes. */
-export function bake(bowl: readonly Food[], open: RecipeName): Dish {
+export function bake(bowl: readonly string[], open: RecipeName): Dish {
   const isMade = (recipe: RecipeName): boolean =>
     RECIPES[recipe].every((food) => bowl.includes(food));
   return [open, ...RECIPE_NAMES].find(isMade) ?? 'pancake';

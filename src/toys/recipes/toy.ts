@@ -1,8 +1,5 @@
-import type { Toy } from '@/toykit/stage/toy';
+import { sceneToy } from '@/toykit/world/sceneToy';
 
-import { Recipes } from './Recipes';
+import { scene } from './scene';
 
-export const recipes: Toy = {
-  View: Recipes,
-  sounds: ['pick', 'plop', 'paper', 'stir', 'door', 'ding', 'munch', 'giggle', 'knock', 'tap'],
-};
+export const recipes = sceneToy(scene);

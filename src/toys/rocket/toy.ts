@@ -1,9 +1,5 @@
-import type { Toy } from '@/toykit/stage/toy';
+import { sceneToy } from '@/toykit/world/sceneToy';
 
-import { Rocket } from './Rocket';
+import { scene } from './scene';
 
-export const rocket: Toy = {
-  View: Rocket,
-  sounds: ['click', 'pick', 'launch', 'dog', 'bird', 'sparkle', 'swish', 'tap'],
-  words: ['number_3', 'number_2', 'number_1'],
-};
+export const rocket = sceneToy(scene, { words: ['number_3', 'number_2', 'number_1'] });

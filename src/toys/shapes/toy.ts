@@ -1,9 +1,5 @@
-import type { Toy } from '@/toykit/stage/toy';
+import { sceneToy } from '@/toykit/world/sceneToy';
 
-import { Shapes } from './Shapes';
+import { scene } from './scene';
 
-export const shapes: Toy = {
-  View: Shapes,
-  sounds: ['pick', 'drop', 'knock', 'tumble', 'tap'],
-  words: ['circle', 'square', 'triangle', 'star', 'heart', 'box'],
-};
+export const shapes = sceneToy(scene, { words: ['circle', 'square', 'triangle', 'star', 'heart'] });
