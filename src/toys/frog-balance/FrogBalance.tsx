@@ -18,7 +18,7 @@ import { RiderPiece, type Mood } from './RiderPiece';
 import { Scales } from './Scales';
 import { banksAndLeaves } from './scenery';
 import { homeOf, seatsOf, type Seat } from './seats';
-import { Sky } from './Sky';
+import { Cloud, Sun } from './Sky';
 import { restingAngle, swayAt } from './tilt';
 import { useBeam } from './useBeam';
 import { useCommentary } from './useCommentary';
@@ -49,7 +49,7 @@ function Choice({ rider, seat, layout }: ChoiceProps): ReactElement {
 export function FrogBalance(): ReactElement {
   const stage = useStage();
   const { cast, pond, dispatch } = usePond();
-  const [night, setNight] = useState(false);
+  const [sleepy, setSleepy] = useState(false);
   const layout = useMemo(() => layOut(stage, cast), [stage, cast]);
   const sheets = useCallback((cut: Stage) => banksAndLeaves(cut, layout, cast), [layout, cast]);
   const seats = useMemo(() => seatsOf(pond, layout), [pond, layout]);
@@ -68,18 +68,19 @@ export function FrogBalance(): ReactElement {
   const picked = seated.find(({ rider }) => rider.id === pickedId);
   const mouths = useLatest((): Point[] =>
     seated
-      .filter(({ rider }) => !night && rider.kind === 'frog' && rider.doing === 'sitting')
+      .filter(({ rider }) => !sleepy && rider.kind === 'frog' && rider.doing === 'sitting')
       .map(({ resting }) => resting),
   );
   const moodOf = ({ id, place }: Rider): Mood => {
     if (singing && place !== 'water') return 'singing';
-    return night && id !== pickedId ? 'asleep' : 'awake';
+    return sleepy && id !== pickedId ? 'asleep' : 'awake';
   };
 
   return (
     <>
       <Backdrop colour={colours.sky} sheets={sheets} />
-      <Sky night={night} onNight={setNight} />
+      <Sun onSleepy={setSleepy} />
+      <Cloud />
       <WaterLife layout={layout} />
       <Scales {...{ layout, beam, heavier, speaker }} />
       {SIDES.map((side) => (

@@ -29,7 +29,7 @@ export function Markings({ rider, litSpot, ...size }: MarkingsProps): ReactEleme
   return (
     <View style={{ width: size.width * unit, height: size.height * unit }}>
       {rider.kind !== 'frog' && (
-        <View testID={`weight-${rider.kind}`} style={around(bellyOf(rider, size), BADGE_SIZE)}>
+        <View style={around(bellyOf(rider, size), BADGE_SIZE)}>
           <Picture art={frogBalanceArt[badge]} width={BADGE_SIZE * unit} />
         </View>
       )}

@@ -20,6 +20,8 @@ import type { Seat } from './seats';
 import type { FrogWeight } from './weights';
 
 const FLIGHT_MS = { leaping: 480, dropping: 200, sitting: 240, lifted: 0 };
+/** Before a leap. The touch has its answer first, and the piles make room a moment later. */
+const CROUCH_MS = 80;
 /** A finger must carry it this far before its weight leaves the pad. */
 const LIFT_OFF = 30;
 /** Frogs on the pads look across at each other. */
@@ -72,17 +74,19 @@ export const RiderPiece = memo(function RiderPiece(props: RiderPieceProps): Reac
 
   useEffect(() => {
     if (!inTheAir) return undefined;
-    timers.after(FLIGHT_MS[doing], () => {
+    const land = (): void => {
       dispatch({ type: 'land', id });
       voice.sound(place === 'water' ? 'splash' : (LANDINGS[kind] ?? 'drop'));
       if (place !== 'water') lightTick();
       else sparks.burst(feet.current, { colour: colours.sky, count: 7, size: 11 });
-    });
-    return () => timers.clear();
+    };
+    timers.after(FLIGHT_MS[doing], land, 'flight');
+    return () => timers.cancel('flight');
   }, [inTheAir, doing, place, turn, id, kind, dispatch, feet, timers, voice, sparks]);
 
   const hold = (held: boolean): void => {
     setInHand(held);
+    timers.cancel('crouch');
     if (held && inTheAir) dispatch({ type: 'lift', id });
     if (!held) dispatch({ type: 'letGo', id });
   };
@@ -93,9 +97,12 @@ export const RiderPiece = memo(function RiderPiece(props: RiderPieceProps): Reac
   };
   const tap = (): void =>
     dispatch({ type: 'leap', id, place: place === 'water' ? nearerSide(seat, layout) : 'water' });
-  // What a second tap places is not in a hand, so it has the whole way to leap.
-  const drop = (centre: Point): void =>
-    dispatch({ type: inHand ? 'drop' : 'leap', id, place: placeUnder(centre, layout) });
+  const drop = (centre: Point): void => {
+    const move = { id, place: placeUnder(centre, layout) };
+    if (inHand) return dispatch({ type: 'drop', ...move });
+    // A second tap placed it, so it has the whole way to leap.
+    timers.after(CROUCH_MS, () => dispatch({ type: 'leap', ...move }), 'crouch');
+  };
 
   const markings = useMemo(() => {
     if (litSpot === undefined && (isFrog || !known)) return undefined;

@@ -19,7 +19,7 @@ const SUN_SIZE = 76;
 /** Clear of the caption, however long it is. No pile stands in front of it either. */
 const SUN_LEVEL = TOP_BAR + SUN_SIZE / 2 + 2;
 
-function Cloud(): ReactElement {
+export const Cloud = memo(function Cloud(): ReactElement {
   const stage = useStage();
   const timers = useTimers();
   const [raining, setRaining] = useState(false);
@@ -56,17 +56,19 @@ function Cloud(): ReactElement {
       />
     </>
   );
-}
+});
 
-interface SkyProps {
-  night: boolean;
-  onNight: (night: boolean) => void;
+interface SunProps {
+  /** Called a little after the light changes, as frogs take a moment to nod off or wake. */
+  onSleepy: (sleepy: boolean) => void;
 }
 
 /** A touch on the sun turns it to the moon, and the frogs sleep. The moon brings the morning. */
-export const Sky = memo(function Sky({ night, onNight }: SkyProps): ReactElement {
+export const Sun = memo(function Sun({ onSleepy }: SunProps): ReactElement {
   const stage = useStage();
   const { voice, pack } = usePlay();
+  const timers = useTimers();
+  const [night, setNight] = useState(false);
   const light = night ? 'moon' : 'sun';
 
   return (
@@ -96,10 +98,10 @@ export const Sky = memo(function Sky({ night, onNight }: SkyProps): ReactElement
         reaction="spin"
         onTouch={() => {
           voice.call(night ? 'bird' : 'owl', night ? 'sun' : 'good_night');
-          onNight(!night);
+          setNight(!night);
+          timers.after(DUSK_MS / 2, () => onSleepy(!night), 'sleep');
         }}
       />
-      <Cloud />
     </>
   );
 });

@@ -12,7 +12,7 @@ import { countOn, linesFor, type CountedSpot } from './script';
 const SONG_MS = 1500;
 const SPOT_LIT_MS = 1100;
 /** A thing says its name as it is touched, and a tap lands it before that is over. */
-const NAME_MS = 500;
+const NAME_MS = 700;
 /** "Heavy, light" is said no more often than this, so that it never turns into a chant. */
 const CONTRAST_EVERY_MS = 15_000;
 
@@ -78,11 +78,11 @@ export function useCommentary(pond: Pond): Commentary {
       lines.push(about(tippedTo, 'heavy'), about(otherSide(tippedTo), 'light', noteTheTime));
     }
 
-    // Even with nothing to say, it stops what was said of the pads as they were.
+    // Even with nothing to say, a frog stops what was said of the pads as they were.
     const speak = (): void => void voice.say(...(lines.length > 0 ? lines : [{ ms: 0 }]));
     timers.cancel('remark');
     if (rider.kind === 'frog') speak();
-    else timers.after(NAME_MS, speak, 'remark');
+    else if (lines.length > 0) timers.after(NAME_MS, speak, 'remark');
 
     setSinging(word === 'the_same');
     if (word !== 'the_same') return;
