@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { memo, useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
 
 import { wordsArt } from '@/assets/art/words';
 import { useMenuText } from '@/i18n/menus/useMenuText';
@@ -9,16 +9,41 @@ import { useStage } from '@/toykit/stage/stage';
 import { centreOf } from '@/utils/geometry';
 import { useTimers } from '@/utils/timers';
 
-import { BUTTON, CARDS_IN_VIEW, hamperFor } from './layout';
+import { BUTTON, CARDS_IN_VIEW, hamperFor, type Hamper } from './layout';
 import type { Session } from './session';
 import { WordCard } from './WordCard';
 
 /** Long enough that the second half of a double tap still lands in the basket. */
 const LIFT_MS = 450;
+/** A page is dealt a few cards at a time, since all twelve would cost a slow phone several frames. */
+const DEAL_MS = 24;
+const DEALT_AT_ONCE = 2;
 const ARROWS = [
   { name: 'earlier', art: 'earlier', step: -1 },
   { name: 'more', art: 'next', step: 1 },
 ] as const;
+
+interface ArrowsProps {
+  hamper: Hamper;
+  onTurn: (step: number) => void;
+}
+
+const Arrows = memo(function Arrows({ hamper, onTurn }: ArrowsProps): ReactElement[] {
+  const t = useMenuText();
+  return ARROWS.map(({ name, art, step }) => (
+    <Piece
+      key={name}
+      name={`${name}-words`}
+      label={t(`words.${name}`)}
+      sound="paper"
+      art={wordsArt[art]}
+      at={hamper[name]}
+      size={BUTTON}
+      reaction="squash"
+      onTouch={() => onTurn(step)}
+    />
+  ));
+});
 
 interface WordBasketProps {
   session: Session;
@@ -28,13 +53,27 @@ interface WordBasketProps {
 /** Every word's picture, from simple to hard. Those that the child has built are named, and stir. */
 export function WordBasket({ session, onChoose }: WordBasketProps): ReactElement {
   const { words, table, progress } = session;
-  const t = useMenuText();
   const stage = useStage();
   const timers = useTimers();
-  const hamper = hamperFor(stage);
+  const hamper = useMemo(() => hamperFor(stage), [stage]);
   const pages = Math.ceil(words.length / CARDS_IN_VIEW);
-  const [page, setPage] = useState(Math.floor(words.indexOf(table.word) / CARDS_IN_VIEW));
+  const [{ page, dealt }, setDeal] = useState({
+    page: Math.floor(words.indexOf(table.word) / CARDS_IN_VIEW),
+    dealt: 0,
+  });
   const [chosen, setChosen] = useState<BuiltWord>();
+  const first = page * CARDS_IN_VIEW;
+
+  useEffect(() => {
+    const deal = (): void =>
+      setDeal((now) => ({ ...now, dealt: Math.min(now.dealt + DEALT_AT_ONCE, CARDS_IN_VIEW) }));
+    if (dealt < CARDS_IN_VIEW) timers.after(DEAL_MS, deal, 'deal');
+  }, [dealt, timers]);
+
+  const turn = useCallback(
+    (step: number) => setDeal((now) => ({ page: (now.page + step + pages) % pages, dealt: 0 })),
+    [pages],
+  );
 
   const choose = useCallback(
     (word: BuiltWord) => {
@@ -52,29 +91,16 @@ export function WordBasket({ session, onChoose }: WordBasketProps): ReactElement
         size={hamper.box.width}
         layer="far"
       />
-      {words.slice(page * CARDS_IN_VIEW, (page + 1) * CARDS_IN_VIEW).map((word, index) => (
+      {words.slice(first, first + dealt).map((word, index) => (
         <WordCard
-          key={index}
+          key={word.word}
           {...{ ...hamper.card(index), index, word }}
           built={progress.built.includes(word.word)}
           chosen={word === chosen}
           onChoose={choose}
         />
       ))}
-      {pages > 1 &&
-        ARROWS.map(({ name, art, step }) => (
-          <Piece
-            key={name}
-            name={`${name}-words`}
-            label={t(`words.${name}`)}
-            sound="paper"
-            art={wordsArt[art]}
-            at={hamper[name]}
-            size={BUTTON}
-            reaction="squash"
-            onTouch={() => setPage((shown) => (shown + step + pages) % pages)}
-          />
-        ))}
+      {pages > 1 && <Arrows hamper={hamper} onTurn={turn} />}
     </>
   );
 }

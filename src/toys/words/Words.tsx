@@ -5,6 +5,7 @@ import { useMenuText } from '@/i18n/menus/useMenuText';
 import type { BuiltWord } from '@/i18n/spellings/spelling';
 import { Piece } from '@/toykit/pieces/Piece';
 import { useStage } from '@/toykit/stage/stage';
+import { useTimers } from '@/utils/timers';
 
 import { BUTTON, roomFor } from './layout';
 import { Playroom } from './Playroom';
@@ -12,10 +13,14 @@ import { useSession } from './useSession';
 import { WordBasket } from './WordBasket';
 import { Workshop } from './Workshop';
 
+/** The basket shakes before it opens or shuts, which also makes a double tap count once. */
+const SHAKE_MS = 280;
+
 /** A movable alphabet: build the word, and its picture comes alive. */
 export function Words(): ReactElement {
   const stage = useStage();
   const t = useMenuText();
+  const timers = useTimers();
   const room = useMemo(() => roomFor(stage), [stage]);
   const [session, moves] = useSession();
   const [choosing, setChoosing] = useState(false);
@@ -45,7 +50,7 @@ export function Words(): ReactElement {
         size={BUTTON + 8}
         layer="over"
         reaction="wiggle"
-        onTouch={() => setChoosing((open) => !open)}
+        onTouch={() => timers.after(SHAKE_MS, () => setChoosing(!choosing), 'basket')}
       />
     </>
   );
