@@ -19,7 +19,6 @@ interface ButtonsProps {
   putAway?: BuiltWord;
   /** Changes the word behind the curtain. With none, to the next. */
   onTurn: (word?: BuiltWord) => void;
-  onAgain: (word: BuiltWord) => void;
 }
 
 /** Onward on the theatre's right. On its left, the same word again or the one left unfinished. */
@@ -28,7 +27,6 @@ export const Buttons = memo(function Buttons({
   built,
   putAway,
   onTurn,
-  onAgain,
 }: ButtonsProps): ReactElement {
   const t = useMenuText();
   const { unit } = useStage();
@@ -49,7 +47,7 @@ export const Buttons = memo(function Buttons({
           label={t('words.again')}
           sound="tumble"
           art={wordsArt.again}
-          onTouch={() => onAgain(built)}
+          onTouch={() => onTurn(built)}
         />
       )}
       {!built && putAway && (

@@ -1,18 +1,23 @@
-import { memo, useState, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
+import { Easing, ReduceMotion, useSharedValue, withTiming } from 'react-native-reanimated';
 
-import { Piece } from '@/toykit/pieces/Piece';
+import { REACTION_MS } from '@/toykit/motion/reaction';
+import { Ground } from '@/toykit/pieces/Ground';
 import { usePlay } from '@/toykit/stage/toy';
-import { centreOf, type Rect } from '@/utils/geometry';
+import { afterFrame } from '@/utils/afterFrame';
+import type { Rect } from '@/utils/geometry';
 
 import { Theatre } from './Theatre';
 import { useShow } from './useShow';
+
+const NUDGE = { duration: REACTION_MS, easing: Easing.linear, reduceMotion: ReduceMotion.Never };
 
 interface ShowProps {
   word: string;
   box: Rect;
   alive: boolean;
-  hushed: boolean;
   curtained: boolean;
+  isHushed: () => boolean;
   onTouch: () => void;
 }
 
@@ -21,35 +26,31 @@ export const Show = memo(function Show({
   word,
   box,
   alive,
-  hushed,
   curtained,
+  isHushed,
   onTouch,
 }: ShowProps): ReactElement {
   const { voice, pack } = usePlay();
-  const [nudges, setNudges] = useState(0);
+  const nudge = useSharedValue(1);
   const show = useShow(word, alive, box);
 
-  const touch = (): void => {
+  const answer = (): void => {
     if (alive) show.encore();
-    if (hushed) voice.sound('tap');
+    if (isHushed()) voice.sound('tap');
     else voice.say(word);
-    setNudges((count) => count + 1);
+    nudge.set(0);
+    nudge.set(withTiming(1, NUDGE));
     onTouch();
   };
 
   return (
-    <Piece
+    <Ground
       name="picture-0"
       label={pack.text(word)}
-      at={centreOf(box)}
-      size={box.width}
-      height={box.height}
-      layer="back"
-      gait="instant"
-      reaction="none"
-      onTouch={touch}
+      box={box}
+      onPress={() => voice.withoutSilence(() => afterFrame(answer))}
     >
-      <Theatre shows={show.count} width={box.width} {...{ word, curtained, nudges }} />
-    </Piece>
+      <Theatre shows={show.count} width={box.width} {...{ word, curtained, nudge }} />
+    </Ground>
   );
 });

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { memo, useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   Easing,
@@ -7,13 +7,13 @@ import Animated, {
   useReducedMotion,
   useSharedValue,
   withTiming,
+  type SharedValue,
 } from 'react-native-reanimated';
 
 import { wordsArt } from '@/assets/art/words';
 import { Picture } from '@/components/common/Picture';
 import { OWN_LAYER } from '@/toykit/motion/ownLayer';
 import { flourishAt } from '@/toykit/motion/reaction';
-import { useMotion } from '@/toykit/motion/useMotion';
 import { Figure } from '@/toykit/pieces/Figure';
 import { things, type Thing } from '@/toykit/pieces/things';
 import { useStage } from '@/toykit/stage/stage';
@@ -32,17 +32,16 @@ interface ActorProps {
   word: string;
   /** The act plays each time this grows. At 0 the picture is still. */
   shows: number;
-  /** It gives a little start each time this grows. */
-  nudges: number;
+  /** Runs from 0 to 1 as it gives a little start. */
+  nudge: SharedValue<number>;
   /** Points to a unit of the drawing. */
   zoom: number;
 }
 
-function Actor({ word, shows, nudges, zoom }: ActorProps): ReactElement {
+const Actor = memo(function Actor({ word, shows, nudge, zoom }: ActorProps): ReactElement {
   const { unit } = useStage();
   const act = useReducedMotion() ? 'shine' : roleOf(word).act;
   const time = useSharedValue(1);
-  const { reactionTime } = useMotion({ at: ACTOR, cue: nudges });
 
   useEffect(() => {
     if (shows === 0) return;
@@ -53,7 +52,7 @@ function Actor({ word, shows, nudges, zoom }: ActorProps): ReactElement {
 
   const posed = useAnimatedStyle(() => {
     const { x, y, turn, widen, heighten } = poseAt(act, time.get());
-    const start = flourishAt('squash', reactionTime.get());
+    const start = flourishAt('squash', nudge.get());
     return {
       transform: [
         { translateX: (ACTOR.x + x) * zoom },
@@ -74,7 +73,7 @@ function Actor({ word, shows, nudges, zoom }: ActorProps): ReactElement {
       />
     </Animated.View>
   );
-}
+});
 
 interface TheatreProps extends Omit<ActorProps, 'zoom'> {
   /** In stage units. */
@@ -83,7 +82,7 @@ interface TheatreProps extends Omit<ActorProps, 'zoom'> {
 }
 
 /** A puppet theatre, with the word's picture in a scene that suits it. */
-export function Theatre({ word, shows, nudges, width, curtained }: TheatreProps): ReactElement {
+export function Theatre({ word, shows, nudge, width, curtained }: TheatreProps): ReactElement {
   const zoom = (width * useStage().unit) / wordsArt.theatre.width;
   const opening = {
     x: OPENING.x * zoom,
@@ -97,7 +96,7 @@ export function Theatre({ word, shows, nudges, width, curtained }: TheatreProps)
     <View>
       <View style={[placedAt(opening), styles.opening]}>
         <Picture art={wordsArt[roleOf(word).scene]} width={opening.width} />
-        <Actor key={word} {...{ word, shows, nudges, zoom }} />
+        <Actor key={word} {...{ word, shows, nudge, zoom }} />
         {[-1, 1].map((side) => (
           <Animated.View
             key={side}

@@ -1,6 +1,5 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated from 'react-native-reanimated';
 
 import { wordsArt } from '@/assets/art/words';
 import { Picture } from '@/components/common/Picture';
@@ -8,10 +7,8 @@ import { colours } from '@/constants/theme';
 import type { Tile } from '@/i18n/spellings/spelling';
 import { useStage } from '@/toykit/stage/stage';
 
-import type { Row } from './layout';
+import { TILE_TALLNESS, type Row } from './layout';
 import { Lettering } from './Lettering';
-
-export const SLIDE_MS = 420;
 
 const PALE_INK = '#8F8B7B';
 
@@ -20,6 +17,8 @@ interface TileCreatureProps {
   row: Row;
   /** How wide its paper is. It narrows as the word closes up. */
   width: number;
+  /** In degrees. */
+  tilt: number;
   happy: boolean;
 }
 
@@ -28,6 +27,7 @@ export const TileCreature = memo(function TileCreature({
   tile,
   row,
   width,
+  tilt,
   happy,
 }: TileCreatureProps): ReactElement {
   const full = row.tileWidth * useStage().unit;
@@ -35,24 +35,25 @@ export const TileCreature = memo(function TileCreature({
   const narrowing = Math.min(1, (width / row.tileWidth) * 1.1);
 
   return (
-    <>
-      <Animated.View
-        style={{
-          position: 'absolute',
-          transform: [{ scaleX: narrowing }],
-          transitionProperty: 'transform',
-          transitionDuration: SLIDE_MS,
-          transitionTimingFunction: 'ease-out',
-        }}
-      >
+    <View
+      style={[
+        styles.centred,
+        { width: full, height: full * TILE_TALLNESS, transform: [{ rotate: `${tilt}deg` }] },
+      ]}
+    >
+      <View style={[StyleSheet.absoluteFill, { transform: [{ scaleX: narrowing }] }]}>
         <Picture art={wordsArt[`tile_${tile.sound ? tile.kind : 'silent'}`]} width={full} />
-        {happy && tile.sound && (
+        {happy && !!tile.sound && (
           <View style={StyleSheet.absoluteFill}>
             <Picture art={wordsArt.eyes_happy} width={full} />
           </View>
         )}
-      </Animated.View>
+      </View>
       <Lettering tile={tile} size={row.fontSize} colour={tile.sound ? colours.ink : PALE_INK} />
-    </>
+    </View>
   );
+});
+
+const styles = StyleSheet.create({
+  centred: { alignItems: 'center', justifyContent: 'center' },
 });

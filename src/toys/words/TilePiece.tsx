@@ -10,7 +10,9 @@ import { useTimers } from '@/utils/timers';
 
 import { choosesPlaces } from './ages';
 import { TILE_TALLNESS, type Row } from './layout';
-import { SLIDE_MS, TileCreature } from './TileCreature';
+import { TileCreature } from './TileCreature';
+
+export const SLIDE_MS = 420;
 
 const WALK_MS = 800;
 const PLACE_MS = 240;
@@ -39,16 +41,15 @@ interface TilePieceProps extends Point {
   /** Its width in the word that it has closed up with. */
   joinedWidth?: number;
   movable: boolean;
-  leaving: boolean;
   /** It hops and smiles when this turns true. */
   cue: boolean;
-  hushed: boolean;
+  isHushed: () => boolean;
   onTap: (tile: number) => void;
   onDrop: (tile: number, centre: Point) => void;
 }
 
 export const TilePiece = memo(function TilePiece(props: TilePieceProps): ReactElement {
-  const { index, tile, row, x, y, slot, joinedWidth, movable, leaving, cue, hushed } = props;
+  const { index, tile, row, x, y, slot, joinedWidth, movable, cue, isHushed } = props;
   const { voice } = usePlay();
   const timers = useTimers();
   const [held, setHeld] = useState(false);
@@ -76,13 +77,13 @@ export const TilePiece = memo(function TilePiece(props: TilePieceProps): ReactEl
   };
 
   const touch = (): void => {
-    if (hushed || !tile.sound) voice.sound('tap');
-    if (!hushed) sayTile(voice, tile);
+    if (isHushed() || !tile.sound) voice.sound('tap');
+    if (!isHushed()) sayTile(voice, tile);
   };
 
   const hold = (holding: boolean): void => {
     setHeld(holding);
-    if (holding && !hushed) timers.after(FIRST_CHANT_MS, () => chant(CHANTS), 'chant');
+    if (holding && !isHushed()) timers.after(FIRST_CHANT_MS, () => chant(CHANTS), 'chant');
     else timers.cancel('chant');
   };
 
@@ -106,8 +107,6 @@ export const TilePiece = memo(function TilePiece(props: TilePieceProps): ReactEl
       layer={loose ? 'front' : 'ground'}
       gait={walks ? 'walk' : 'glide'}
       travelMs={travelMs}
-      turn={loose ? (TILTS[index] ?? 0) : 0}
-      scale={leaving ? 0 : 1}
       reaction={loose ? 'wiggle' : 'hop'}
       cue={cue}
       onTouch={touch}
@@ -118,6 +117,7 @@ export const TilePiece = memo(function TilePiece(props: TilePieceProps): ReactEl
         tile={tile}
         row={row}
         width={joinedWidth ?? row.tileWidth}
+        tilt={loose ? (TILTS[index] ?? 0) : 0}
         happy={held || cue}
       />
     </Piece>

@@ -1,23 +1,25 @@
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated from 'react-native-reanimated';
 
 import { wordsArt } from '@/assets/art/words';
 import type { BuiltWord } from '@/i18n/spellings/spelling';
 import { Scenery } from '@/toykit/pieces/Sprite';
+import { orderOf } from '@/toykit/stage/layers';
 import { useStage } from '@/toykit/stage/stage';
 import { usePlay } from '@/toykit/stage/toy';
 import { centreOf, offset } from '@/utils/geometry';
 import { useTimers } from '@/utils/timers';
 import { useLatest } from '@/utils/useLatest';
 
-import { spellsByEar } from './ages';
 import { Buttons } from './Buttons';
 import { FURNITURE_WIDTH, type Room } from './layout';
 import { wordPutAway, type Session } from './session';
 import { Show } from './Show';
 import { Spelling } from './Spelling';
 import { CURTAIN_MS } from './Theatre';
-import { usePeek } from './usePeek';
-import { isAlive, isHushed, useReading } from './useReading';
+import { usePencil } from './usePencil';
+import { isAlive, isBeingRead, useReading } from './useReading';
 import type { Moves } from './useSession';
 
 interface WorkshopProps {
@@ -29,21 +31,23 @@ interface WorkshopProps {
 /** The theatre, the board and the rug, where one word is built. */
 export function Workshop({ session, moves, room }: WorkshopProps): ReactElement {
   const { wide } = useStage();
-  const { voice, picking, ageMonths } = usePlay();
+  const { voice, picking } = usePlay();
   const timers = useTimers();
   const { word, tiles } = session.table;
   const [curtained, setCurtained] = useState(false);
-  const [peeking, peek] = usePeek(tiles);
+  const [pencil, peek] = usePencil();
   const reading = useReading(session, moves, peek);
-  const alive = isAlive(reading) && !curtained;
-  const latest = useLatest({ word, curtained });
+  const alive = isAlive(reading);
+  const latest = useLatest({ word, curtained, reading });
+  const isHushed = useCallback(() => isBeingRead(latest.current.reading), [latest]);
 
   // Not when the picture turns into a word that the child has spelt: the reading names that.
   useEffect(() => {
     voice.say(latest.current.word.word);
+    peek();
     timers.after(0, () => voice.warm(tiles.map(({ sound }) => sound)));
     return () => picking.getState()?.putDown();
-  }, [tiles, latest, voice, picking, timers]);
+  }, [tiles, latest, voice, picking, timers, peek]);
 
   const turnTo = useCallback(
     (next?: BuiltWord) => {
@@ -62,7 +66,7 @@ export function Workshop({ session, moves, room }: WorkshopProps): ReactElement 
       {wide && (
         <Scenery
           art={wordsArt.stand}
-          at={offset(centreOf(room.theatre), 0, 176)}
+          at={offset(centreOf(room.theatre), 0, 186)}
           size={room.theatre.width}
           layer="far"
         />
@@ -72,25 +76,34 @@ export function Workshop({ session, moves, room }: WorkshopProps): ReactElement 
       <Show
         word={word.word}
         box={room.theatre}
-        hushed={isHushed(reading)}
         onTouch={peek}
-        {...{ alive, curtained }}
+        {...{ alive, curtained, isHushed }}
       />
-      <Spelling
-        // The same tiles walk back to the rug when their word is built again.
-        key={tiles.map(({ text }) => text).join(' ')}
-        {...{ session, room, reading }}
-        arrange={moves.arrange}
-        leaving={curtained}
-        lettered={peeking || !spellsByEar(ageMonths)}
-      />
+      <Animated.View
+        style={{
+          ...styles.tiles,
+          opacity: curtained ? 0 : 1,
+          transitionProperty: 'opacity',
+          transitionDuration: CURTAIN_MS,
+        }}
+      >
+        <Spelling
+          // The same tiles walk back to the rug when their word is built again.
+          key={tiles.map(({ text }) => text).join(' ')}
+          {...{ session, room, reading, pencil, isHushed }}
+          arrange={moves.arrange}
+        />
+      </Animated.View>
       <Buttons
         room={room}
         built={alive ? word : undefined}
         putAway={wordPutAway(session)}
         onTurn={turnTo}
-        onAgain={moves.open}
       />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  tiles: { ...StyleSheet.absoluteFillObject, zIndex: orderOf('air') },
+});

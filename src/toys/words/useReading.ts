@@ -7,14 +7,14 @@ import { useLatest } from '@/utils/useLatest';
 import { ACT_MS } from './acts';
 import { voiced, withoutStrays, type Table } from './building';
 import type { Session } from './session';
-import { SLIDE_MS } from './TileCreature';
-import { arrivalMs, sayTile } from './TilePiece';
+import { arrivalMs, sayTile, SLIDE_MS } from './TilePiece';
 import type { Moves } from './useSession';
 
 const BREATH_MS = 350;
 
 /** A number is the slot whose tile is sounding. */
-export type Reading = 'building' | 'listening' | number | 'joined' | 'performing' | 'alive';
+export type Reading =
+  'building' | 'gathering' | number | 'comparing' | 'joined' | 'performing' | 'alive';
 
 /**
  * Full slots are sounded out in reading order, whatever stands in them. A word then slides together
@@ -47,7 +47,7 @@ export function useReading(session: Session, { arrange }: Moves, onStrays: () =>
     };
     const finish = (): void => {
       if (!spelt) {
-        show('listening');
+        show('comparing');
         timers.after(voice.say({ ms: 2 * BREATH_MS }, table.word.word), sendStraysBack);
         return;
       }
@@ -67,14 +67,14 @@ export function useReading(session: Session, { arrange }: Moves, onStrays: () =>
   }, [slots, latest, arrange, voice, ageMonths]);
 
   if (slots.includes(null)) return 'building';
-  return step?.of === slots ? step.reading : 'listening';
+  return step?.of === slots ? step.reading : 'gathering';
 }
 
 export function isAlive(reading: Reading): boolean {
   return reading === 'performing' || reading === 'alive';
 }
 
-/** While the slots are being read, a touch does not talk over them. */
-export function isHushed(reading: Reading): boolean {
+/** Meanwhile a touch does not talk over the reading. */
+export function isBeingRead(reading: Reading): boolean {
   return reading !== 'building' && !isAlive(reading);
 }
