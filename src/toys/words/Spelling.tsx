@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
 import { spotAt } from '@/toykit/pieces/Spot';
+import { orderOf } from '@/toykit/stage/layers';
 import { usePlay } from '@/toykit/stage/toy';
 import { useStageTarget } from '@/toykit/stage/useStageTarget';
 import { centreOf, type Point } from '@/utils/geometry';
@@ -73,7 +74,10 @@ export const Spelling = memo(function Spelling(props: SpellingProps): ReactEleme
 
   return (
     <>
-      <View aria-hidden style={[StyleSheet.absoluteFill, { opacity: joined ? 0 : 1 }]}>
+      <View
+        aria-hidden
+        style={[StyleSheet.absoluteFill, { zIndex: orderOf('back'), opacity: joined ? 0 : 1 }]}
+      >
         <Outline tiles={table.word.tiles} row={row} pencil={pencil} />
       </View>
       {table.word.tiles.map((tile, index) => (

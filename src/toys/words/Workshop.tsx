@@ -1,11 +1,8 @@
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import Animated from 'react-native-reanimated';
 
 import { wordsArt } from '@/assets/art/words';
 import type { BuiltWord } from '@/i18n/spellings/spelling';
 import { Scenery } from '@/toykit/pieces/Sprite';
-import { orderOf } from '@/toykit/stage/layers';
 import { useStage } from '@/toykit/stage/stage';
 import { usePlay } from '@/toykit/stage/toy';
 import { centreOf, offset } from '@/utils/geometry';
@@ -79,21 +76,12 @@ export function Workshop({ session, moves, room }: WorkshopProps): ReactElement 
         onTouch={peek}
         {...{ alive, curtained, isHushed }}
       />
-      <Animated.View
-        style={{
-          ...styles.tiles,
-          opacity: curtained ? 0 : 1,
-          transitionProperty: 'opacity',
-          transitionDuration: CURTAIN_MS,
-        }}
-      >
-        <Spelling
-          // The same tiles walk back to the rug when their word is built again.
-          key={tiles.map(({ text }) => text).join(' ')}
-          {...{ session, room, reading, pencil, isHushed }}
-          arrange={moves.arrange}
-        />
-      </Animated.View>
+      <Spelling
+        // The same tiles walk back to the rug when their word is built again.
+        key={tiles.map(({ text }) => text).join(' ')}
+        {...{ session, room, reading, pencil, isHushed }}
+        arrange={moves.arrange}
+      />
       <Buttons
         room={room}
         built={alive ? word : undefined}
@@ -103,7 +91,3 @@ export function Workshop({ session, moves, room }: WorkshopProps): ReactElement 
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  tiles: { ...StyleSheet.absoluteFillObject, zIndex: orderOf('air') },
-});

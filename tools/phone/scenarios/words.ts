@@ -44,7 +44,7 @@ function spokenDuring(act: () => void): string {
 }
 
 export const scenarios: Scenarios = {
-  'words: from three, taps on tiles build nothing, and slots are read as they stand'() {
+  'from three, taps on tiles build nothing, and slots are read as they stand'() {
     openToy('words', { ageMonths: 36 });
     expectEqual(
       spokenDuring(() => [2, 1, 0].forEach((tile) => touch(`piece-tile-${tile}`))),
@@ -69,7 +69,7 @@ export const scenarios: Scenarios = {
     );
   },
 
-  'words: tapping on where the tiles were never cuts the show'() {
+  'tapping on where the tiles were never cuts the show'() {
     openToy('words');
     const places = [...testIds('piece-tile-'), ...testIds('spot-tile-')].map((id) => pointOf(id));
     [0, 1, 2].forEach((tile) => place(tile, tile));
@@ -84,7 +84,7 @@ export const scenarios: Scenarios = {
     expectWord('cat');
   },
 
-  'words: a spare tile turns the finished cat into a hat, and the basket keeps both': [
+  'a spare tile turns the finished cat into a hat, and the basket keeps both': [
     () => {
       openToy('words');
       [0, 1, 2].forEach((tile) => drag(`piece-tile-${tile}`, `spot-tile-${tile}`));
@@ -114,7 +114,7 @@ export const scenarios: Scenarios = {
     },
   ],
 
-  'words: a word left with four of five tiles placed can be had back': [
+  'a word left with four of five tiles placed can be had back': [
     () => {
       openToy('words');
       ['piece-word-basket', 'piece-earlier-words', 'piece-word-11'].forEach(touch);
@@ -134,7 +134,7 @@ export const scenarios: Scenarios = {
 };
 
 for (const playLanguage of LANGUAGES) {
-  scenarios[`words: at two, taps build the first word in ${playLanguage}`] = () => {
+  scenarios[`at two, taps build the first word in ${playLanguage}`] = () => {
     openToy('words', { ageMonths: 24, settings: { playLanguage } });
     testIds('piece-tile-')
       .reverse()
