@@ -1,3 +1,4 @@
-import { guarded } from '@/navigation/guarded';
-
-export default guarded(null, () => null);
+/** Never shown. Without this file the router would show a page of its own, outside the layout. */
+export default function NotFound(): null {
+  return null;
+}

@@ -1,35 +1,34 @@
-import { Slot } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { colours } from '@/constants/theme';
-import { useAppLifecycle } from '@/hooks/useAppLifecycle';
+import { startLoading, useAppLifecycle } from '@/hooks/useAppLifecycle';
 import { listenAheadOfRouter, useBackButton } from '@/hooks/useBackButton';
 import { useDocumentLabels } from '@/hooks/useDocumentLabels';
 import { useSoundLevels } from '@/hooks/useSoundLevels';
+import { Screens } from '@/navigation/Screens';
 import { isForAdults } from '@/store/screens';
 import { useApp } from '@/store/store';
 import { TouchSurface } from '@/touch/TouchSurface';
 
 listenAheadOfRouter();
+startLoading();
 
-export default function RootLayout(): ReactElement {
+export default function RootLayout(): ReactElement | null {
+  const screen = useApp((state) => state.screen);
   useAppLifecycle();
   useBackButton();
   useDocumentLabels();
   useSoundLevels();
-  const forAdults = useApp((state) => isForAdults(state.screen));
+  if (!screen) return null;
+  // One surface outlives a child's screens: on Android a resting palm keeps sending every other
+  // finger to the view that it first touched.
   return (
-    <SafeAreaProvider>
+    <TouchSurface idle={isForAdults(screen)} style={styles.paper}>
       <StatusBar style="dark" />
-      {/* One surface outlives a child's screens: on Android a resting palm keeps sending every
-          other finger to the view that it first touched. */}
-      <TouchSurface idle={forAdults} style={styles.paper}>
-        <Slot />
-      </TouchSurface>
-    </SafeAreaProvider>
+      <Screens inFront={screen} />
+    </TouchSurface>
   );
 }
 

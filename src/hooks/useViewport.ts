@@ -1,8 +1,9 @@
 import { useMemo } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Rect } from '@/utils/geometry';
+
+import { useWindowSize } from './useWindowSize';
 
 const TALL = { width: 360, height: 640 };
 const WIDE = { width: 720, height: 480 };
@@ -18,7 +19,7 @@ export interface Viewport {
 }
 
 export function useViewport(): Viewport {
-  const { width, height } = useWindowDimensions();
+  const { width, height } = useWindowSize();
   const { left, top, right, bottom } = useSafeAreaInsets();
 
   return useMemo(() => {

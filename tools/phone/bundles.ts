@@ -19,7 +19,7 @@ function changedAt(file: string): number {
 /** The path of a project's exported bundle, or an empty one. */
 export function bundleOf(project: string, platform: Platform): string {
   const folder = path.join(project, OUTPUT, '_expo/static/js', platform);
-  const [script] = existsSync(folder) ? readdirSync(folder) : [];
+  const [script] = existsSync(folder) ? readdirSync(folder).sort() : [];
   return script ? path.join(folder, script) : '';
 }
 

@@ -1,4 +1,3 @@
 import { adultScreen } from '@/navigation/adultScreen';
-import { guarded } from '@/navigation/guarded';
 
-export default guarded('grownups', adultScreen('GrownupsScreen'));
+export default adultScreen('GrownupsScreen');

@@ -1,4 +1,3 @@
 import { adultScreen } from '@/navigation/adultScreen';
-import { guarded } from '@/navigation/guarded';
 
-export default guarded('sound', adultScreen('SoundScreen'));
+export default adultScreen('SoundScreen');

@@ -1,4 +1,1 @@
-import { ShelfScreen } from '@/components/screens/shelf/ShelfScreen';
-import { guarded } from '@/navigation/guarded';
-
-export default guarded('home', ShelfScreen);
+export { ShelfScreen as default } from '@/components/screens/shelf/ShelfScreen';

@@ -1,4 +1,1 @@
-import { PickerScreen } from '@/components/screens/picker/PickerScreen';
-import { guarded } from '@/navigation/guarded';
-
-export default guarded('picker', PickerScreen);
+export { PickerScreen as default } from '@/components/screens/picker/PickerScreen';

@@ -1,4 +1,1 @@
-import { RestScreen } from '@/components/screens/rest/RestScreen';
-import { guarded } from '@/navigation/guarded';
-
-export default guarded('rest', RestScreen);
+export { RestScreen as default } from '@/components/screens/rest/RestScreen';

@@ -1,4 +1,1 @@
-import { ToyScreen } from '@/components/screens/toy/ToyScreen';
-import { guarded } from '@/navigation/guarded';
-
-export default guarded('toy', ToyScreen);
+export { ToyScreen as default } from '@/components/screens/toy/ToyScreen';

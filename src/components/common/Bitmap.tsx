@@ -13,6 +13,8 @@ export function Bitmap({ source, width, height, fit }: BitmapProps): ReactElemen
     <Image
       source={source}
       contentFit={fit}
+      // The default keeps it on disk only, and decodes it again on each mount.
+      cachePolicy="memory"
       accessible={false}
       pointerEvents="none"
       style={{ width, height }}
