@@ -10,6 +10,7 @@ import { APP_IMAGES, DRAWINGS } from './paths';
 const SIZE = 1024;
 // Android may mask all but a circle 66/108 of the icon across; the frog's feet must stay inside.
 const ADAPTIVE_FROG = 440;
+const DARKEST_KEPT = 105;
 
 // The sheets overhang the box so that no cut edge shows.
 const POND = `<svg viewBox="0 0 120 120">
@@ -28,6 +29,21 @@ async function write(name: string, image: sharp.Sharp): Promise<void> {
   await image.png({ palette: true }).toFile(path.join(APP_IMAGES, `${name}.png`));
 }
 
+/** Android tints a themed icon by its alpha alone, so the frog's darkest marks become holes. */
+async function stencilOf(file: string): Promise<sharp.Sharp> {
+  const light = await sharp(file).flatten({ background: '#000' }).greyscale().png().toBuffer();
+  const alpha = await sharp(light)
+    .median(5)
+    .threshold(DARKEST_KEPT)
+    .extractChannel(0)
+    .png()
+    .toBuffer();
+  const black = { width: SIZE, height: SIZE, channels: 3, background: '#000' } as const;
+  return sharp({ create: black }).joinChannel(
+    await sharp(alpha).blur(1).extractChannel(0).png().toBuffer(),
+  );
+}
+
 async function main(): Promise<void> {
   mkdirSync(APP_IMAGES, { recursive: true });
   const frogOnPond = await sharp(renderOnPaper(POND, SIZE).png)
@@ -38,6 +54,7 @@ async function main(): Promise<void> {
   // The App Store refuses an icon with an alpha channel.
   await write('icon', sharp(frogOnPond).removeAlpha());
   await write('adaptive_icon', clear.composite([{ input: frog(ADAPTIVE_FROG) }]));
+  await write('monochrome_icon', await stencilOf(path.join(APP_IMAGES, 'adaptive_icon.png')));
   await write('splash_icon', sharp(frog(600)));
   await write('favicon', sharp(frog(96)));
 }

@@ -1,7 +1,7 @@
 // Generates the iOS and Android projects in a temporary folder and checks what they ask of a phone.
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
-import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -16,6 +16,17 @@ const REMOVED_PERMISSIONS = [
   'SYSTEM_ALERT_WINDOW',
 ];
 
+const LIVE_CHANGES = [
+  'locale',
+  'layoutDirection',
+  'fontScale',
+  'density',
+  'smallestScreenSize',
+  'screenSize',
+  'orientation',
+];
+const MENU_FONTS = 4;
+
 const project = mkdtempSync(path.join(tmpdir(), 'toy-room-'));
 const read = (file: string): string => readFileSync(path.join(project, file), 'utf8');
 
@@ -24,7 +35,7 @@ function captures(source: string, pattern: RegExp): string[] {
 }
 
 function prebuild(): void {
-  for (const input of ['app.json', 'package.json', 'plugins', 'assets/images']) {
+  for (const input of ['app.json', 'package.json', 'plugins', 'assets/images', 'assets/fonts']) {
     cpSync(input, path.join(project, input), { recursive: true });
   }
   symlinkSync(path.resolve('node_modules'), path.join(project, 'node_modules'), 'junction');
@@ -63,6 +74,17 @@ function checkAndroid(): void {
   assert.match(manifest, /android:enableOnBackInvokedCallback="false"/);
   assert.match(main('res/values/strings.xml'), /ExpoLocalization_supportsRTL"[^>]*>false/);
   assert.match(main('res/values/strings.xml'), /expo_navigation_bar_visibility"[^>]*>hidden/);
+
+  // For any other change Android recreates the activity, and the app falls silent.
+  const [taken = ''] = captures(manifest, /android:configChanges="(.*?)"/g);
+  for (const change of LIVE_CHANGES)
+    assert(taken.split('|').includes(change), `${change} recreates the activity`);
+  assert.match(read('android/gradle.properties'), /^AsyncStorage_db_size_in_MB=64$/m);
+  assert.match(main('res/mipmap-anydpi-v26/ic_launcher.xml'), /<monochrome /);
+
+  const fonts = readdirSync(path.join(project, 'android/app/src/main/res/font'));
+  assert.equal(fonts.length, 2 * MENU_FONTS, 'Each menu font needs a file and a family');
+  for (const file of fonts) assert.match(file, /^[a-z][a-z0-9_]*\.(ttf|xml)$/);
 }
 
 function checkIos(): void {
@@ -72,6 +94,7 @@ function checkIos(): void {
   assert.match(plist, /ExpoLocalization_supportsRTL<\/key>\s*<false/);
   const [declared = ''] = captures(plist, /CFBundleLocalizations<\/key>(.*?)<\/array>/gs);
   assert.deepEqual(captures(declared, /<string>([a-z]+)/g), LANGUAGES);
+  assert.equal(captures(plist, /<string>(\w+\.ttf)</g).length, MENU_FONTS);
 }
 
 try {
