@@ -2,6 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { GuardedWindow } from '@/components/screens/shared/GuardedWindow';
 import { colours } from '@/constants/theme';
 import { startLoading, useAppLifecycle } from '@/hooks/useAppLifecycle';
 import { listenAheadOfRouter, useBackButton } from '@/hooks/useBackButton';
@@ -25,10 +26,12 @@ export default function RootLayout(): ReactElement | null {
   // One surface outlives a child's screens: on Android a resting palm keeps sending every other
   // finger to the view that it first touched.
   return (
-    <TouchSurface idle={isForAdults(screen)} style={styles.paper}>
-      <StatusBar style="dark" />
-      <Screens inFront={screen} />
-    </TouchSurface>
+    <GuardedWindow>
+      <TouchSurface idle={isForAdults(screen)} style={styles.paper}>
+        <StatusBar style="dark" />
+        <Screens inFront={screen} />
+      </TouchSurface>
+    </GuardedWindow>
   );
 }
 

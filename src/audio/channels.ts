@@ -20,6 +20,7 @@ export class Channels {
   private speech: { clip: Clip; timer: ReturnType<typeof setTimeout> } | null = null;
   private music: Clip | null = null;
   private musicPlaying = false;
+  private sessionKeeper: Clip | null = null;
   private readonly answered = new Set<Clip>();
 
   constructor(private readonly pool: PlayerPool) {}
@@ -39,6 +40,7 @@ export class Channels {
   setAwake(awake: boolean): void {
     this.awake = awake;
     if (!awake) this.pool.stopAll();
+    else if (this.sessionKeeper) this.keepSession(this.sessionKeeper);
     this.mixMusic();
   }
 
@@ -85,6 +87,13 @@ export class Channels {
     this.mixMusic();
   }
 
+  /** Loops `clip` unheard until `release`. A silent app leaves the session to other apps. */
+  keepSession(clip: Clip): void {
+    this.sessionKeeper = clip;
+    if (this.volumeOf(this.levels.narration + this.levels.effects) > 0)
+      this.pool.play(clip, 0, true);
+  }
+
   /** Loads clips ahead of the first touch, leaving a player for the music. */
   warm(clips: readonly Clip[]): void {
     clips.slice(0, MAX_PLAYERS - 1).forEach((clip) => this.pool.warm(clip));
@@ -93,7 +102,7 @@ export class Channels {
   /** Stops and unloads everything. */
   release(): void {
     this.endSpeech(false);
-    this.music = null;
+    this.music = this.sessionKeeper = null;
     this.musicPlaying = false;
     this.pool.empty();
   }

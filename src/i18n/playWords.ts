@@ -1,5 +1,3 @@
-import { I18n } from 'i18n-js';
-
 import type { Language } from '@/rules/language';
 
 const LOADERS = {
@@ -20,12 +18,6 @@ export type ToyWord = keyof Awaited<ReturnType<(typeof LOADERS)[Language]>>['def
 export type PlayText = (word: string) => string;
 
 export async function loadPlayText(language: Language): Promise<PlayText> {
-  const { default: words } = await LOADERS[language]();
-  const i18n = new I18n({ [language]: words }, { locale: language });
-  // Toys ask on every render, and a look-up is slow enough to cost a frame.
-  const known = new Map<string, string>();
-  return (word) => {
-    if (!known.has(word)) known.set(word, i18n.t(word, { defaultValue: '' }));
-    return known.get(word) ?? '';
-  };
+  const words: Record<string, string> = (await LOADERS[language]()).default;
+  return (word) => words[word] ?? '';
 }

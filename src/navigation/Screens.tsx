@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 
 import type { ScreenName } from '@/store/screens';
 
+import { useWarmUp } from './useWarmUp';
+
 const ROUTES: Record<ScreenName, string> = {
   home: '(child)/index',
   picker: '(child)/picker',
@@ -25,6 +27,7 @@ const ROUTES: Record<ScreenName, string> = {
  * screen in the same render, and an address from a link, a reload or the history opens nothing.
  */
 export function Screens({ inFront }: { inFront: ScreenName }): ReactElement {
+  useWarmUp(inFront === 'home' || inFront === 'picker');
   const shut = [...Object.values(ROUTES), '+not-found'].filter((name) => name !== ROUTES[inFront]);
   return (
     <Navigator>

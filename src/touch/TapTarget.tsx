@@ -5,6 +5,7 @@ import type { Rect } from '@/utils/geometry';
 import { placedAt } from '@/utils/placement';
 
 import { assistiveButton } from './assistive';
+import { isSecondTap } from './doubleTap';
 import { useTarget } from './TouchSurface';
 
 interface TapTargetProps {
@@ -21,7 +22,8 @@ export function TapTarget({ box, label, testID, onTouch, children }: TapTargetPr
   const [pressed, setPressed] = useState(false);
   useTarget({
     box: () => box,
-    press: () => {
+    press: (point) => {
+      if (isSecondTap(point, testID)) return undefined;
       const release = (): void => setPressed(false);
       setPressed(true);
       onTouch();

@@ -1,3 +1,3 @@
-import { adultScreen } from '@/navigation/adultScreen';
+import { laterScreen } from '@/navigation/later';
 
-export default adultScreen('LanguageScreen');
+export default laterScreen('LanguageScreen');

@@ -1,1 +1,3 @@
-export { ToyScreen as default } from '@/components/screens/toy/ToyScreen';
+import { laterScreen } from '@/navigation/later';
+
+export default laterScreen('ToyScreen');

@@ -6,9 +6,13 @@ export interface BitmapProps {
   width: number | '100%';
   height: number | '100%';
   fit: 'contain' | 'fill';
+  /** Places or fades it with no view round it. */
+  placing?: Partial<Record<'left' | 'top' | 'right' | 'bottom' | 'opacity' | 'zIndex', number>> & {
+    position?: 'absolute';
+  };
 }
 
-export function Bitmap({ source, width, height, fit }: BitmapProps): ReactElement {
+export function Bitmap({ source, width, height, fit, placing }: BitmapProps): ReactElement {
   return (
     <Image
       source={source}
@@ -17,7 +21,7 @@ export function Bitmap({ source, width, height, fit }: BitmapProps): ReactElemen
       cachePolicy="memory"
       accessible={false}
       pointerEvents="none"
-      style={{ width, height }}
+      style={{ width, height, ...placing }}
     />
   );
 }

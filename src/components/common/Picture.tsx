@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 
-import { Bitmap } from './Bitmap';
+import { Bitmap, type BitmapProps } from './Bitmap';
 
 /** A baked drawing, with the size of its view box. */
 export interface Art {
@@ -11,17 +11,23 @@ export interface Art {
   silhouette: string;
 }
 
-interface PictureProps {
+interface PictureProps extends Pick<BitmapProps, 'placing'> {
   art: Art;
   width: number;
   /** Defaults to the drawing's own proportions. */
   height?: number;
 }
 
-export const Picture = memo(function Picture({ art, width, height }: PictureProps): ReactElement {
+export const Picture = memo(function Picture({
+  art,
+  width,
+  height,
+  placing,
+}: PictureProps): ReactElement {
   return (
     <Bitmap
       fit="contain"
+      placing={placing}
       source={art.source}
       width={width}
       height={height ?? (width * art.height) / art.width}

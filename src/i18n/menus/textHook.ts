@@ -1,4 +1,3 @@
-import { I18n } from 'i18n-js';
 import { useCallback } from 'react';
 
 import { useDeviceLanguage } from '@/i18n/useDeviceLanguage';
@@ -11,21 +10,21 @@ export type KeyOf<Strings> = {
     : `${Name}.${KeyOf<Strings[Name]>}`;
 }[keyof Strings & string];
 
-export type Translate<Key> = (key: Key, values?: Record<string, string | number>) => string;
+type Values = Record<string, string | number>;
+export type Translate<Key> = (key: Key, values?: Values) => string;
+export type Translations<Strings> = { en: Strings } & Partial<Record<Language, Strings>>;
+
+/** Fills every placeholder in one pass, so a name that holds `%{x}` stays as it was typed. */
+export function filled(message: string, values: Values = {}): string {
+  return message.replace(/%\{(\w+)\}/g, (_match, name: string) => String(values[name]));
+}
 
 /** Makes a hook that looks strings up in the device's language. */
-export function textHook<Strings extends object>(
-  translations: { en: Strings } & Partial<Record<Language, Strings>>,
-): () => Translate<KeyOf<Strings>> {
-  const i18n = new I18n({}, { defaultLocale: 'en', enableFallback: true });
-  // The constructor would copy every string of every language.
-  i18n.translations = translations;
-  // The library fills placeholders one after another, so a name holding `%{x}` would be filled too.
-  i18n.interpolate = (_, message, values) =>
-    message.replace(/%\{(\w+)\}/g, (_match, name: string) => String(values[name]));
-
+export function textHook<Key>(
+  lookUp: (language: Language, key: Key, values?: Values) => string,
+): () => Translate<Key> {
   return function useText() {
-    const locale = useDeviceLanguage();
-    return useCallback((key, values) => i18n.t(key, { ...values, locale }), [locale]);
+    const language = useDeviceLanguage();
+    return useCallback((key, values) => lookUp(language, key, values), [language]);
   };
 }

@@ -1,3 +1,4 @@
+import { childTextHook } from './childTextHook';
 import de from './shelf/de.json';
 import en from './shelf/en.json';
 import es from './shelf/es.json';
@@ -6,7 +7,6 @@ import ja from './shelf/ja.json';
 import ko from './shelf/ko.json';
 import pt from './shelf/pt.json';
 import zh from './shelf/zh.json';
-import { textHook } from './textHook';
 
 /** The few strings on child screens. The rest, in `useAdultText`, load with the adult screens. */
-export const useMenuText = textHook<typeof en>({ en, pt, es, fr, de, zh, ko, ja });
+export const useMenuText = childTextHook<typeof en>({ en, pt, es, fr, de, zh, ko, ja });

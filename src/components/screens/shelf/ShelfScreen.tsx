@@ -20,7 +20,6 @@ import { EmptyShelf } from './components/EmptyShelf';
 import { HoldTip } from './components/HoldTip';
 import { ShelfOwner } from './components/ShelfOwner';
 import { ToyCard } from './components/ToyCard';
-import { WarmUp } from './components/WarmUp';
 
 export function ShelfScreen(): ReactElement | null {
   const t = useMenuText();
@@ -61,7 +60,6 @@ export function ShelfScreen(): ReactElement | null {
       ) : (
         <EmptyShelf room={{ ...room, shelves }} />
       )}
-      <WarmUp unlocked={unlocked} />
     </View>
   );
 }

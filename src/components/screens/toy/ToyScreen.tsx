@@ -13,17 +13,16 @@ import type { ToyId } from '@/rules/catalogue';
 import type { Profile } from '@/rules/profile';
 import { activeChild } from '@/store/appState';
 import { useApp } from '@/store/store';
+import { ToyPlayer } from '@/toys/ToyPlayer';
 
 import { Dusk } from './components/Dusk';
 import { ToyBoundary } from './components/ToyBoundary';
-import { toyChunk } from './toyChunk';
+import { useAudioSession } from './useAudioSession';
 import { usePlayClock } from './usePlayClock';
 
-function Toy({ toyId, profile }: { toyId: ToyId; profile: Profile }): ReactElement | null {
-  const ToyPlayer = toyChunk.useModule()?.ToyPlayer;
+function Toy({ toyId, profile }: { toyId: ToyId; profile: Profile }): ReactElement {
   const language = usePlayLanguage();
   const [ageMonths] = useState(() => playAgeMonths(profile, new Date()));
-  if (!ToyPlayer) return null;
   return (
     <ToyPlayer
       toyId={toyId}
@@ -44,6 +43,7 @@ export function ToyScreen(): ReactElement {
   const goHome = useApp((state) => state.goHome);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   usePlayClock();
+  useAudioSession();
 
   const home = {
     x: safe.x + 10 * unit,
