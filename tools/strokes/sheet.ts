@@ -43,6 +43,7 @@ function numbered(stroke: readonly Point[], index: number, pen: number): string 
 
 mkdirSync(path.join(ROOT, 'out'), { recursive: true });
 for (const [name, face] of Object.entries(FACES)) {
+  if (face.languages.length === 0) continue;
   const font = openSync(path.join(ROOT, 'assets/fonts', `${name}.ttf`)) as Font;
   const cards = face.languages.flatMap((language) => alphabets[language].cards);
   const cells = [...new Set(cards.flatMap(({ text }) => [text, capitalOf(text) ?? text]))].map(

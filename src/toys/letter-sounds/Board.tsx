@@ -1,5 +1,5 @@
-import { memo, useEffect, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { memo, useEffect, useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Animated, { css, type CSSAnimationProperties } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
@@ -24,36 +24,44 @@ import { Origin } from './Origin';
 import { BOARD } from './strokes/glyph';
 import { FINGER_WIDTH } from './tracing';
 import { useTracer, type Surroundings } from './useTracer';
+import type { Arrival } from './useWays';
 
 const LAYING_MS = 320;
 const FIRST_HINT_MS = 900;
 /** A letter makes room under itself for its pinyin or its other form. */
 const OVER_A_FOOT = { size: 0.88, rise: 24 };
+/** Only its size tells such a letter from its capital. */
+const SMALL_TWIN = { size: 0.7, rise: 12 };
+const TWINS = /^[cçoösuüvwxz]$/;
 const ALONE = { size: 1, rise: 0 };
 
 interface BoardProps extends Omit<Surroundings, 'toStage'> {
   laid: Laid;
-  /** Where the small card was. */
-  from?: Point;
+  arrival?: Arrival;
   layout: Layout;
   hasFoot: boolean;
 }
 
-function flyingIn(translateX: number, translateY: number): CSSAnimationProperties {
+function flyingIn({ from, turn }: Arrival, to: Point, unit: number): CSSAnimationProperties {
+  const [translateX, translateY] = [(from.x - to.x) * unit, (from.y - to.y) * unit];
+  // It leans each way in turn, as the same keyframes twice would not play again.
+  const rotate = turn % 2 ? '8deg' : '-8deg';
   return {
-    animationName: { from: { transform: [{ translateX }, { translateY }, { scale: 0.22 }] } },
+    animationName: {
+      from: { transform: [{ translateX }, { translateY }, { rotate }, { scale: 0.22 }] },
+    },
     animationDuration: LAYING_MS,
     animationTimingFunction: 'ease-out',
   };
 }
 
-/** The card laid large, to be traced. Give each letter its own key. */
+/** The card laid large, to be traced. */
 export const Board = memo(function Board(props: BoardProps): ReactElement {
-  const { laid, from, layout, hasFoot, intent, onRide } = props;
+  const { laid, arrival, layout, hasFoot, intent, onRide } = props;
   const { card, written } = laid;
   const { toWindow, unit } = useStage();
   const timers = useTimers();
-  const { size, rise } = hasFoot ? OVER_A_FOOT : ALONE;
+  const { size, rise } = hasFoot ? (TWINS.test(written) ? SMALL_TWIN : OVER_A_FOOT) : ALONE;
   const centre = centreOf(layout.board);
   const middle = offset(centre, 0, -rise * layout.scale);
   const scale = layout.scale * size;
@@ -66,28 +74,30 @@ export const Board = memo(function Board(props: BoardProps): ReactElement {
 
   const { tracer, dances, isSpeaking } = useTracer(laid, { intent, toStage, onRide });
   const isAwake = useStore(tracer.state, (state) => state.isAwake);
-  const [isTurning, setTurning] = useState(card.origin !== undefined);
-  const [arrival] = useState(
-    () => from && flyingIn((from.x - centre.x) * unit, (from.y - centre.y) * unit),
+  const [turned, setTurned] = useState<Laid>();
+  const isTurning = card.origin !== undefined && turned !== laid;
+  const flight = useMemo(
+    () => arrival && flyingIn(arrival, centreOf(layout.board), unit),
+    [arrival, layout, unit],
   );
   useEffect(() => {
-    const turningMs = card.origin ? TURNING_MS : 0;
-    if (card.origin) timers.after(turningMs, () => setTurning(false));
+    const turningMs = laid.card.origin ? TURNING_MS : 0;
+    if (turningMs) timers.after(turningMs, () => setTurned(laid), 'turning');
     tracer.hintAfter(turningMs + FIRST_HINT_MS);
-  }, [card, timers, tracer]);
+  }, [laid, timers, tracer]);
 
   useStageTarget({
     box: () => layout.board,
     shared: true,
     layer: orderOf('back'),
     press: (finger) => {
-      if (isTurning) afterFrame(() => setTurning(false));
+      if (isTurning) afterFrame(() => setTurned(laid));
       const grip = tracer.press(toBoard(finger), FINGER_WIDTH / (scale * unit));
       return { ...grip, move: (point) => grip.move?.(toBoard(point)) };
     },
   });
   const activate = (): void => {
-    setTurning(false);
+    setTurned(laid);
     tracer.traceNextStroke();
   };
 
@@ -106,10 +116,11 @@ export const Board = memo(function Board(props: BoardProps): ReactElement {
       >
         <Picture art={lettersArt.frame} width={layout.board.width * unit} />
       </View>
-      <Animated.View style={[placedAt(toWindow(face)), arrival]} aria-hidden>
+      <Animated.View style={[placedAt(toWindow(face)), flight]} aria-hidden>
         <Picture art={lettersArt[`face_${card.kind}`]} width={FACE.width * cardZoom} />
         {card.origin && (
           <Origin
+            key={written}
             picture={card.origin}
             pinyin={card.pinyin}
             zoom={cardZoom}
@@ -117,15 +128,25 @@ export const Board = memo(function Board(props: BoardProps): ReactElement {
             isLarge={isTurning}
           />
         )}
-        <Animated.View testID="letter" style={[placedAt(letter), dance]}>
-          {isTurning ? <GrowingStrokes glyph={tracer.glyph} /> : <Letter tracer={tracer} />}
+        <Animated.View
+          testID="letter"
+          style={[placedAt(letter), dance, isTurning && styles.unseen]}
+        >
+          <Letter tracer={tracer} />
           {isAwake && <Face glyph={tracer.glyph} {...{ zoom, isSpeaking }} />}
-          {!isTurning && <GuideDot tracer={tracer} zoom={zoom} />}
+          <GuideDot tracer={tracer} zoom={zoom} />
         </Animated.View>
+        {isTurning && (
+          <View style={placedAt(letter)}>
+            <GrowingStrokes glyph={tracer.glyph} />
+          </View>
+        )}
       </Animated.View>
     </>
   );
 });
+
+const styles = StyleSheet.create({ unseen: { opacity: 0 } });
 
 const animations = css.create({
   squash: {

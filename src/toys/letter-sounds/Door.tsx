@@ -1,17 +1,30 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
-import { Picture, type Art } from '@/components/common/Picture';
+import { lettersArt } from '@/assets/art/letters';
+import { Picture } from '@/components/common/Picture';
+import { useMenuText } from '@/i18n/menus/useMenuText';
 import { useStage } from '@/toykit/stage/stage';
 
 import { Choice, type ChoiceProps } from './Choice';
 
-type DoorProps = Omit<ChoiceProps, 'children'> & { art: Art };
+const DOORS = {
+  alphabet: { art: 'to_alphabet', label: 'letters.alphabet' },
+  baskets: { art: 'to_baskets', label: 'letters.baskets' },
+  back: { art: 'to_board', label: 'letters.board' },
+  next: { art: 'arrow', label: 'letters.next' },
+} as const;
+
+interface DoorProps extends Pick<ChoiceProps, 'box' | 'intent' | 'onChoose' | 'onSwipe'> {
+  name: keyof typeof DOORS;
+}
 
 /** A round button. */
-export function Door({ art, ...choice }: DoorProps): ReactElement {
+export const Door = memo(function Door(props: DoorProps): ReactElement {
+  const { art, label } = DOORS[props.name];
+  const t = useMenuText();
   return (
-    <Choice {...choice}>
-      <Picture art={art} width={choice.box.width * useStage().unit} />
+    <Choice {...props} label={t(label)}>
+      <Picture art={lettersArt[art]} width={props.box.width * useStage().unit} />
     </Choice>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { memo, useEffect, type ReactElement } from 'react';
+import { memo, useLayoutEffect, type ReactElement } from 'react';
 import Animated, {
   Easing,
   ReduceMotion,
@@ -26,23 +26,22 @@ interface GuideDotProps {
 
 /** Shows the strokes in order, and rides under a finger. It moves without rendering. */
 export const GuideDot = memo(function GuideDot({ tracer, zoom }: GuideDotProps): ReactElement {
-  const route = useSharedValue<readonly Pose[]>(tracer.state.getState().route);
+  const route = useSharedValue<readonly Pose[]>([]);
   const moment = useSharedValue(0);
 
-  useEffect(
-    () =>
-      tracer.state.subscribe((state, before) => {
-        if (state.route === before.route) return;
-        const last = state.route.length - 1;
-        route.set(state.route);
-        moment.set(0);
-        if (last < 1) return;
-        // The way it goes is the lesson, so Reduce Motion leaves it be.
-        const steady = { easing: Easing.linear, reduceMotion: ReduceMotion.Never };
-        moment.set(withTiming(last, { duration: last * MOMENT_MS, ...steady }));
-      }),
-    [tracer, route, moment],
-  );
+  useLayoutEffect(() => {
+    const setOff = (poses: readonly Pose[]): void => {
+      const last = poses.length - 1;
+      route.set(poses);
+      moment.set(0);
+      if (last < 1) return;
+      // The way it goes is the lesson, so Reduce Motion leaves it be.
+      const steady = { easing: Easing.linear, reduceMotion: ReduceMotion.Never };
+      moment.set(withTiming(last, { duration: last * MOMENT_MS, ...steady }));
+    };
+    setOff(tracer.state.getState().route);
+    return tracer.state.subscribe((now, before) => now.route !== before.route && setOff(now.route));
+  }, [tracer, route, moment]);
 
   const moved = useAnimatedStyle(() => {
     const [poses, now] = [route.get(), moment.get()];

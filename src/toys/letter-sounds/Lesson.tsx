@@ -7,13 +7,14 @@ import { useTimers } from '@/utils/timers';
 
 import { Board } from './Board';
 import { CardFace } from './CardFace';
-import { formsOf, lay, type Laid, type Reader } from './cards';
+import { formsOf, type Laid, type Reader } from './cards';
 import { Choice } from './Choice';
 import type { Intent } from './Intent';
 import { layoutFor, otherFormBox, picturePlaces } from './layout';
 import { RIDE_MS, RidingPicture } from './RidingPicture';
 import { cardLines } from './speech';
 import { Tray } from './Tray';
+import type { Arrival, Ways } from './useWays';
 
 interface Ride {
   laid: Laid;
@@ -25,21 +26,12 @@ interface LessonProps {
   reader: Reader;
   intent: Intent;
   laid: Laid;
-  /** Where the small card was. */
-  from?: Point;
-  onLay: (laid: Laid, from: Point) => void;
-  onBaskets: (at: Point) => void;
+  arrival?: Arrival;
+  ways: Ways;
 }
 
 /** The board with its pictures, and the tray. */
-export function Lesson({
-  reader,
-  intent,
-  laid,
-  from,
-  onLay,
-  onBaskets,
-}: LessonProps): ReactElement {
+export function Lesson({ reader, intent, laid, arrival, ways }: LessonProps): ReactElement {
   const stage = useStage();
   const { voice } = usePlay();
   const timers = useTimers();
@@ -62,9 +54,8 @@ export function Lesson({
   return (
     <>
       <Board
-        key={written}
         hasFoot={!!(otherForm ?? card.pinyin)}
-        {...{ laid, from, layout, intent, onRide }}
+        {...{ laid, arrival, layout, intent, onRide }}
       />
       {otherForm && (
         <Choice
@@ -74,7 +65,7 @@ export function Lesson({
           tilt={4}
           intent={intent}
           onTouch={() => voice.say(...cardLines({ card, written: otherForm }))}
-          onChoose={() => onLay({ card, written: otherForm }, centreOf(corner))}
+          onChoose={() => ways.lay({ card, written: otherForm }, centreOf(corner))}
         >
           <CardFace kind="plain" forms={[otherForm]} width={corner.width} />
         </Choice>
@@ -82,14 +73,18 @@ export function Lesson({
       {places.map((place, index) => {
         const picture = card.pictures[index];
         const slide = ride?.laid === laid && ride.picture === index ? ride.slide : undefined;
-        const cue = from && written;
-        return picture && <RidingPicture key={index} {...{ picture, index, place, slide, cue }} />;
+        return (
+          picture && (
+            <RidingPicture key={index} {...{ picture, index, place, slide }} cue={arrival?.turn} />
+          )
+        );
       })}
       <Tray
         box={layout.tray}
         chosen={card}
-        onChoose={(next, at) => next !== card && onLay(lay(reader, next), at)}
-        {...{ reader, intent, onBaskets }}
+        onLay={ways.lay}
+        onBaskets={ways.toBaskets}
+        {...{ reader, intent }}
       />
     </>
   );

@@ -1,11 +1,11 @@
-import { memo, useEffect, useMemo, type ReactElement } from 'react';
+import { memo, useLayoutEffect, type ReactElement } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import { colours } from '@/constants/theme';
 
 import { Layer, Lines, LiveLines, NO_PATH } from './Lines';
-import { dotsOf } from './route';
+import type { LetterShape } from './shapes';
 import { pathOf } from './strokes/curve';
 import type { Tracer } from './Tracer';
 import { piecesOf } from './tracing';
@@ -25,41 +25,39 @@ function colouredPath({ glyph, inOrder, state }: Tracer): string {
 }
 
 /** The letter cut from white paper. A new round is coloured over the last, so no work is lost. */
-export const Letter = memo(function Letter({ tracer }: { tracer: Tracer }): ReactElement {
-  const { glyph } = tracer;
-  const { pen } = glyph;
+export const Letter = memo(function Letter({
+  tracer,
+}: {
+  tracer: Tracer<LetterShape>;
+}): ReactElement {
+  const { pen, line, dots } = tracer.glyph;
   const isAwake = useStore(tracer.state, (state) => state.isAwake);
   const round = useStore(tracer.state, (state) => state.round);
   const finished = isAwake ? round : round - 1;
-  const [whole, dots, begun] = useMemo(
-    () => [pathOf(glyph.strokes), pathOf(dotsOf(glyph).map((dot) => [dot])), colouredPath(tracer)],
-    [glyph, tracer],
-  );
-  const coloured = useSharedValue(begun);
-  useEffect(
-    () =>
-      tracer.state.subscribe((now, before) => {
-        const isSame = now.colouring === before.colouring && now.isAwake === before.isAwake;
-        if (!isSame) coloured.set(colouredPath(tracer));
-      }),
-    [tracer, coloured],
-  );
+  const coloured = useSharedValue(NO_PATH);
+  useLayoutEffect(() => {
+    coloured.set(colouredPath(tracer));
+    return tracer.state.subscribe((now, before) => {
+      const isSame = now.colouring === before.colouring && now.isAwake === before.isAwake;
+      if (!isSame) coloured.set(colouredPath(tracer));
+    });
+  }, [tracer, coloured]);
   const crayon = pen * (1 - PAPER_EDGE);
 
   return (
     <>
       <Layer>
         <Lines
-          path={whole}
+          path={line}
           colour={colours.shadow}
           width={pen + 1.5}
           opacity={0.18}
           transform="translate(.5 2)"
         />
-        <Lines testID="letter-line" path={whole} colour={colours.card} width={pen} />
+        <Lines testID="letter-line" path={line} colour={colours.card} width={pen} />
         {finished >= 0 && (
           <Lines
-            path={whole}
+            path={line}
             colour={crayonFor(finished)}
             width={crayon}
             opacity={isAwake ? 1 : 0.3}

@@ -43,15 +43,16 @@ interface Finger {
 }
 
 /** One letter on the board, from bare to awake and round again. Points are in board units. */
-export class Tracer {
+export class Tracer<Shape extends Glyph = Glyph> {
   readonly state: StoreApi<TracerState>;
   private readonly timers = new Timers();
   private isWaking = false;
   private hasBegun = false;
+  private isClosed = false;
 
   /** With `inOrder` the strokes must be followed. Without it, colouring is free. */
   constructor(
-    readonly glyph: Glyph,
+    readonly glyph: Shape,
     readonly inOrder: boolean,
     private readonly on: TracerEvents,
     colouring = blank(glyph),
@@ -97,7 +98,9 @@ export class Tracer {
     this.on.lifted();
   }
 
+  /** A finger that is still down colours nothing more. */
   close(): void {
+    this.isClosed = true;
     this.timers.clear();
   }
 
@@ -130,7 +133,7 @@ export class Tracer {
   private swipe(swipe: Swipe, { width, follower }: Finger): void {
     const { glyph, inOrder } = this;
     const { colouring: before, isAwake } = this.state.getState();
-    if (isAwake) return;
+    if (isAwake || this.isClosed) return;
     const after = inOrder
       ? follower.lead(before, swipe, Date.now())
       : colourIn(glyph, before, swipe, width);

@@ -1,26 +1,25 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { memo, useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { css } from 'react-native-reanimated';
+import Animated, { css, type CSSAnimationProperties } from 'react-native-reanimated';
 
-import { lettersArt } from '@/assets/art/letters';
 import type { LetterCard } from '@/i18n/alphabets/alphabet';
-import { useMenuText } from '@/i18n/menus/useMenuText';
 import { orderOf } from '@/toykit/stage/layers';
 import { usePlay } from '@/toykit/stage/toy';
 import { centreOf, type Point, type Rect } from '@/utils/geometry';
 import { useTimers } from '@/utils/timers';
 
 import { CardFace } from './CardFace';
-import { cardsOf, formsOf, lay, setIndexOf, type Reader } from './cards';
+import { cardsOf, formsOf, lay, setIndexOf, type Laid, type Reader } from './cards';
 import { Choice } from './Choice';
 import { Door } from './Door';
 import type { Intent } from './Intent';
 import { CARD, trayCard, trayEnds } from './layout';
+import { shapeOf } from './shapes';
 import { cardLines } from './speech';
 
 const TILTS = [-2, 1.5, -1];
-/** Making players can wait until the cards have been drawn. */
-const WARM_AFTER_MS = 100;
+/** Once the cards are drawn, each has its sound loaded and its strokes worked out, in turn. */
+const READY_EVERY_MS = 80;
 
 interface TrayProps {
   box: Rect;
@@ -28,92 +27,103 @@ interface TrayProps {
   intent: Intent;
   /** The card on the board. The tray opens on its set. */
   chosen: LetterCard;
-  onChoose: (card: LetterCard, from: Point) => void;
+  onLay: (laid: Laid, from: Point) => void;
   onBaskets: (at: Point) => void;
 }
 
+interface TrayCardProps extends Pick<TrayProps, 'box' | 'reader' | 'intent' | 'onLay'> {
+  card: LetterCard;
+  index: number;
+  count: number;
+  isChosen: boolean;
+  onSwipe: (way: number) => void;
+}
+
+const TrayCard = memo(function TrayCard(props: TrayCardProps): ReactElement {
+  const { card, index, count, isChosen, reader, intent, onLay, onSwipe } = props;
+  const { voice } = usePlay();
+  const timers = useTimers();
+  const box = trayCard(props.box, index, count);
+  const laid = useMemo(() => lay(reader, card), [reader, card]);
+  const face = useMemo(
+    () => <CardFace kind={card.kind} forms={formsOf(reader, card)} width={CARD.width} />,
+    [reader, card],
+  );
+  useEffect(() => {
+    timers.after((index + 1) * READY_EVERY_MS, () => {
+      voice.warm([laid.card.sound]);
+      shapeOf(laid.written);
+    });
+  }, [index, laid, timers, voice]);
+
+  return (
+    <Choice
+      name={`letter-${index}`}
+      label={card.text}
+      tilt={TILTS[index]}
+      isRaised={isChosen}
+      onTouch={() => voice.say(...cardLines(laid))}
+      onChoose={() => isChosen || onLay(laid, centreOf(box))}
+      {...{ box, intent, onSwipe }}
+    >
+      {face}
+    </Choice>
+  );
+});
+
 /** One set of cards. The arrow or a swipe brings another, and the board stays as it is. */
-export function Tray({
-  box,
-  reader,
-  intent,
-  chosen,
-  onChoose,
-  onBaskets,
-}: TrayProps): ReactElement {
+export const Tray = memo(function Tray(props: TrayProps): ReactElement {
+  const { box, reader, intent, chosen, onLay, onBaskets } = props;
   const { alphabet } = reader;
   const { voice } = usePlay();
-  const t = useMenuText();
-  const timers = useTimers();
   const [{ set, way }, setShown] = useState({ set: setIndexOf(alphabet, chosen), way: 0 });
   const cards = cardsOf(alphabet, alphabet.sets[set] ?? []);
-  const [left, right] = trayEnds(box);
-  useEffect(() => {
-    const sounds = cardsOf(alphabet, alphabet.sets[set] ?? []).map(({ sound }) => sound);
-    timers.after(WARM_AFTER_MS, () => voice.warm(sounds), 'warm');
-  }, [alphabet, set, timers, voice]);
+  const [left, right] = useMemo(() => trayEnds(box), [box]);
 
   const { length } = alphabet.sets;
-  const turn = (by: number): void =>
-    setShown((shown) => ({ set: (shown.set + by + length) % length, way: by }));
-  const onSwipe = (by: number): void => {
-    voice.sound('swish');
-    turn(by);
-  };
+  const turn = useCallback(
+    (by: number) => setShown((shown) => ({ set: (shown.set + by + length) % length, way: by })),
+    [length],
+  );
+  const onNext = useCallback(() => turn(1), [turn]);
+  const onSwipe = useCallback(
+    (by: number) => {
+      voice.sound('swish');
+      turn(by);
+    },
+    [turn, voice],
+  );
   const dealing = way !== 0 && (way > 0 ? animations.fromRight : animations.fromLeft);
 
   return (
     <>
-      <Door
-        name="baskets"
-        label={t('letters.baskets')}
-        art={lettersArt.to_baskets}
-        box={left}
-        onChoose={onBaskets}
-        {...{ intent, onSwipe }}
-      />
+      <Door name="baskets" box={left} onChoose={onBaskets} {...{ intent, onSwipe }} />
       <Animated.View key={set} style={[styles.cards, dealing]}>
-        {cards.map((card, index) => {
-          const place = trayCard(box, index, cards.length);
-          return (
-            <Choice
-              key={card.text}
-              name={`letter-${index}`}
-              label={card.text}
-              box={place}
-              tilt={TILTS[index]}
-              isRaised={card === chosen}
-              onTouch={() => voice.say(...cardLines(lay(reader, card)))}
-              onChoose={() => onChoose(card, centreOf(place))}
-              {...{ intent, onSwipe }}
-            >
-              <CardFace kind={card.kind} forms={formsOf(reader, card)} width={CARD.width} />
-            </Choice>
-          );
-        })}
+        {cards.map((card, index) => (
+          <TrayCard
+            key={card.text}
+            count={cards.length}
+            isChosen={card === chosen}
+            {...{ card, index, box, reader, intent, onLay, onSwipe }}
+          />
+        ))}
       </Animated.View>
-      <Door
-        name="next"
-        label={t('letters.next')}
-        art={lettersArt.arrow}
-        box={right}
-        onChoose={() => turn(1)}
-        {...{ intent, onSwipe }}
-      />
+      <Door name="next" box={right} onChoose={onNext} {...{ intent, onSwipe }} />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   cards: { ...StyleSheet.absoluteFillObject, zIndex: orderOf('front') },
 });
 
 // Less than half a card, so that a quick finger still gets the card that it sees.
-const dealtFrom = (translateX: number) =>
-  ({
+function dealtFrom(translateX: number): CSSAnimationProperties {
+  return {
     animationName: { from: { opacity: 0, transform: [{ translateX }] } },
     animationDuration: 220,
     animationTimingFunction: 'ease-out',
-  }) as const;
+  };
+}
 
 const animations = css.create({ fromRight: dealtFrom(28), fromLeft: dealtFrom(-28) });

@@ -75,12 +75,13 @@ export function lay(reader: Reader, card: LetterCard): Laid {
 }
 
 /** Where the child left off, or else their initial, or else the first card that is taught. */
-export function openingOf(reader: Reader, last = ''): Laid | undefined {
+export function openingOf(reader: Reader, last = ''): Laid {
   const { alphabet, initial } = reader;
   const left = cardOf(alphabet, last.toLowerCase());
   if (left && formsOf(reader, left).includes(last)) return { card: left, written: last };
   const card = left ?? initial ?? cardOf(alphabet, alphabet.sets[0]?.[0] ?? '');
-  return card && lay(reader, card);
+  if (!card) throw new Error('An alphabet must have a first set.');
+  return lay(reader, card);
 }
 
 export function setIndexOf({ sets }: Alphabet, card: LetterCard): number {

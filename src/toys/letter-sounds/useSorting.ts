@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import { lettersArt } from '@/assets/art/letters';
 import type { Line } from '@/toykit/speech/voice';
@@ -6,6 +6,7 @@ import { usePlay } from '@/toykit/stage/toy';
 import { centreOf, type Rect } from '@/utils/geometry';
 import { lightTick } from '@/utils/haptics';
 import { useTimers } from '@/utils/timers';
+import { useLatest } from '@/utils/useLatest';
 
 import { isSorted, put, type Round } from './sorting';
 import { beginning, cardLines, firstSoundOf, pictureLines, wordOf } from './speech';
@@ -15,79 +16,86 @@ const SETTLING_MS = 350;
 const ROLL_CALL_AFTER_MS = 1900;
 const STARS = { art: lettersArt.star, count: 4, size: 30, spread: 90 };
 
+export interface SortingActs {
+  say: (lines: Line[]) => void;
+  /** A picture that has only just spoken goes in without speaking again. */
+  place: (find: number, basket: number, hasSpoken?: boolean) => void;
+}
+
 export interface Sorting {
   round: Round;
   /** For a picture that is visiting, the basket that is not its own. */
   visits: Partial<Record<number, number>>;
   /** A count for each of `basket-<n>` and `find-<n>`, which goes up when it should move. */
   cues: Partial<Record<string, number>>;
-  say: (lines: Line[]) => void;
-  /** A picture that has only just spoken goes in without speaking again. */
-  place: (find: number, basket: number, hasSpoken?: boolean) => void;
+  acts: SortingActs;
 }
 
 /** One round of the baskets, with what it says. */
 export function useSorting(dealt: Round, boxes: Rect[], onChange: (round: Round) => void): Sorting {
   const { voice, sparks } = usePlay();
   const timers = useTimers();
+  const latest = useLatest({ boxes, onChange });
   const [round, setRound] = useState(dealt);
-  // Two hands may let go between renders.
-  const latest = useRef(dealt);
   const [visits, setVisits] = useState<Sorting['visits']>({});
   const [cues, setCues] = useState<Sorting['cues']>({});
 
-  const [{ cue, basketLines }] = useState(() => {
-    const cueFor = (name: string) => (): void =>
+  const { acts, introduce } = useMemo(() => {
+    const { baskets, finds } = dealt;
+    // Two hands may let go between renders.
+    let now = dealt;
+    const cue = (name: string) => (): void =>
       setCues((before) => ({ ...before, [name]: (before[name] ?? 0) + 1 }));
-    const linesFor = (basket: number): Line[] => {
-      const card = dealt.baskets[basket];
+    const say = (lines: Line[]): number => {
+      timers.cancel('roll call');
+      return voice.say(...lines);
+    };
+    const basketLines = (basket: number): Line[] => {
+      const card = baskets[basket];
       return card
-        ? beginning(cardLines({ card, written: card.text }), cueFor(`basket-${basket}`))
+        ? beginning(cardLines({ card, written: card.text }), cue(`basket-${basket}`))
         : [];
     };
-    return { cue: cueFor, basketLines: linesFor };
-  });
+    const sayEachBasket = (andThen: (basket: number) => Line[]): number =>
+      say([
+        { ms: SETTLING_MS },
+        ...baskets.flatMap((_, at) => [...basketLines(at), ...andThen(at)]),
+      ]);
 
-  useEffect(() => {
-    voice.say({ ms: SETTLING_MS }, ...dealt.baskets.flatMap((_, basket) => basketLines(basket)));
-  }, [voice, dealt, basketLines]);
-
-  const say = (lines: Line[]): number => {
-    timers.cancel('roll call');
-    return voice.say(...lines);
-  };
-
-  const callTheRoll = (): void => {
-    voice.sound('sparkle');
-    boxes.forEach((box) => sparks.burst(centreOf(box), STARS));
-    const { baskets, finds } = dealt;
-    const inside = (basket: number): Line[] =>
-      finds.flatMap((find, index) =>
-        find.basket === basket ? beginning([wordOf(find.said)], cue(`find-${index}`)) : [],
+    const callTheRoll = (): void => {
+      voice.sound('sparkle');
+      latest.current.boxes.forEach((box) => sparks.burst(centreOf(box), STARS));
+      sayEachBasket((basket) =>
+        finds.flatMap((find, index) =>
+          find.basket === basket ? beginning([wordOf(find.said)], cue(`find-${index}`)) : [],
+        ),
       );
-    say([{ ms: SETTLING_MS }, ...baskets.flatMap((_, at) => [...basketLines(at), ...inside(at)])]);
-  };
+    };
 
-  const place = (index: number, basket: number, hasSpoken = false): void => {
-    const find = dealt.finds[index];
-    if (!find) return;
-    const visit = (host?: number): void => setVisits((before) => ({ ...before, [index]: host }));
-    const next = put(latest.current, index, basket);
-    if (!next.sorted.includes(index)) {
-      const own = beginning([firstSoundOf(find.said)], cue(`find-${index}`));
-      visit(basket);
-      timers.after(say([...own, ...basketLines(basket)]) + SETTLING_MS, () => visit(), index);
-      return;
-    }
-    latest.current = next;
-    setRound(next);
-    onChange(next);
-    voice.sound('plop');
-    lightTick();
-    cue(`basket-${basket}`)();
-    if (!hasSpoken) say(pictureLines(find.said));
-    if (isSorted(next)) timers.after(ROLL_CALL_AFTER_MS, callTheRoll, 'roll call');
-  };
+    const place: SortingActs['place'] = (index, basket, hasSpoken) => {
+      const find = finds[index];
+      if (!find) return;
+      now = put(now, index, basket);
+      if (!now.sorted.includes(index)) {
+        const visit = (host?: number): void =>
+          setVisits((before) => ({ ...before, [index]: host }));
+        visit(basket);
+        const ms = say([firstSoundOf(find.said), ...basketLines(basket)]);
+        timers.after(ms + SETTLING_MS, () => visit(), index);
+        return;
+      }
+      setRound(now);
+      latest.current.onChange(now);
+      voice.sound('plop');
+      lightTick();
+      // The basket gives as the picture lands in it.
+      timers.after(SETTLING_MS, cue(`basket-${basket}`));
+      if (!hasSpoken) say(pictureLines(find.said));
+      if (isSorted(now)) timers.after(ROLL_CALL_AFTER_MS, callTheRoll, 'roll call');
+    };
+    return { acts: { say, place }, introduce: (): void => void sayEachBasket(() => []) };
+  }, [dealt, latest, sparks, timers, voice]);
+  useEffect(introduce, [introduce]);
 
-  return { round, visits, cues, say, place };
+  return { round, visits, cues, acts };
 }

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import { lettersArt } from '@/assets/art/letters';
 import { useMemory, usePlay } from '@/toykit/stage/toy';
@@ -13,8 +13,9 @@ import type { Intent } from './Intent';
 import { afterColouring, afterWaking, LETTER_MEMORY } from './memory';
 import { RIDE_MS } from './RidingPicture';
 import { slideOf } from './route';
+import { shapeOf, type LetterShape } from './shapes';
 import { beginning, cardLines, pictureLines } from './speech';
-import { BOARD, glyphOf } from './strokes/glyph';
+import { BOARD } from './strokes/glyph';
 import { Tracer } from './Tracer';
 import { pack, unpack } from './tracing';
 
@@ -33,7 +34,7 @@ export interface Surroundings {
 }
 
 export interface Performance {
-  tracer: Tracer;
+  tracer: Tracer<LetterShape>;
   /** Goes up each time the letter should dance. */
   dances: number;
   isSpeaking: boolean;
@@ -48,10 +49,10 @@ export function useTracer(laid: Laid, surroundings: Surroundings): Performance {
   const [dances, setDances] = useState(0);
   const [isSpeaking, setSpeaking] = useState(false);
 
-  const [tracer] = useState(() => {
+  const tracer = useMemo(() => {
     const { card, written } = laid;
-    const { intent } = surroundings;
-    const glyph = glyphOf(written);
+    const { intent } = latest.current;
+    const glyph = shapeOf(written);
     const dance = (): void => {
       setDances((count) => count + 1);
       setSpeaking(card.sound !== undefined);
@@ -72,7 +73,7 @@ export function useTracer(laid: Laid, surroundings: Surroundings): Performance {
       voice.say({ ms: YAWN_MS }, ...beginning(own, dance), ...rides);
     };
 
-    const made: Tracer = new Tracer(
+    const made: Tracer<LetterShape> = new Tracer(
       glyph,
       ageMonths >= FOLLOWS_FROM_MONTHS,
       {
@@ -106,7 +107,7 @@ export function useTracer(laid: Laid, surroundings: Surroundings): Performance {
       unpack(glyph, memory.value.begun[written]),
     );
     return made;
-  });
+  }, [laid, ageMonths, latest, memory, sparks, timers, voice]);
   useEffect(() => () => tracer.close(), [tracer]);
 
   return { tracer, dances, isSpeaking };

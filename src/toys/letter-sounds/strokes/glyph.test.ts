@@ -47,11 +47,10 @@ it.each(['ü', 'Ü'])('adds the accent of %s after its letter, clear above it', 
   );
 });
 
-it('hangs a cedilla that opens to the left and never turns back, so that it is no s', () => {
+it('hangs a cedilla that only ever bends one way, so that it is no s', () => {
   const [, tail] = glyphOf('ç').strokes;
-  const turn = tail.findIndex(({ x }) => x > tail[0].x + 1);
-  expect(tail.slice(0, turn).every(({ x }) => x >= tail[0].x - 0.01)).toBe(true);
-  expect(tail.at(-1).x).toBeLessThan(tail[0].x);
+  const headings = spans(tail).map(([from, to]) => Math.atan2(to.y - from.y, to.x - from.x));
+  expect(spans(headings).filter(([before, after]) => after < before - 0.01)).toEqual([]);
 });
 
 it('sets the letters of one sound side by side, left to right', () => {
