@@ -1,4 +1,4 @@
-import { memo, useEffect, type ReactElement } from 'react';
+import { memo, useLayoutEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import {
   Easing,
@@ -27,6 +27,8 @@ const SLIDE_MS = 1350;
 export const RIDE_MS = LEAP_MS + SLIDE_MS + 100;
 const REACTIONS: Reaction[] = ['hop', 'wiggle', 'squash'];
 const STILL = { x: 0, y: 0 };
+/** It goes the way the letter is written, which is the lesson, so Reduce Motion leaves it be. */
+const STEADY = { easing: Easing.linear, reduceMotion: ReduceMotion.Never };
 
 interface RidingPictureProps {
   picture: CardPicture;
@@ -44,26 +46,21 @@ export const RidingPicture = memo(function RidingPicture(props: RidingPicturePro
   const { at, size, width } = place;
   const stage = useStage();
   const { voice } = usePlay();
-  const slid = useSharedValue<{ x: number; y: number }>(STILL);
-  const start = slide?.[0];
-  const end = slide?.at(-1);
+  const slid = useSharedValue(STILL);
 
-  useEffect(() => {
-    const [first] = slide ?? [];
-    if (!slide || !first) return;
-    // It goes the way the letter is written, which is the lesson, so Reduce Motion leaves it be.
-    const steps = slide.map(({ x, y }, step) =>
-      withTiming(
-        { x: x - first.x, y: y - first.y },
-        {
-          duration: step === 0 ? LEAP_MS : SLIDE_MS / (slide.length - 1),
-          easing: Easing.linear,
-          reduceMotion: ReduceMotion.Never,
-        },
-      ),
+  // It is bound for the slide's end, and sways there from its start.
+  useLayoutEffect(() => {
+    const end = slide?.at(-1);
+    if (!slide || !end) return;
+    const sways = slide.map(({ x, y }) => ({ x: x - end.x, y: y - end.y }));
+    const steps = sways.map((sway, step) =>
+      withTiming(sway, {
+        duration: step === 0 ? LEAP_MS : SLIDE_MS / (slide.length - 1),
+        ...STEADY,
+      }),
     );
+    slid.set(sways[0] ?? STILL);
     slid.set(withSequence(ReduceMotion.Never, ...steps));
-    return () => slid.set(STILL);
   }, [slide, slid]);
 
   const below = rectAround(offset(at, 0, (size + CAPTION_HEIGHT) / 2), 2 * width, CAPTION_HEIGHT);
@@ -73,14 +70,14 @@ export const RidingPicture = memo(function RidingPicture(props: RidingPicturePro
         name={`picture-${index}`}
         label={picture.caption.join('')}
         art={pictureOf(picture.word)}
-        at={start ?? at}
+        at={slide?.at(-1) ?? at}
         size={size}
         layer={slide ? 'air' : 'ground'}
         gait="leap"
         travelMs={LEAP_MS}
         sway={slid}
         swayShare={slide ? 1 : 0}
-        swayRest={start && end ? offset(end, -start.x, -start.y) : undefined}
+        swayRest={STILL}
         reaction={REACTIONS[index]}
         cue={cue}
         onTouch={() => voice.say(...pictureLines(picture))}

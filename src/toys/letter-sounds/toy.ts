@@ -5,7 +5,7 @@ import { LETTER_MEMORY } from './memory';
 
 export const letterSounds: Toy = {
   View: LetterSounds,
-  sounds: ['rasp', 'paper', 'sparkle'],
+  sounds: ['rasp', 'paper', 'sparkle', 'pick', 'plop'],
   memory: LETTER_MEMORY,
   // A child is listening for single, quiet sounds.
   withoutMusic: true,

@@ -96,6 +96,10 @@ export function useSorting(dealt: Round, boxes: Rect[], onChange: (round: Round)
     return { acts: { say, place }, introduce: (): void => void sayEachBasket(() => []) };
   }, [dealt, latest, sparks, timers, voice]);
   useEffect(introduce, [introduce]);
+  useEffect(() => {
+    const sounds = dealt.finds.map(({ said }) => said.sound);
+    timers.after(SETTLING_MS, () => voice.warm(sounds));
+  }, [dealt, timers, voice]);
 
   return { round, visits, cues, acts };
 }
