@@ -38,8 +38,8 @@ export function isSecondTap(point: Point, control: unknown): boolean {
   return false;
 }
 
-/** For a grown-up's buttons: wraps `onPress`, and shields the place if the press removes the button. */
-export function useShieldedPress(onPress: () => void): (event?: GestureResponderEvent) => void {
+/** Gives the function to tell of each tap on a control. If one removes it, its place is shielded. */
+export function useShieldOnRemoval(): (point: Point) => void {
   const control = useRef(null);
   useLayoutEffect(
     () => () => {
@@ -48,10 +48,16 @@ export function useShieldedPress(onPress: () => void): (event?: GestureResponder
     },
     [],
   );
+  return (point) => noteTap(point, control);
+}
+
+/** The same for a grown-up's button, as a wrapper of its `onPress`. */
+export function useShieldedPress(onPress: () => void): (event?: GestureResponderEvent) => void {
+  const tapped = useShieldOnRemoval();
   return (event) => {
     // A key or a screen reader presses at no place.
     const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
-    if (x && y) noteTap({ x, y }, control);
+    if (x && y) tapped({ x, y });
     else lastTap = null;
     onPress();
   };

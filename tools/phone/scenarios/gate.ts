@@ -1,21 +1,20 @@
 // The gate under a child's hands, and the pass behind it.
 import { RESTING, withSiblings } from '../../../e2e/support/records';
-import { expectScreen, inView, nodeOf, pointOf, shows, textOf } from '../drive/eyes';
+import { expectScreen, inView, pointOf, shows, textOf } from '../drive/eyes';
 import { launch, openShelf } from '../drive/family';
 import { answerId, enterGrownups, openGate, PAUSE_MS, pressCalmly } from '../drive/gate';
-import { HOLD_MS, land, press, slap, type } from '../drive/hands';
+import { HOLD_MS, land, press, slap, type, type Where } from '../drive/hands';
 import { expect, phone, wait } from '../drive/phone';
 import type { Scenarios } from '../protocol';
 
 const MINUTE = 60_000;
-const OUTSIDE_THE_CARD = { x: 30, y: 90 };
 
-function doubleTap(id: string): void {
-  phone.scrollTo(nodeOf(id).tag);
-  const point = pointOf(id);
-  press(point);
-  wait(120);
-  press(point);
+function doubleTap(where: Where): void {
+  const first = land(where);
+  wait(80);
+  phone.up(first);
+  wait(140);
+  press({ x: first.x + 4, y: first.y - 4 });
   wait(2000);
 }
 
@@ -74,12 +73,12 @@ export const scenarios: Scenarios = {
 
   'the gate closes at any finger outside its card'() {
     openShelf();
+    const aboveTheCard = pointOf('toy-letter-sounds');
     openGate();
-    press(OUTSIDE_THE_CARD);
-    wait(PAUSE_MS);
-    expectScreen('home', 'after a first finger outside');
+    doubleTap(aboveTheCard);
+    expectScreen('home', 'after a double tap outside, over a toy');
     openGate();
-    slap([pointOf('gate-question'), OUTSIDE_THE_CARD]);
+    slap([pointOf('gate-question'), aboveTheCard]);
     wait(PAUSE_MS);
     expectScreen('home', 'after a second finger outside');
     press('toy-farm');

@@ -2,11 +2,11 @@
 import { DAY_MS } from '@/rules/entitlement';
 
 import { LIFETIME, RESTING } from '../../../e2e/support/records';
-import { expectScreen, shows, textOf } from '../drive/eyes';
-import { launch, openShelf, storeFamily } from '../drive/family';
+import { expectScreen, shows, testIds, textOf } from '../drive/eyes';
+import { enterToy, launch, openShelf, storeFamily } from '../drive/family';
 import { answerId, enterGrownups, openGate, pressCalmly } from '../drive/gate';
 import { press, type } from '../drive/hands';
-import { expect, phone, soundsDuring, wait } from '../drive/phone';
+import { expect, expectEqual, phone, soundsDuring, wait } from '../drive/phone';
 import type { Scenarios } from '../protocol';
 
 const inDays = (days: number): string => new Date(Date.now() + days * DAY_MS).toISOString();
@@ -138,6 +138,20 @@ export const scenarios: Scenarios = {
     expectReads('read-failed', /newer version/);
     expect(!shows('save-failed'), 'Free space is blamed');
   },
+
+  'Quiet is stored, and silences a toy at the next start': [
+    () => {
+      openShelf({ settings: { musicOn: true } });
+      enterGrownups();
+      pressCalmly('quiet');
+    },
+    () => {
+      launch();
+      enterToy('farm');
+      pressCalmly(...testIds('piece-').slice(0, 1));
+      expectEqual(phone.speaker.heard, [], 'Sounds');
+    },
+  ],
 
   'setup warns when storage refuses the profile, and goes on once it is saved'() {
     const { storage } = phone.device;

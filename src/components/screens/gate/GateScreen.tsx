@@ -18,6 +18,7 @@ import { useDeviceLanguage } from '@/i18n/useDeviceLanguage';
 import { lockSecondsLeft } from '@/rules/gate';
 import { isResting } from '@/rules/playTime';
 import { useApp } from '@/store/store';
+import { useShieldOnRemoval } from '@/touch/doubleTap';
 import { TouchSurface, useTarget } from '@/touch/TouchSurface';
 import { gapTo } from '@/utils/geometry';
 
@@ -28,7 +29,15 @@ const ROOM_FOR_PICTURE = 540;
 
 function Backdrop({ onTouch }: { onTouch: () => void }): null {
   const { width, height } = useViewport();
-  useTarget({ box: () => ({ x: 0, y: 0, width, height }), press: () => void onTouch() });
+  const tapped = useShieldOnRemoval();
+  useTarget({
+    box: () => ({ x: 0, y: 0, width, height }),
+    press(point) {
+      tapped(point);
+      onTouch();
+      return undefined;
+    },
+  });
   return null;
 }
 

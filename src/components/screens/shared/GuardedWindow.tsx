@@ -29,7 +29,8 @@ const SIGNS_OF_USE = {
   onTouchStart,
   onMouseDown: noteUse,
   onWheel: noteUse,
-  onKeyDownCapture: noteUse,
+  // A key that moves the focus into the page goes down outside it.
+  onKeyUpCapture: noteUse,
 };
 
 /** Round the whole app: it keeps a pass alive while it is used, and stops a double tap's second half. */
