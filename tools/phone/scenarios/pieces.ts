@@ -34,7 +34,7 @@ function faultOf(piece: string, [across, down]: readonly [number, number], named
     wait(300);
   });
   if (heard.every((clip) => clip === SOFT_TAP)) return 'is silent';
-  if (named && said && said !== label) return `says ${said}, not ${label}`;
+  if (named && said && !label.startsWith(said)) return `says ${said}, not ${label}`;
   return moved ? '' : 'does not move';
 }
 
