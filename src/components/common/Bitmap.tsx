@@ -6,13 +6,23 @@ export interface BitmapProps {
   width: number | '100%';
   height: number | '100%';
   fit: 'contain' | 'fill';
+  flipped?: boolean;
   /** Places or fades it with no view round it. */
   placing?: Partial<Record<'left' | 'top' | 'right' | 'bottom' | 'opacity' | 'zIndex', number>> & {
     position?: 'absolute';
   };
 }
 
-export function Bitmap({ source, width, height, fit, placing }: BitmapProps): ReactElement {
+const FLIPPED = { transform: [{ scaleX: -1 }] };
+
+export function Bitmap({
+  source,
+  width,
+  height,
+  fit,
+  flipped,
+  placing,
+}: BitmapProps): ReactElement {
   return (
     <Image
       source={source}
@@ -21,7 +31,7 @@ export function Bitmap({ source, width, height, fit, placing }: BitmapProps): Re
       cachePolicy="memory"
       accessible={false}
       pointerEvents="none"
-      style={{ width, height, ...placing }}
+      style={{ width, height, ...placing, ...(flipped && FLIPPED) }}
     />
   );
 }

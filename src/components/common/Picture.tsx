@@ -11,7 +11,7 @@ export interface Art {
   silhouette: string;
 }
 
-interface PictureProps extends Pick<BitmapProps, 'placing'> {
+interface PictureProps extends Pick<BitmapProps, 'placing' | 'flipped'> {
   art: Art;
   width: number;
   /** Defaults to the drawing's own proportions. */
@@ -22,11 +22,13 @@ export const Picture = memo(function Picture({
   art,
   width,
   height,
+  flipped,
   placing,
 }: PictureProps): ReactElement {
   return (
     <Bitmap
       fit="contain"
+      flipped={flipped}
       placing={placing}
       source={art.source}
       width={width}

@@ -1,5 +1,5 @@
-import { createContext, useContext, useState, type ReactElement, type ReactNode } from 'react';
-import type { ViewStyle } from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { View, type ViewStyle } from 'react-native';
 import Animated, { css, useReducedMotion, type CSSKeyframesRule } from 'react-native-reanimated';
 
 export type IdleKind = keyof typeof LOOPS;
@@ -26,36 +26,30 @@ const LOOPS = {
   twinkle: loop(3000, { opacity: 0.5, transform: [{ scale: 0.85 }] }),
 };
 
-const STILL = loop(1, { opacity: 1 });
 /** Loops start from rest at different moments, so that neighbours are out of step. */
 const LATEST_START_MS = 2500;
 
-/** A browser pays for each loop on every frame, so a toy pauses them during a larger movement. */
-export const IdlePaused = createContext(false);
-
 interface IdleProps {
   kind: IdleKind;
+  style?: ViewStyle;
   children: ReactNode;
 }
 
 /** A slow loop that costs the JavaScript thread nothing. Reduce Motion stills it. */
-export function Idle({ kind, children }: IdleProps): ReactElement {
-  const paused = useContext(IdlePaused);
-  // A breath is small enough to end unseen, which frees its layer too. The rest wait where they are.
-  const ended = paused && kind === 'breathe';
-  const { ms, frames, origin } = ended ? STILL : LOOPS[kind];
+export function Idle({ kind, style, children }: IdleProps): ReactElement {
+  const { ms, frames, origin } = LOOPS[kind];
   const [phase] = useState(Math.random);
-  if (useReducedMotion()) return <>{children}</>;
+  if (useReducedMotion()) return <View style={style}>{children}</View>;
 
   return (
     <Animated.View
       style={{
+        ...style,
         transformOrigin: origin,
         animationName: frames,
         animationDuration: ms,
-        animationDelay: ended ? 0 : Math.round(phase * LATEST_START_MS),
-        animationIterationCount: ended ? 1 : 'infinite',
-        animationPlayState: paused && !ended ? 'paused' : 'running',
+        animationDelay: Math.round(phase * LATEST_START_MS),
+        animationIterationCount: 'infinite',
         animationTimingFunction: 'ease-in-out',
       }}
     >

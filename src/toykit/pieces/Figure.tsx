@@ -8,24 +8,33 @@ import { useStage } from '@/toykit/stage/stage';
 
 import { heightOf, type Look } from './look';
 
-/** How a sprite looks, wherever it is. */
+/** How a sprite looks, wherever it is. Its parent centres it. */
 export const Figure = memo(function Figure(look: Look): ReactElement {
   const { art, children, size, idle, flipped, turn, scale, opacity, easeMs = 300 } = look;
   const { unit } = useStage();
   const box = { width: size * unit, height: heightOf(look) * unit };
 
   const still = (
-    <View style={[box, flipped && styles.flipped]}>
-      {art && <Picture art={art} {...box} />}
-      {children !== undefined && <View style={styles.over}>{children}</View>}
-    </View>
+    <>
+      {art && <Picture art={art} width={box.width} height={box.height} flipped={flipped} />}
+      {children !== undefined && (
+        <View style={[styles.over, box, flipped && styles.flipped]}>{children}</View>
+      )}
+    </>
   );
-  const alive = idle ? <Idle kind={idle}>{still}</Idle> : still;
+  const alive = idle ? (
+    <Idle kind={idle} style={box}>
+      {still}
+    </Idle>
+  ) : (
+    still
+  );
   if ((turn ?? scale ?? opacity) === undefined) return alive;
 
   return (
     <Animated.View
       style={{
+        ...box,
         opacity: opacity ?? 1,
         transform: [{ rotate: `${turn ?? 0}deg` }, { scale: scale ?? 1 }],
         transitionProperty: ['opacity', 'transform'],
@@ -40,5 +49,5 @@ export const Figure = memo(function Figure(look: Look): ReactElement {
 
 const styles = StyleSheet.create({
   flipped: { transform: [{ scaleX: -1 }] },
-  over: { ...StyleSheet.absoluteFillObject, alignItems: 'center', justifyContent: 'center' },
+  over: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
 });

@@ -15,7 +15,7 @@ interface GroundProps {
   label: string;
   box: Rect;
   /** The higher wins where two grounds overlap. */
-  layer?: Layer | number;
+  layer?: Layer;
   /** Called for each finger. Return a grip to follow it. */
   onPress: (finger: Point) => Grip | void;
   /** Drawn behind every sprite. */

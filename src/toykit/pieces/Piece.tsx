@@ -1,9 +1,17 @@
-import { useCallback, useImperativeHandle, useState, type ReactElement, type Ref } from 'react';
+import {
+  useCallback,
+  useImperativeHandle,
+  useLayoutEffect,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
 
 import type { SoundName } from '@/assets/sounds';
 import type { ToyWord } from '@/i18n/playWords';
 import { REACH, type Grip } from '@/touch/fingers';
-import { useMotion, type Hand, type SpriteMotion } from '@/toykit/motion/useMotion';
+import type { SpriteMotion } from '@/toykit/motion/SpriteMotion';
+import { useMotion, type Hand } from '@/toykit/motion/useMotion';
 import { CHOOSES_FROM_MONTHS } from '@/toykit/stage/choosing';
 import { orderOf } from '@/toykit/stage/layers';
 import { useStage } from '@/toykit/stage/stage';
@@ -72,6 +80,7 @@ export function Piece(props: PieceProps): ReactElement {
     if (picks && ageMonths >= CHOOSES_FROM_MONTHS) pick();
     else onTap?.();
   };
+  useLayoutEffect(() => motion.setLifted(held || picked), [motion, held, picked]);
   const order = held || picked ? IN_HAND : stackingOf(props);
   const width = Math.max(props.size, SMALLEST_TARGET);
   const height = Math.max(heightOf(props), SMALLEST_TARGET);
@@ -126,6 +135,8 @@ export function Piece(props: PieceProps): ReactElement {
     layer: order,
     reach: toy.answersSlaps ? Infinity : undefined,
     press: (finger) => {
+      // Not in a transition, so that the first frame after the touch already moves.
+      motion.wake();
       const fromAfar = gapTo(box(), finger) * unit > REACH + 1;
       voice.withoutSilence(() => (fromAfar ? stir(finger) : answer(finger)));
       return props.onDrop && !fromAfar ? pickUp(finger) : undefined;
@@ -146,7 +157,7 @@ export function Piece(props: PieceProps): ReactElement {
       zIndex={order}
       smallest={SMALLEST_TARGET}
       lifted={held || picked}
-      rides={!!props.swayShare}
+      sway={props.swayShare ? props.sway : undefined}
       {...(!disabled && { testID: `piece-${name}`, label, onActivate: activate })}
     />
   );

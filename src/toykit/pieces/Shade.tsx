@@ -10,7 +10,7 @@ interface ShadeProps {
   box: Rect;
   dark: boolean;
   /** What is on a higher layer stays bright. */
-  layer: Layer | number;
+  layer: Layer;
 }
 
 /** Dusk that falls over part of the stage. It takes no touch. */

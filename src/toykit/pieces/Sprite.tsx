@@ -13,7 +13,7 @@ import { Moving } from './Moving';
 
 export interface Placing extends Pick<MotionProps, 'at'> {
   /** A higher layer is drawn in front and wins touches. */
-  layer?: Layer | number;
+  layer?: Layer;
   /** The order within a layer. By default, what stands lower on the stage is in front. */
   depth?: number;
   testID?: string;
@@ -33,7 +33,7 @@ export function Sprite(props: SpriteProps): ReactElement {
     <Moving
       {...lookOf(props)}
       motion={motion}
-      rides={!!props.swayShare}
+      sway={props.swayShare ? props.sway : undefined}
       zIndex={stackingOf(props)}
       testID={props.testID}
     />

@@ -5,7 +5,6 @@ const DEPTHS_IN_A_LAYER = 8000;
 export type Layer = (typeof LAYERS)[number];
 
 /** The one order of both drawing and touch. Within a layer, the greater depth is in front. */
-export function orderOf(layer: Layer | number = 'ground', depth = 0): number {
-  const rank = typeof layer === 'number' ? layer + 3 : LAYERS.indexOf(layer);
-  return (rank + 5) * DEPTHS_IN_A_LAYER + Math.round(depth);
+export function orderOf(layer: Layer = 'ground', depth = 0): number {
+  return (LAYERS.indexOf(layer) + 1) * DEPTHS_IN_A_LAYER + Math.round(depth);
 }

@@ -1,6 +1,6 @@
 import { memo, useLayoutEffect, useRef, type ReactElement } from 'react';
 
-import type { SpriteMotion } from '@/toykit/motion/useMotion';
+import type { SpriteMotion } from '@/toykit/motion/SpriteMotion';
 import { Face } from '@/toykit/pieces/Face';
 import { Piece } from '@/toykit/pieces/Piece';
 import type { Layer } from '@/toykit/stage/layers';

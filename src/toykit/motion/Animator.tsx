@@ -1,0 +1,82 @@
+import { memo, useLayoutEffect, useState } from 'react';
+import { Platform } from 'react-native';
+import {
+  Easing,
+  ReduceMotion,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+  type AnimatedStyle,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { getRuntimeKind, RuntimeKind } from 'react-native-worklets';
+
+import type { Point } from '@/utils/geometry';
+
+import { flourishAt, REACTION_MS } from './reaction';
+import type { Plan, SpriteMotion } from './SpriteMotion';
+import { pointAlong } from './trip';
+
+const FRAME_MS = 16;
+const HAS_UI_THREAD = Platform.OS !== 'web';
+const JAVASCRIPT_THREAD = RuntimeKind.ReactNative;
+
+interface AnimatorProps {
+  motion: SpriteMotion;
+  sway?: SharedValue<Point>;
+  unit: number;
+  height: number;
+  onStyle: (style: AnimatedStyle) => void;
+}
+
+function run(clock: SharedValue<number>, { trip, travelled, reacted }: Plan): void {
+  const ms = Math.max(trip.ms - travelled, REACTION_MS - reacted);
+  // Starting one frame in makes the very first frame show movement.
+  clock.set(FRAME_MS);
+  if (ms <= FRAME_MS) return;
+  // These movements are the answer to a touch, so Reduce Motion leaves them be.
+  const timing = { easing: Easing.linear, reduceMotion: ReduceMotion.Never };
+  clock.set(withTiming(ms, { ...timing, duration: ms - FRAME_MS }));
+}
+
+/** Plays a sprite's plans on the UI thread. It is dear to mount, so a sprite has none until it moves. */
+export const Animator = memo(function Animator(props: AnimatorProps): null {
+  const { motion, sway, unit, height, onStyle } = props;
+  const [first] = useState(() => motion.plan());
+  const plan = useSharedValue(first);
+  const clock = useSharedValue(FRAME_MS);
+
+  const style = useAnimatedStyle(() => {
+    // Reanimated first calls this while rendering, where each read would wait for the UI thread.
+    if (HAS_UI_THREAD && getRuntimeKind() === JAVASCRIPT_THREAD) return {};
+    const { trip, travelled, reaction, reacted, scale } = plan.get();
+    const ms = clock.get();
+    const along = travelled + ms >= trip.ms ? 1 : (travelled + ms) / trip.ms;
+    const { x, y } = pointAlong(trip, along, sway?.get());
+    const time = Math.min(1, (reacted + ms) / REACTION_MS);
+    // Most frames only carry it along, and a short transform is half the work.
+    if (time === 1 && scale === 1)
+      return { transform: [{ translateX: x * unit }, { translateY: y * unit }] };
+    const { rise, turn, widen, heighten } = flourishAt(reaction, time);
+    return {
+      transform: [
+        { translateX: x * unit },
+        { translateY: (y - rise * height) * unit },
+        { rotate: `${turn}deg` },
+        { scaleX: widen * scale },
+        { scaleY: heighten * scale },
+      ],
+    };
+  });
+
+  useLayoutEffect(() => {
+    onStyle(style);
+    motion.follower = (next) => {
+      plan.set(next);
+      run(clock, next);
+    };
+    motion.follower(motion.plan());
+  }, [motion, plan, clock, style, onStyle]);
+
+  return null;
+});

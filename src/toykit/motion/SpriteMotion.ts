@@ -1,0 +1,97 @@
+import type { Point } from '@/utils/geometry';
+
+import { REACTION_MS, type Reaction } from './reaction';
+import { pointAlong, stayAt, type Trip } from './trip';
+
+const LIFTED = 1.1;
+
+/** What a sprite is doing, and how many milliseconds of each part have passed. */
+export interface Plan {
+  trip: Trip;
+  travelled: number;
+  reaction: Reaction;
+  reacted: number;
+  scale: number;
+}
+
+/** Where a sprite is and is going. It lives on the JavaScript side, so a touch never waits to ask. */
+export class SpriteMotion {
+  /** Where the thing that it rides on comes to rest. */
+  swayRest?: Point;
+  /** Set by its view: told each new plan. */
+  follower?: (plan: Plan) => void;
+  trip: Trip;
+  private onWake?: () => void;
+  private isAwake = false;
+  private scale = 1;
+  private setOffAt = -Infinity;
+  private reaction: Reaction = 'none';
+  private reactedAt = -Infinity;
+
+  constructor(
+    readonly start: Point,
+    swayShare: number,
+  ) {
+    this.trip = stayAt(start, swayShare);
+  }
+
+  plan(): Plan {
+    const { trip, reaction, scale } = this;
+    const now = performance.now();
+    const travelled = Math.min(now - this.setOffAt, trip.ms);
+    return {
+      trip,
+      travelled,
+      reaction,
+      reacted: Math.min(now - this.reactedAt, REACTION_MS),
+      scale,
+    };
+  }
+
+  where(): Point {
+    const { trip } = this;
+    const elapsed = performance.now() - this.setOffAt;
+    return pointAlong(trip, elapsed >= trip.ms ? 1 : elapsed / trip.ms, this.swayRest);
+  }
+
+  setOff(trip: Trip): void {
+    this.trip = trip;
+    this.setOffAt = performance.now();
+    this.changed();
+  }
+
+  putAt(point: Point, swayShare = 0): void {
+    this.setOff(stayAt(point, swayShare));
+  }
+
+  react(reaction: Reaction): void {
+    this.reaction = reaction;
+    this.reactedAt = performance.now();
+    this.changed();
+  }
+
+  /** In a hand it is drawn a little larger. */
+  setLifted(lifted: boolean): void {
+    const scale = lifted ? LIFTED : 1;
+    if (scale === this.scale) return;
+    this.scale = scale;
+    this.changed();
+  }
+
+  /** `onWake` runs when it first has to move. */
+  whenAwake(onWake: () => void): void {
+    this.onWake = onWake;
+    if (this.isAwake) onWake();
+  }
+
+  wake(): void {
+    if (this.isAwake) return;
+    this.isAwake = true;
+    this.onWake?.();
+  }
+
+  private changed(): void {
+    this.wake();
+    this.follower?.(this.plan());
+  }
+}
