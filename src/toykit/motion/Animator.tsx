@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import {
   Easing,
   ReduceMotion,
+  runOnUI,
   useAnimatedStyle,
   useSharedValue,
   withTiming,
@@ -29,7 +30,10 @@ interface AnimatorProps {
   onStyle: (style: AnimatedStyle) => void;
 }
 
-function run(clock: SharedValue<number>, { trip, travelled, reacted }: Plan): void {
+function play(plan: SharedValue<Plan>, clock: SharedValue<number>, next: Plan): void {
+  'worklet';
+  const { trip, travelled, reacted } = next;
+  plan.set(next);
   const ms = Math.max(trip.ms - travelled, REACTION_MS - reacted);
   // Starting one frame in makes the very first frame show movement.
   clock.set(FRAME_MS);
@@ -71,10 +75,9 @@ export const Animator = memo(function Animator(props: AnimatorProps): null {
 
   useLayoutEffect(() => {
     onStyle(style);
-    motion.follower = (next) => {
-      plan.set(next);
-      run(clock, next);
-    };
+    // One message to the UI thread, where setting each value from here would be three.
+    const send = HAS_UI_THREAD ? runOnUI(play) : play;
+    motion.follower = (next) => send(plan, clock, next);
     motion.follower(motion.plan());
   }, [motion, plan, clock, style, onStyle]);
 

@@ -64,6 +64,12 @@ export class SpriteMotion {
     this.setOff(stayAt(point, swayShare));
   }
 
+  /** Stops it where it is. */
+  halt(): void {
+    const { trip } = this;
+    if (trip.swayShare || performance.now() - this.setOffAt < trip.ms) this.putAt(this.where());
+  }
+
   react(reaction: Reaction): void {
     this.reaction = reaction;
     this.reactedAt = performance.now();

@@ -12,6 +12,7 @@ import type { ToyWord } from '@/i18n/playWords';
 import { REACH, type Grip } from '@/touch/fingers';
 import type { SpriteMotion } from '@/toykit/motion/SpriteMotion';
 import { useMotion, type Hand } from '@/toykit/motion/useMotion';
+import { wakeSoon } from '@/toykit/motion/waking';
 import { CHOOSES_FROM_MONTHS } from '@/toykit/stage/choosing';
 import { orderOf } from '@/toykit/stage/layers';
 import { useStage } from '@/toykit/stage/stage';
@@ -80,6 +81,7 @@ export function Piece(props: PieceProps): ReactElement {
     if (picks && ageMonths >= CHOOSES_FROM_MONTHS) pick();
     else onTap?.();
   };
+  useLayoutEffect(() => wakeSoon(motion), [motion]);
   useLayoutEffect(() => motion.setLifted(held || picked), [motion, held, picked]);
   const order = held || picked ? IN_HAND : stackingOf(props);
   const width = Math.max(props.size, SMALLEST_TARGET);
@@ -112,7 +114,7 @@ export function Piece(props: PieceProps): ReactElement {
 
   const pickUp = (finger: Point): Grip => {
     const centre = motion.where();
-    motion.putAt(centre);
+    motion.halt();
     hold(true);
     return dragFrom(finger, centre, {
       move: (point) => {

@@ -1,96 +1,101 @@
-import { memo, useLayoutEffect, useRef, type ReactElement } from 'react';
+import { memo, useCallback, type ReactElement } from 'react';
 
 import type { SpriteMotion } from '@/toykit/motion/SpriteMotion';
 import { Face } from '@/toykit/pieces/Face';
 import { Piece } from '@/toykit/pieces/Piece';
-import type { Layer } from '@/toykit/stage/layers';
+import { Spot } from '@/toykit/pieces/Spot';
 import { useStage } from '@/toykit/stage/stage';
-import { nearestPointIn, type Point } from '@/utils/geometry';
+import { nearestPointIn, offset, type Point } from '@/utils/geometry';
+import { useDeferredStore } from '@/utils/useDeferredStore';
 
-import type { Pose } from './setting';
-import type { Survey } from './Survey';
+import { Survey } from './Survey';
 import type { Thing } from './Turn';
-import type { Happen } from './useWorld';
-import type { Item } from './world';
+import type { LiveScene } from './useWorld';
+import type { World } from './world';
 
-/** What the pieces of one world share. It never changes. */
-export interface Cast {
-  happen: Happen;
-  motions: Map<string, SpriteMotion | null>;
-  /** Keeps a holder's guests with it while a finger moves it. */
-  carry: (holder: string, centre: Point) => void;
-}
-
-/** Plain values, so that a change to one thing renders that thing alone. */
-interface ThingPieceProps extends Omit<Pose, 'layer'>, Point {
+interface ThingPieceProps {
   id: string;
-  thing: Thing;
-  item: Item;
-  layer?: Layer;
-  depth: number;
-  flipped: boolean;
-  inWindow: boolean;
-  carried: boolean;
-  cast: Cast;
+  live: LiveScene;
 }
 
-export function pieceOf(seen: Survey<Thing>, id: string): Omit<ThingPieceProps, 'cast'> {
-  const { word, art, sound, size, height, idle } = seen.poseOf(id);
-  const holder = seen.seatOf(id)?.holder;
-  return {
-    ...{ id, word, art, sound, size, height, idle },
-    ...seen.pointOf(id),
-    ...seen.stackOf(id),
-    thing: seen.thing(id),
-    item: seen.item(id),
-    flipped: seen.isFlipped(id),
-    inWindow: seen.fittedTo(id)?.shown === 'window',
-    carried: !!holder && !!seen.item(holder).held,
-  };
+/** Keeps a holder's guests with it while a finger has it at `centre`. */
+function carryGuests(seen: Survey, holder: string, centre: Point, live: LiveScene): void {
+  const from = seen.pointOf(holder);
+  for (const guest of seen.guestsOf(holder).filter((id) => !seen.item(id).held))
+    live.motions
+      .get(guest)
+      ?.putAt(offset(seen.pointOf(guest), centre.x - from.x, centre.y - from.y));
 }
 
-export const ThingPiece = memo(function ThingPiece(props: ThingPieceProps): ReactElement {
-  const { id, thing, item, x, y, inWindow, cast, art, sound = 'knock', ...look } = props;
-  const { happen, motions, carry } = cast;
+/** It renders when its own item changes, or its holder's, and at no other time. */
+export const ThingPiece = memo(function ThingPiece({ id, live }: ThingPieceProps): ReactElement {
+  const { scene, world, happen, motions } = live;
   const stage = useStage();
+  const survey = (): Survey<Thing> => new Survey(scene, stage, world.getState());
+  const seen = survey();
+  const [thing, item, holder = ''] = [seen.thing(id), seen.item(id), seen.seatOf(id)?.holder];
+  useDeferredStore(
+    world,
+    useCallback(({ items }: World) => items[id], [id]),
+  );
+  useDeferredStore(
+    world,
+    useCallback(({ items }: World) => items[holder], [holder]),
+  );
+  const keepMotion = useCallback(
+    (motion: SpriteMotion | null) => void motions.set(id, motion),
+    [motions, id],
+  );
+
+  const { word, art, sound = 'knock', size, height, idle } = seen.poseOf(id);
+  const { layer, depth } = seen.stackOf(id);
+  const face = seen.fittedTo(id)?.shown === 'window' && art;
+  const { Over, slots } = thing;
   const range = thing.range?.(stage);
   const keepTo = (point: Point): Point =>
     range?.height === 0 ? nearestPointIn(range, point) : point;
-  const motion = useRef<SpriteMotion>(null);
-  useLayoutEffect(() => void motions.set(id, motion.current), [motions, id]);
-  const { Over } = thing;
 
   return (
-    <Piece
-      {...look}
-      name={id}
-      art={inWindow ? undefined : art}
-      sound={sound}
-      at={{ x, y }}
-      from={item.trip?.from}
-      gait={item.trip?.gait}
-      travelMs={item.trip?.ms}
-      reaction={thing.reaction}
-      cue={item.reactions}
-      disabled={item.inFlight}
-      motionRef={motion}
-      onTouch={() => happen({ touched: id })}
-      {...(thing.is?.includes('moves') && {
-        onHeld: (is) => happen({ held: id, is }),
-        onTap: () => happen({ tapped: id }),
-        onDrop: (at) => happen({ dropped: id, at }),
-        onDrag: (at) => {
-          if (thing.slots) carry(id, keepTo(at));
-          if (thing.dragged) happen({ dragged: id, at });
-        },
-        keepTo,
-      })}
-    >
-      {inWindow && art ? (
-        <Face art={art} size={look.size} whole={!thing.upright} />
-      ) : (
-        Over && <Over item={item} />
-      )}
-    </Piece>
+    <>
+      {slots && <Spot name={id} box={seen.boxOf(id)} />}
+      <Piece
+        name={id}
+        word={word}
+        sound={sound}
+        art={face ? undefined : art}
+        size={size}
+        height={height}
+        idle={idle}
+        flipped={seen.isFlipped(id)}
+        layer={layer}
+        depth={depth}
+        at={seen.pointOf(id)}
+        from={item.trip?.from}
+        gait={item.trip?.gait}
+        travelMs={item.trip?.ms}
+        reaction={thing.reaction}
+        cue={item.reactions}
+        disabled={item.inFlight}
+        carried={seen.item(holder).held}
+        motionRef={keepMotion}
+        onTouch={() => happen({ touched: id })}
+        {...(seen.is(id, 'moves') && {
+          onHeld: (is) => happen({ held: id, is }),
+          onTap: () => happen({ tapped: id }),
+          onDrop: (at) => happen({ dropped: id, at }),
+          onDrag: (at) => {
+            if (slots) carryGuests(survey(), id, keepTo(at), live);
+            if (thing.dragged) happen({ dragged: id, at });
+          },
+          keepTo,
+        })}
+      >
+        {face ? (
+          <Face art={face} size={size} whole={!thing.upright} />
+        ) : (
+          Over && <Over item={item} />
+        )}
+      </Piece>
+    </>
   );
 });

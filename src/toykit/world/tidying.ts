@@ -3,11 +3,12 @@ import { effectsArt } from '@/assets/art/effects';
 import type { Thing, Turn } from './Turn';
 import type { Item, Items } from './world';
 
+const SWEEP_MS = 250;
 const WALK_MS = 900;
 
 function walking(turn: Turn, items: Items): Items {
   const trip = { gait: 'leap', ms: WALK_MS } as const;
-  const ids = Object.keys(turn.scene.things);
+  const ids = Object.keys({ ...turn.world.items, ...items });
   const itemOf = (id: string): Item => {
     const now = turn.item(id);
     return now.passing || now.held ? now : { ...(!items[id]?.passing && items[id]), trip };
@@ -31,5 +32,5 @@ export const BROOM: Thing = {
   everywhere: true,
   reaction: 'wiggle',
   home: (stage) => ({ x: stage.width - 42, y: 42 }),
-  touched: tidy,
+  touched: (turn) => turn.after(SWEEP_MS, 'tidy', tidy),
 };

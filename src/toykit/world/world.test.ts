@@ -57,8 +57,10 @@ test('the broom walks everything home, and a second touch walks it back', () => 
   const play = playWorld(farm);
   play.drag('cow', 'door-barn');
   play.tap('tidy-up');
+  play.wait();
   expect(play.seen().placeOf('cow')).toBe('yard');
   play.tap('tidy-up');
+  play.wait();
   expect(play.seen().placeOf('cow')).toBe('barn');
 });
 

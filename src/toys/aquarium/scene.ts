@@ -17,7 +17,8 @@ const BUBBLES = { art: things.bubble, size: 18, count: 4 };
 /** On the way it faces until the glass, and then back, for as long as the toy is open. */
 function swim(turn: Turn, id: string, ms = CRUISE_MS): void {
   turn.after(ms + turn.chance() * 600, `${id} swims`, (later) => swim(later, id));
-  if (turn.item(id).held) return;
+  // They all wait to see where a carried one is going.
+  if (turn.here().some((other) => turn.item(other).held)) return;
   const from = turn.pointOf(id);
   const right = turn.isFlipped(id) ? from.x < turn.stage.width - 110 : from.x < 110;
   const length = 80 + turn.chance() * 60;
