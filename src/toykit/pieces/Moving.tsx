@@ -1,7 +1,8 @@
 import { memo, useLayoutEffect, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { type AnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
+import { colours } from '@/constants/theme';
 import { assistiveButton } from '@/touch/assistive';
 import { Animator } from '@/toykit/motion/Animator';
 import { OWN_LAYER } from '@/toykit/motion/ownLayer';
@@ -18,7 +19,8 @@ interface MovingProps extends Look {
   zIndex: number;
   /** Makes it a target, at least this wide and high whatever the figure's size. */
   smallest?: number;
-  lifted?: boolean;
+  /** A picked piece glows, as no finger shows which it is. */
+  lifted?: 'held' | 'picked';
   /** Only a rider is redrawn as the thing it rides on sways. */
   sway?: SharedValue<Point>;
   testID?: string;
@@ -46,11 +48,20 @@ export const Moving = memo(function Moving(props: MovingProps): ReactElement {
       style={[placedAt(toWindow(box)), still, moved && OWN_LAYER, moved]}
       {...(onActivate && assistiveButton(label, onActivate))}
     >
+      {lifted && <View testID="in-hand" style={lifted === 'picked' && styles.halo} />}
       <Figure {...lookOf(props)} />
-      {lifted && <View testID="in-hand" />}
       {(awake || sway) && (
         <Animator motion={motion} sway={sway} unit={unit} height={height} onStyle={setMoved} />
       )}
     </Animated.View>
   );
+});
+
+const styles = StyleSheet.create({
+  halo: {
+    position: 'absolute',
+    inset: -5,
+    borderRadius: 32,
+    backgroundColor: `${colours.yellow}B0`,
+  },
 });

@@ -158,7 +158,7 @@ export function Piece(props: PieceProps): ReactElement {
       motion={motion}
       zIndex={order}
       smallest={SMALLEST_TARGET}
-      lifted={held || picked}
+      lifted={picked ? 'picked' : held ? 'held' : undefined}
       sway={props.swayShare ? props.sway : undefined}
       {...(!disabled && { testID: `piece-${name}`, label, onActivate: activate })}
     />

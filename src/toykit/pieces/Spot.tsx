@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
     zIndex: orderOf('air'),
     borderRadius: 28,
     borderStyle: 'dashed',
-    borderColor: colours.card,
-    backgroundColor: `${colours.card}30`,
+    borderColor: '#E5B04C',
+    backgroundColor: `${colours.yellow}28`,
   },
 });
