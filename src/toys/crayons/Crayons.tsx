@@ -48,6 +48,29 @@ const Miniature = memo(function Miniature({ sheet }: { sheet: Drawing }): ReactE
   return <Ink stretches={stretches} part={rectAround({ x: 0, y: 0 }, side)} scale={52 / side} />;
 });
 
+interface CrayonProps {
+  name: (typeof CRAYONS)[number];
+  chosen: boolean;
+  choose: (crayon: number) => void;
+}
+
+const Crayon = memo(function Crayon({ name, chosen, choose }: CrayonProps): ReactElement {
+  const stage = useStage();
+  const index = CRAYONS.indexOf(name);
+  return (
+    <Piece
+      name={`crayon-${name}`}
+      word={name === 'rainbow' ? name : `colour_${name}`}
+      sound="pick"
+      art={crayonsArt[name]}
+      at={cellIn(areasOf(stage).tray, index, CRAYONS.length, stage.pick(4, 2))}
+      size={44}
+      {...(chosen && { scale: 1.3, turn: -14 })}
+      onTouch={() => choose(index)}
+    />
+  );
+});
+
 export function Crayons(): ReactElement {
   const stage = useStage();
   const { voice, pack } = usePlay();
@@ -64,7 +87,7 @@ export function Crayons(): ReactElement {
   const [crayon, setCrayon] = useState(0);
   const [first, setFirst] = useState(0);
   const [leaving, setLeaving] = useState<Sketchbook['line'][0]>();
-  const { line, paper, tray } = areasOf(stage);
+  const { line, paper } = areasOf(stage);
   const peg = (index: number): Point =>
     cellIn(line, index, IN_VIEW + 1, stage.pick(IN_VIEW + 1, 1));
 
@@ -134,17 +157,7 @@ export function Crayons(): ReactElement {
         </Sprite>
       )}
       {CRAYONS.map((name, index) => (
-        <Piece
-          key={name}
-          name={`crayon-${name}`}
-          word={name === 'rainbow' ? name : `colour_${name}`}
-          sound="pick"
-          art={crayonsArt[name]}
-          at={cellIn(tray, index, CRAYONS.length, stage.pick(4, 2))}
-          size={44}
-          {...(index === crayon && { scale: 1.3, turn: -14 })}
-          onTouch={() => setCrayon(index)}
-        />
+        <Crayon key={name} name={name} chosen={index === crayon} choose={setCrayon} />
       ))}
     </>
   );

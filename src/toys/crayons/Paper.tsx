@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 
 import type { Grip } from '@/touch/fingers';
 import { Ground } from '@/toykit/pieces/Ground';
@@ -32,7 +32,13 @@ export function Paper({ box, drawing, crayon, onMark }: PaperProps): ReactElemen
   const [growing, setGrowing] = useState<Mark[]>([]);
   const [middle, inside] = [centreOf(box), inset(box, THICKNESS / 2)];
   const scale = scaleToFit(drawing, inside);
-  const whole = rectAround({ x: 0, y: 0 }, box.width / scale, box.height / scale);
+  const finished = useMemo(() => {
+    const part = rectAround({ x: 0, y: 0 }, box.width / scale, box.height / scale);
+    return [drawing.stretches.slice(0, -1), drawing.stretches.slice(-1)].map(
+      (stretches, tier) =>
+        stretches.length > 0 && <Ink key={tier} stretches={stretches} part={part} scale={scale} />,
+    );
+  }, [drawing, box.width, box.height, scale]);
 
   const onPaper = (finger: Point): Point => {
     const { x, y } = nearestPointIn(inside, finger);
@@ -67,8 +73,7 @@ export function Paper({ box, drawing, crayon, onMark }: PaperProps): ReactElemen
 
   return (
     <Ground name="paper" label={pack.text('paper')} box={box} onPress={press}>
-      <Ink stretches={drawing.stretches.slice(0, -1)} part={whole} scale={scale} />
-      <Ink stretches={drawing.stretches.slice(-1)} part={whole} scale={scale} />
+      {finished}
       {growing.map(({ crayon: held, points }, index) => (
         <Ink
           key={index}

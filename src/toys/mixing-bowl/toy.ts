@@ -2,4 +2,6 @@ import { sceneToy } from '@/toykit/world/sceneToy';
 
 import { scene } from './scene';
 
-export const mixingBowl = sceneToy(scene);
+export const mixingBowl = sceneToy(scene, {
+  sounds: ['pick', 'plop', 'stir', 'pour', 'slurp', 'knock', 'ding', 'monkey', 'tap'],
+});

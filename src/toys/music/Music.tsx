@@ -1,4 +1,5 @@
-import { Fragment, useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
+import { createStore, useStore, type StoreApi } from 'zustand';
 
 import { musicArt } from '@/assets/art/music';
 import { colours } from '@/constants/theme';
@@ -48,15 +49,23 @@ function stageFloor(stage: Stage): Sheet[] {
   ];
 }
 
+type Strikes = StoreApi<Partial<Record<Note, number>>>;
+
+/** It watches its own strikes, so a note renders one bar. */
+function Bar({ note, strikes }: { note: Note; strikes: Strikes }): ReactElement {
+  const stage = useStage();
+  const [art, cue] = [musicArt[`bar_${note}`], useStore(strikes, (struck) => struck[note])];
+  const look = { art, size: art.width, turn: stage.pick(undefined, 90) };
+  return <Sprite {...look} at={centreOf(barBox(stage, note))} reaction="swell" cue={cue} />;
+}
+
 export function Music(): ReactElement {
   const stage = useStage();
   const { voice, sparks, pack } = usePlay();
   const timers = useTimers();
-  const [strikes, setStrikes] = useState<Partial<Record<Note | 'bird', number>>>({});
+  const [strikes] = useState<Strikes>(() => createStore(() => ({})));
+  const [chirps, setChirps] = useState(0);
   const played = useRef({ tune: [] as Note[], instrument: '' });
-
-  const strike = (what: Note | 'bird'): void =>
-    setStrikes((before) => ({ ...before, [what]: (before[what] ?? 0) + 1 }));
 
   // A name on every beat would drown the music, so it is said when the instrument changes.
   const introduce = (instrument: string): void => {
@@ -70,7 +79,7 @@ export function Music(): ReactElement {
     played.current.tune.forEach((note, beat) =>
       timers.after(beat * CHIRP_MS, () => {
         voice.sound(`chirp_${note}`);
-        strike('bird');
+        setChirps((before) => before + 1);
         sparks.burst(besideFrame(stage, 0), { art: musicArt.note, count: 1, size: 28 });
       }),
     );
@@ -78,7 +87,7 @@ export function Music(): ReactElement {
 
   const play = (note: Note): void => {
     voice.sound(`note_${note}`);
-    strike(note);
+    strikes.setState((before) => ({ [note]: (before[note] ?? 0) + 1 }));
     played.current.tune = [...played.current.tune, note].slice(-REMEMBERED);
     timers.clear();
     timers.after(BIRD_WAITS_MS, singBack);
@@ -102,23 +111,16 @@ export function Music(): ReactElement {
     <>
       <Backdrop colour={colours.sky} sheets={stageFloor} />
       {NOTES.map((note) => (
-        <Fragment key={note}>
-          <Ground
-            name={`bar-${note}`}
-            label={`${pack.text('xylophone')} ${note + 1}`}
-            box={barBox(stage, note)}
-            onPress={press}
-          />
-          <Sprite
-            art={musicArt[`bar_${note}`]}
-            at={centreOf(barBox(stage, note))}
-            size={musicArt[`bar_${note}`].width}
-            turn={stage.pick(0, 90)}
-            easeMs={0}
-            reaction="swell"
-            cue={strikes[note]}
-          />
-        </Fragment>
+        <Ground
+          key={note}
+          name={`bar-${note}`}
+          label={`${pack.text('xylophone')} ${note + 1}`}
+          box={barBox(stage, note)}
+          onPress={press}
+        />
+      ))}
+      {NOTES.map((note) => (
+        <Bar key={note} note={note} strikes={strikes} />
       ))}
       <Piece
         name="bird"
@@ -127,7 +129,7 @@ export function Music(): ReactElement {
         at={besideFrame(stage, 0)}
         size={80}
         idle="breathe"
-        cue={strikes.bird}
+        cue={chirps}
         onTouch={() => (played.current.tune.length > 0 ? singBack() : voice.call('bird', 'bird'))}
       />
       {INSTRUMENTS.map(({ name, sound, reaction }, index) => (

@@ -112,8 +112,7 @@ export const scene: Scene = {
       sheets: (stage) => [
         band(stage, stage.height * 0.36, colours.mint, { height: 18, phase: 0.3 }),
         band(stage, stage.height * 0.68, colours.grass, { height: 12 }),
-        ...NOOKS.map((_, at) => card(rectAround(nookAt(stage, at), FLAP + 6), colours.wood, 30)),
-        ...NOOKS.map((_, at) => card(rectAround(nookAt(stage, at), FLAP - 16), colours.paper, 22)),
+        ...NOOKS.map((_, at) => card(rectAround(nookAt(stage, at), FLAP + 4), colours.paper, 28)),
       ],
     },
   },

@@ -2,4 +2,7 @@ import { sceneToy } from '@/toykit/world/sceneToy';
 
 import { scene } from './scene';
 
-export const rocket = sceneToy(scene, { words: ['number_3', 'number_2', 'number_1'] });
+export const rocket = sceneToy(scene, {
+  sounds: ['click', 'pick', 'dog', 'door', 'launch', 'swish', 'tap'],
+  words: ['number_3', 'number_2', 'number_1'],
+});
