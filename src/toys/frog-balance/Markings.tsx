@@ -11,7 +11,7 @@ import { placedAt } from '@/utils/placement';
 import type { Rider } from './pond';
 import { BADGE_SIZE, bellyOf, spotsOf } from './spots';
 
-const LIT_SPOT_SIZE = 13;
+const LIT_SPOT_SIZE = 18;
 
 interface MarkingsProps extends Size {
   rider: Rider;
@@ -42,7 +42,7 @@ const styles = StyleSheet.create({
   lit: {
     borderRadius: 99,
     borderWidth: 2,
-    borderColor: colours.card,
-    backgroundColor: colours.coral,
+    borderColor: colours.ink,
+    backgroundColor: colours.yellow,
   },
 });

@@ -81,10 +81,11 @@ export function layOut(stage: Stage, cast: Pond): PondLayout {
     x: middle + (slot % 2 ? 1 : -1) * ((slot < 2 ? inner : outer) ?? 0),
     y: thingsFeet,
   });
-  // The tallest are beside the trunk, clear of the totals.
+  // The biggest are beside the trunk, clear of the totals and the window's edge.
+  const span = (thing: Rider): number => Math.max(...Object.values(sizeOf(thing, frogSize)));
   const things = cast
     .filter(({ kind }) => kind !== 'frog')
-    .sort((one, other) => sizeOf(other, 0).height - sizeOf(one, 0).height);
+    .sort((one, other) => span(other) - span(one));
   things.forEach(({ id }, slot) => (homes[id] = float(slot)));
 
   const seatRow = (row: Rider[], y: number, margin: number[]): void => {
@@ -100,7 +101,7 @@ export function layOut(stage: Stage, cast: Pond): PondLayout {
     seatRow(fromTheEnds(frogs.slice(-IN_THE_FRONT_ROW)), frontFeet, []);
   }
 
-  const tadpole = stage.pick({ x: 32, y: backFeet - 18 }, { x: middle - 324, y: island - 24 });
+  const tadpole = stage.pick({ x: 32, y: backFeet - 18 }, { x: middle - 312, y: island - 16 });
   const arm = stage.pick(Math.min(middle - 80, 128), 165);
   return {
     pivot,

@@ -62,9 +62,10 @@ function piled(rows: Sized[][], pad: Point): Seated[] {
   }, []);
 }
 
-/** Those with a place on the pad, landed or not: the widest first, and the balloon last. */
+/** Those with a place on the pad, landed or not: the widest first, then feather and balloon. */
 function bookedOn(pond: Pond, side: Side, frogSize: number): Rider[] {
-  const bulk = (rider: Rider): number => (rider.weight < 0 ? 0 : sizeOf(rider, frogSize).width);
+  const bulk = (rider: Rider): number =>
+    rider.weight > 0 ? sizeOf(rider, frogSize).width : rider.weight;
   return pond
     .filter(({ place, doing }) => place === side && doing !== 'lifted')
     .sort((one, other) => bulk(other) - bulk(one) || one.turn - other.turn);

@@ -3,7 +3,7 @@ import type { Point, Size } from '@/utils/geometry';
 import type { Rider } from './pond';
 
 /** The label of spots that a thing wears once it has been weighed, in stage units. */
-export const BADGE_SIZE = 32;
+export const BADGE_SIZE = 30;
 
 // As the drawings have them: a frog's is 100 wide, a badge's 48, and spots lie in steps of 9.5.
 const STEP = 9.5;
@@ -21,7 +21,10 @@ const PATTERNS: [across: number, down: number][][] = [
 
 /** The middle of a frog's belly or a thing's badge, from the top left of its drawing. */
 export function bellyOf({ kind }: Rider, { width, height }: Size): Point {
-  return { x: width / 2, y: height * (kind === 'frog' ? BELLY : 0.66) };
+  if (kind === 'frog') return { x: width / 2, y: height * BELLY };
+  // The balloon's hangs on its string. The rest stand at a corner, so as to hide no face.
+  if (kind === 'balloon') return { x: width / 2, y: height * 0.72 };
+  return { x: width / 2 + 20, y: height - 10 };
 }
 
 /** One spot for each unit of weight, from the top left of the rider's drawing. */
