@@ -84,6 +84,11 @@ export const RiderPiece = memo(function RiderPiece(props: RiderPieceProps): Reac
     return () => timers.cancel('flight');
   }, [inTheAir, doing, place, turn, id, kind, dispatch, feet, timers, voice, sparks]);
 
+  const touch = (): void => {
+    // As a `sound` it would keep the name waiting, and a tapped thing is soon on its way.
+    if (!isFrog) voice.sound('pick');
+    props.onTouch(id);
+  };
   const hold = (held: boolean): void => {
     setInHand(held);
     timers.cancel('crouch');
@@ -132,7 +137,7 @@ export const RiderPiece = memo(function RiderPiece(props: RiderPieceProps): Reac
       reaction={mood === 'singing' ? 'hop' : 'squash'}
       cue={doing === 'sitting' && (mood === 'singing' ? 'song' : turn)}
       picks
-      onTouch={() => props.onTouch(id)}
+      onTouch={touch}
       onHeld={hold}
       onDrag={carry}
       onTap={tap}
