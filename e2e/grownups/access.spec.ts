@@ -103,6 +103,8 @@ test('setup, the gate and the settings work by keyboard alone', async ({ page, g
   await use(`birth-year-${new Date().getFullYear() - 2}`, 'Space');
   await use('birth-month-1', 'Enter');
   await use('profile-save', 'Enter');
+  await use('hold-tip-done', 'Enter');
+  await expect(page.getByTestId('hold-tip')).toBeHidden();
   await use('hold-grownups', 'Enter');
   await use((await grownup.readQuestion()).right, 'Enter');
 
@@ -124,4 +126,10 @@ test('setup, the gate and the settings work by keyboard alone', async ({ page, g
   await use('cancel', 'Escape');
   await use('profile-save', 'Enter');
   await grownup.reads('profile-edit-0', 'Ali');
+  await use('back', 'Enter');
+
+  await use('quiet', 'Space');
+  await expect(page.getByTestId('quiet')).toBeChecked();
+  await use('help', 'Enter');
+  await grownup.sees('hold-tip');
 });

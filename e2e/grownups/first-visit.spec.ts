@@ -1,10 +1,13 @@
 import { expect, test } from './grownup';
 
-test('a new family goes from setup to the frogs, and it is all there after a restart', async ({
+test('a new family goes from setup to the frogs, asks nothing of another origin, and is there after a restart', async ({
   page,
   hands,
   grownup,
+  baseURL,
 }) => {
+  const origins = new Set();
+  page.context().on('request', (request) => origins.add(new URL(request.url()).origin));
   await page.goto('/');
   await hands.hold('setup-hold', 300);
   await page.waitForTimeout(1000);
@@ -29,17 +32,32 @@ test('a new family goes from setup to the frogs, and it is all there after a res
   await expect(page.getByTestId(/^lock-/)).toHaveCount(0);
   await hands.tap('toy-frog-balance');
   await grownup.sees('beam');
+  expect([...origins]).toEqual([baseURL]);
 });
 
-test('check 1: offline, a child of 14 months gets no letter or balance toy', async ({
+test('check 1: offline, a child of 14 months gets no letter or balance toy, and the hold is taught once', async ({
   page,
+  hands,
+  ears,
   grownup,
 }) => {
   await page.addInitScript(() => localStorage.setItem('local-store', '{"offline":true}'));
-  await page.goto('/');
+  // The fonts never arrive, and nothing waits for them.
+  await page.route('**/*.ttf', () => undefined);
+  await page.goto('/', { waitUntil: 'commit' });
   await grownup.holdUntil('setup-hold', 'profile-name');
   await grownup.fillProfile('Leo', 14);
   await grownup.tap('profile-save');
   await grownup.sees('toy-farm');
   await expect(page.getByTestId(/^toy-(letter-sounds|words|frog-balance)$/)).toHaveCount(0);
+
+  const tip = page.getByTestId('hold-tip');
+  await expect(tip).toContainText('Hold for two seconds');
+  const { y, height } = await tip.boundingBox();
+  const firstToy = page.getByTestId('toy-farm');
+  await expect.poll(async () => (await firstToy.boundingBox()).y).toBeGreaterThan(y + height);
+  await hands.tap('toy-farm');
+  await expect.poll(ears.heardWithTaps).toEqual(['sounds/lock_chime']);
+  await hands.tap('hold-tip-done');
+  await expect(tip).toBeHidden();
 });
