@@ -4,7 +4,6 @@ import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-nat
 import { size } from '@/constants/theme';
 import { useShieldedPress } from '@/touch/doubleTap';
 
-import { onKeys } from './keys';
 import { chunky } from './outlines';
 
 export interface TouchableProps {
@@ -18,6 +17,22 @@ export interface TouchableProps {
   testID?: string;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
+}
+
+interface KeyPress {
+  key: string;
+  preventDefault: () => void;
+}
+
+/** In a browser the space bar works by itself only on buttons. */
+function onSpaceBar(act: () => void): { onKeyDown: (event: KeyPress) => void } {
+  return {
+    onKeyDown: (event) => {
+      if (event.key !== ' ') return;
+      event.preventDefault();
+      act();
+    },
+  };
 }
 
 /** Everything a grown-up can press: labelled, thumb-sized and reachable by keyboard. */
@@ -35,8 +50,7 @@ export function Touchable({
       accessibilityRole={role}
       aria-label={label}
       aria-checked={checked}
-      // The space bar works by itself only on buttons.
-      {...(checked === undefined ? null : onKeys({ ' ': rest.onPress }))}
+      {...(checked === undefined ? null : onSpaceBar(rest.onPress))}
       style={({ pressed }) => [
         styles.target,
         edge ? chunky(edge, pressed) : pressed && styles.dimmed,

@@ -45,6 +45,7 @@ function Volume({ channel, value, onChange, playSample }: VolumeProps): ReactEle
         testID={`volume-${channel}`}
         label={t(`sound.${channel}`)}
         value={value}
+        step={5}
         onChange={(volume) => {
           onChange(volume);
           sample();
