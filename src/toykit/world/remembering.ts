@@ -4,7 +4,7 @@ import type { MemoryShape } from '@/toykit/memory/memory';
 import type { InSlot, Setting } from './setting';
 import { isInSlot, startOf, type Item, type Loose, type World } from './world';
 
-export type Remembered = Pick<World, 'place' | 'items'>;
+export type Remembered = Pick<World, 'place' | 'items' | 'settledOn'>;
 
 const share = (value: unknown): value is number =>
   typeof value === 'number' && value >= 0 && value <= 1;
@@ -17,7 +17,8 @@ const isItem = fields<Pick<Item, 'at' | 'pose' | 'hidden' | 'facesRight' | 'cont
   facesRight: optional(flag),
   contents: optional((list): list is string[] => Array.isArray(list) && list.every(text)),
 });
-const isRemembered = fields<{ place: string; items: object }>({
+const isRemembered = fields<{ place: string; items: object; settledOn?: string }>({
+  settledOn: optional(text),
   place: text,
   items: (items): items is object => typeof items === 'object' && items !== null,
 });
@@ -31,9 +32,13 @@ const lasting = ({ at, pose, hidden, facesRight, contents }: Item): Item => ({
 });
 
 /** What lasts of a world: where things are, and no count of anything. */
-export function rememberedOf({ place, items }: World): Remembered {
+export function rememberedOf({ place, items, settledOn }: World): Remembered {
   const staying = Object.entries(items).filter(([, item]) => !item.passing);
-  return { place, items: Object.fromEntries(staying.map(([id, item]) => [id, lasting(item)])) };
+  return {
+    place,
+    settledOn,
+    items: Object.fromEntries(staying.map(([id, item]) => [id, lasting(item)])),
+  };
 }
 
 function isKnown({ places, things }: Setting, id: string, { at }: Item): boolean {
@@ -55,7 +60,11 @@ export function memoryOf(setting: Setting): MemoryShape<Remembered> {
         isItem(item) && isKnown(setting, id, item) ? [[id, lasting(item)] as const] : [],
       );
       const place = Object.keys(setting.places).find((name) => name === stored.place);
-      return { place: place ?? start.place, items: Object.fromEntries(items) };
+      return {
+        place: place ?? start.place,
+        settledOn: stored.settledOn,
+        items: Object.fromEntries(items),
+      };
     },
   };
 }

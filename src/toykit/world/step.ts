@@ -4,7 +4,7 @@ import { distance, gapTo, inset, least, type Point } from '@/utils/geometry';
 
 import { fitsThroughDoors, goThrough, knock } from './doors';
 import { feed, hungriest } from './eating';
-import { nextHolder, seat, seatsFor, sitterIn, standUp } from './seating';
+import { nextHolder, seat, seatsFor, standUp } from './seating';
 import { Turn, type Effect, type Rule, type Scene } from './Turn';
 import { drive, stroll } from './verbs';
 import type { World } from './world';
@@ -67,10 +67,16 @@ function drop(turn: Turn, id: string, point: Point): void {
 
 /** What was put down in another window, or shares a slot, finds room again. */
 function resettle(turn: Turn): void {
-  for (const id of Object.keys(turn.scene.things).filter((one) => turn.isShown(one))) {
+  const settledOn = `${Math.round(turn.stage.width)}x${Math.round(turn.stage.height)}`;
+  const resized = settledOn !== turn.world.settledOn;
+  turn.alter({ settledOn });
+  for (const id of Object.keys(turn.world.items).filter((one) => turn.isShown(one))) {
     const [place, { at, passing }] = [turn.seatOf(id), turn.item(id)];
-    if (place && sitterIn(turn, place) !== id) standUp(turn, id);
-    else if (at && !place && !passing) turn.putDown(id, turn.pointOf(id), { gait: 'instant' });
+    const shares = (guest: string): boolean =>
+      guest !== id && turn.seatOf(guest)?.slot === place?.slot;
+    if (place && turn.guestsOf(place.holder).some(shares)) standUp(turn, id);
+    else if (resized && at && !place && !passing)
+      turn.putDown(id, turn.pointOf(id), { gait: 'instant' });
   }
 }
 

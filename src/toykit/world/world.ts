@@ -36,6 +36,8 @@ export interface World {
   /** The place in view. */
   place: string;
   items: Items;
+  /** The size of the stage that things last found room on. */
+  settledOn?: string;
   seed: number;
   /** The thing just tapped. It comes along through a door, which does a drag's job by taps. */
   follower?: string;

@@ -4,8 +4,7 @@ import { runOnUI } from 'react-native-worklets';
 
 import type { ToyId } from '@/rules/catalogue';
 import type { Language } from '@/rules/language';
-import { ToyStage } from '@/toykit/host/ToyStage';
-import { Piece } from '@/toykit/pieces/Piece';
+import { KIT_PARTS } from '@/toykit/host/kitParts';
 import { prepareToys } from '@/toys/ToyPlayer';
 import { toys } from '@/toys/toys';
 
@@ -20,7 +19,8 @@ export function warmingSteps(language: Language, shelf: ToyId[]): (() => unknown
     () => Animated.View,
     () => Svg,
     () => prepareToys(language),
-    () => [ToyScreen, ToyStage, Piece],
+    () => ToyScreen,
+    ...KIT_PARTS,
     ...shelf.map((id) => toys[id]),
   ];
 }
