@@ -80,18 +80,24 @@ export class PlayerPool {
   }
 
   private open(clip: Clip, loops: boolean): Slot {
-    if (this.slots.size >= MAX_PLAYERS) this.makeRoom();
-    const player = this.load(clip.source, loops);
+    const room = this.slots.size >= MAX_PLAYERS ? this.makeRoom() : undefined;
+    // A load cannot be called off, so it waits for its room, and starts only if it is still wanted.
+    const player: Promise<Player> = Promise.resolve(room).then(() => {
+      if (this.slots.get(clip) !== slot) throw new Error('No longer wanted');
+      return this.load(clip.source, loops);
+    });
     const slot: Slot = { player, loops, warmed: false, soundsUntil: 0, turn: 0 };
     player.then((loaded) => (slot.loaded = loaded), ignore);
     return slot;
   }
 
-  private makeRoom(): void {
+  /** Settles once the player that it frees has been told to unload. */
+  private makeRoom(): Promise<unknown> | undefined {
     const spare = [...this.slots].filter(([, slot]) => !slot.loops);
     const quiet = spare.filter(([, slot]) => slot.soundsUntil <= performance.now());
     const leastNeeded = quiet.find(([, slot]) => !slot.warmed) ?? quiet[0] ?? spare[0];
     if (leastNeeded) this.evict(leastNeeded[0]);
+    return leastNeeded?.[1].player.catch(ignore);
   }
 
   private evict(clip: Clip): void {

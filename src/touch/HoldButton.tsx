@@ -13,7 +13,7 @@ import { HINT_MS, useHold } from './useHold';
 const ABOVE_EVERY_PIECE = Infinity;
 const WHOLE_SURFACE: Rect = { x: 0, y: 0, width: 1e6, height: 1e6 };
 const DRIFT_BOX = 96;
-const RING_SHARE = 0.075;
+const FILLING_SIZE = 84;
 /** So many fingers, this many points from the button or nearer, are a hand at rest. */
 const FINGERS_OF_A_HAND = 3;
 const HAND_SPAN = 120;
@@ -78,7 +78,7 @@ export function HoldButton(props: HoldButtonProps): ReactElement {
         <HoldRing
           key={phase}
           ms={hinting ? HINT_MS : ms}
-          thickness={(box?.width ?? DRIFT_BOX) * RING_SHARE}
+          size={box?.width ?? FILLING_SIZE}
           hint={hinting}
         />
       )}

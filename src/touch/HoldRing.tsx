@@ -5,7 +5,8 @@ import { colours } from '@/constants/theme';
 
 interface HoldRingProps {
   ms: number;
-  thickness: number;
+  /** Of the button that it goes round. */
+  size: number;
   /** A paler ring, which shows what a hold would do. */
   hint: boolean;
 }
@@ -14,7 +15,7 @@ interface HoldRingProps {
  * Fills from the moment it mounts. It follows the clock, so Reduce Motion cannot cut it short, and
  * it is plain views, so the shelf needs no drawing library.
  */
-export function HoldRing({ ms, thickness, hint }: HoldRingProps): ReactElement {
+export function HoldRing({ ms, size, hint }: HoldRingProps): ReactElement {
   const [degrees, setDegrees] = useState(0);
 
   useEffect(() => {
@@ -26,7 +27,10 @@ export function HoldRing({ ms, thickness, hint }: HoldRingProps): ReactElement {
     return () => cancelAnimationFrame(frame);
   }, [ms]);
 
-  const circle = [styles.circle, { borderWidth: thickness }];
+  // Wider than the button, so that it shows round a fingertip. Whole points leave no seam.
+  const radius = Math.round(size * 0.59);
+  const place = { width: 2 * radius, height: 2 * radius, margin: -radius };
+  const circle = [styles.circle, { borderWidth: size * 0.075 }];
   // Half a circle turns into a window on one side.
   const arc = (side: 'left' | 'right', turn: number): ReactElement => (
     <View style={[styles.half, { [side]: 0 }]}>
@@ -38,7 +42,10 @@ export function HoldRing({ ms, thickness, hint }: HoldRingProps): ReactElement {
     </View>
   );
   return (
-    <View testID={hint ? 'hold-hint' : 'hold-ring'} style={[styles.ring, hint && styles.pale]}>
+    <View
+      testID={hint ? 'hold-hint' : 'hold-ring'}
+      style={[styles.ring, place, hint && styles.pale]}
+    >
       <View style={[circle, styles.track]} />
       {arc('right', Math.min(degrees, 180))}
       {degrees > 180 && arc('left', degrees)}
@@ -47,8 +54,7 @@ export function HoldRing({ ms, thickness, hint }: HoldRingProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // Wider than the button, so that it shows round a fingertip.
-  ring: { position: 'absolute', left: '-9%', top: '-10%', width: '118%', height: '118%' },
+  ring: { position: 'absolute', left: '50%', top: '49%' },
   pale: { opacity: 0.6 },
   circle: { borderRadius: 999, borderColor: colours.pine },
   track: { flex: 1, opacity: 0.18 },

@@ -1,9 +1,12 @@
-/** Takes the errors that would otherwise close the app. Returns the function that stops. */
+/**
+ * Hears of the errors that would otherwise close the app. Each is still reported, as one that the
+ * app survived. Returns the function that stops.
+ */
 export function catchUncaughtErrors(handle: () => void): () => void {
-  const usual = ErrorUtils.getGlobalHandler();
+  const report = ErrorUtils.getGlobalHandler();
   ErrorUtils.setGlobalHandler((error: unknown) => {
-    console.error(error);
+    report(error, false);
     handle();
   });
-  return () => ErrorUtils.setGlobalHandler(usual);
+  return () => ErrorUtils.setGlobalHandler(report);
 }
