@@ -43,11 +43,12 @@ export const LIFETIME = {
   checkedAt: new Date().toISOString(),
 };
 
-export const RESTING = {
-  timeLimitOn: true,
-  timeLimitMinutes: 5,
-  session: { startedAt: new Date().toISOString(), elapsedPlaySeconds: 300, state: 'resting' },
-};
+export function fiveMinuteLimit(elapsedPlaySeconds: number, state = 'playing'): object {
+  const session = { startedAt: new Date().toISOString(), elapsedPlaySeconds, state };
+  return { timeLimitOn: true, timeLimitMinutes: 5, session };
+}
+
+export const RESTING = fiveMinuteLimit(300, 'resting');
 
 /**
  * The keys and texts of a family that has been through setup. `records` adds or replaces records by

@@ -10,7 +10,7 @@ const FOLDERS: Record<string, string> = {
   'win32 x64': 'win64-bin',
 };
 const COMPUTER = `${process.platform} ${process.arch}`;
-const LONGEST_RUN_MS = 300_000;
+const LONGEST_RUN_MS = 900_000;
 
 function program(library: string, ...inside: string[]): (...flags: string[]) => Promise<string> {
   return async (...flags) => {

@@ -36,8 +36,12 @@ async function main(words: string[]): Promise<void> {
       .map((phone) => ({ script, phone })),
   );
   const failures = await sideBySide(runs, async ({ script, phone }) => {
+    const began = Date.now();
     const { failure } = await phone.perform(script);
-    console.log(`${failure ? 'FAILS' : 'holds'} ${phone.platform.padEnd(7)} ${script.name}`);
+    const seconds = ((Date.now() - began) / 1000).toFixed(1);
+    console.log(
+      `${failure ? 'FAILS' : 'holds'} ${phone.platform.padEnd(7)} ${script.name} (${seconds} s)`,
+    );
     for (const line of failure?.split('\n').slice(0, LINES_OF_A_FAILURE) ?? [])
       console.log(`        ${line.slice(0, 200)}`);
     return failure;

@@ -59,6 +59,12 @@ export function slap(points: Point[], ms = 0): void {
   }
 }
 
+/** A native slider follows the finger by itself, and tells the app only where it ends up. */
+export function setSlider(id: string, value: number): void {
+  phone.emit(nodeOf(id), 'topChange', { value, fromUser: true });
+  wait(FRAME_MS);
+}
+
 /** The keyboard sends the field's whole text after each key. */
 export function type(id: string, text: string): void {
   phone.emit(nodeOf(id), 'topFocus', {});

@@ -33,6 +33,7 @@ export function onJs(act: () => void): void {
     } catch (error) {
       errors.push(describe(error));
       (ErrorUtils as unknown as { reportFatalError(error: unknown): void }).reportFatalError(error);
+      hermes.drainJobs();
     }
   });
 }

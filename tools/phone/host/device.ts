@@ -17,6 +17,8 @@ export const device = {
   screenReader: false,
   storage: new Map<string, string>(),
   openedLinks: [] as string[],
+  /** The errors that React Native has been told of. A fatal one closes a real app. */
+  reports: [] as { message: string; isFatal: boolean }[],
   ticks: 0,
   splashShows: true,
   staysAwake: false,

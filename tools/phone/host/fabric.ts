@@ -1,7 +1,7 @@
 // The native side of React Native's renderer: it takes commits and sends events.
 import { later, onJs } from './clock';
 import { safeArea } from './device';
-import { forgetLayout, placedView, type PlacedView } from './layout';
+import { currentFrames, forgetLayout, placedView, type PlacedView } from './layout';
 import { counts, lap } from './meter';
 import { commit, nodes, type Props, type ViewNode } from './tree';
 import { isLayoutStyle } from './yoga';
@@ -36,7 +36,7 @@ function emitIfChanged(node: ViewNode, type: string, payload: object): void {
 
 function tellLayout(): void {
   for (const node of nodes()) {
-    const frame = node.props.onLayout ? placedView(node.tag)?.frame : undefined;
+    const frame = node.props.onLayout ? currentFrames().get(node.tag) : undefined;
     if (frame) emitIfChanged(node, 'topLayout', { layout: frame });
     if (node.type === 'RNCSafeAreaProvider') emitIfChanged(node, 'topInsetsChange', safeArea());
   }

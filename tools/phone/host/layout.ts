@@ -3,9 +3,9 @@ import type { Point, Rect } from '@/utils/geometry';
 
 import { device } from './device';
 import { runAs } from './meter';
-import { animatedProps, flatten, propsOf, rootNode, viewsIn } from './tree';
+import { animatedProps, flatten, isModal, propsOf, rootNode, viewsIn } from './tree';
 import type { Props, ViewNode } from './tree';
-import { framesOf, isLayoutStyle } from './yoga';
+import { framesOf, isLayoutStyle, signatureOf } from './yoga';
 
 export interface PlacedView extends ViewNode {
   children: PlacedView[];
@@ -20,10 +20,11 @@ type Step = Partial<Record<'translateX' | 'translateY' | 'scale' | 'scaleX' | 's
 
 const scrolled = new Map<number, number>();
 let frames: Map<number, Rect> | undefined;
+let framesAreFor = '';
 let placed: PlacedView | undefined;
 
 export function forgetLayout(): void {
-  frames = placed = undefined;
+  placed = undefined;
 }
 
 export function animate(tag: number, props: Props): void {
@@ -58,6 +59,7 @@ function place(node: ViewNode, parentToWindow: (point: Point) => Point): PlacedV
     return typeof origin === 'string' ? (parseFloat(origin) * size) / 100 : origin;
   });
   const toWindow = ({ x, y }: Point): Point => {
+    if (isModal(node)) return { x, y };
     const moved = steps.reduceRight(transformed, { x: x - originX, y: y - originY });
     return parentToWindow({ x: frame.x + originX + moved.x, y: frame.y + originY + moved.y });
   };
@@ -68,9 +70,16 @@ function place(node: ViewNode, parentToWindow: (point: Point) => Point): PlacedV
   return { ...node, props, children, frame, rect: boundsOf(corners) };
 }
 
+export function currentFrames(): Map<number, Rect> {
+  const wanted = JSON.stringify(device.window) + signatureOf(rootNode());
+  if (!frames || wanted !== framesAreFor) frames = framesOf(rootNode(), device.window);
+  framesAreFor = wanted;
+  return frames;
+}
+
 export function layout(): PlacedView {
   return (placed ??= runAs('native', () => {
-    frames ??= framesOf(rootNode(), device.window);
+    currentFrames();
     return place(rootNode(), (point) => point);
   }));
 }

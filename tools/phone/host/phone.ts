@@ -33,7 +33,7 @@ function perform(life: Life, left?: Saved): void {
   } catch (error) {
     outcome.failure = (error as Error).message;
   }
-  if (errors.length > 0) outcome.failure = `The app failed: ${errors[0]}`;
+  if (errors.length > 0) outcome.failure = `${outcome.failure ?? 'The app failed'}\n${errors[0]}`;
   print(OUTCOME_MARK + JSON.stringify(outcome));
 }
 

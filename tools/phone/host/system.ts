@@ -47,6 +47,12 @@ export function resize(window: Pick<Rect, 'width' | 'height'>): void {
   layOutAgain();
 }
 
+export function failInTimer(message: string): void {
+  onJs(() => {
+    throw new Error(message);
+  });
+}
+
 export function followLink(url: string): void {
   tell('url', { url });
 }

@@ -5,7 +5,8 @@ import { gapTo, type Point } from '@/utils/geometry';
 import { clock } from './clock';
 import { IOS } from './device';
 import { emit } from './fabric';
-import { layout, type PlacedView } from './layout';
+import { layout, placedView, type PlacedView } from './layout';
+import { isModal, nodes } from './tree';
 
 export interface Finger extends Point {
   identifier: number;
@@ -14,7 +15,12 @@ export interface Finger extends Point {
 
 let fingers: Finger[] = [];
 
-export function viewAt(point: Point, view = layout()): PlacedView | undefined {
+function frontWindow(): PlacedView {
+  const modal = nodes().findLast(isModal);
+  return (modal && placedView(modal.tag)) ?? layout();
+}
+
+export function viewAt(point: Point, view = frontWindow()): PlacedView | undefined {
   const { pointerEvents, overflow, display } = view.props;
   const inside = gapTo(view.rect, point) === 0;
   if (display === 'none' || pointerEvents === 'none') return undefined;

@@ -53,6 +53,11 @@ export function textIn(node: ViewNode): string {
   return (node.props.text as string | undefined) ?? node.children.map(textIn).join('');
 }
 
+/** A modal fills a window of its own, above the app's. */
+export function isModal(node: ViewNode): boolean {
+  return node.type === 'RCTModalHostView' || node.type === 'ModalHostView';
+}
+
 /** The runs of a text are not views. */
 export function viewsIn(node: ViewNode): ViewNode[] {
   return node.type === 'RCTText' ? [] : node.children;

@@ -15,8 +15,16 @@ function constants(getConstants: () => object, methods: object = {}): object {
 
 function answering<Given>(act: (given: Given) => unknown) {
   return (...given: unknown[]): void => {
-    const done = given.pop() as (error: null, answer: unknown) => void;
-    later(0, () => done(null, act(given[0] as Given)));
+    const done = given.pop() as (errors: object[] | null, answer?: unknown) => void;
+    later(0, () => {
+      let answer: unknown;
+      try {
+        answer = act(given[0] as Given);
+      } catch (error) {
+        return done([{ message: String(error) }]);
+      }
+      done(null, answer);
+    });
   };
 }
 
@@ -46,7 +54,10 @@ const modules: Record<string, object> = {
     openURL: (address: string) => reply(() => device.openedLinks.push(address) > 0),
   }),
   ExceptionsManager: lenient({
-    reportException: ({ message }: { message: string }) => errors.push(message),
+    reportException(report: (typeof device.reports)[number]) {
+      device.reports.push(report);
+      errors.push(report.message);
+    },
   }),
   NativeMicrotasksCxx: { queueMicrotask: hermes.enqueueJob },
   NativeUnimoduleProxy: { exportedMethods: {}, modulesConstants: {}, viewManagersMetadata: {} },

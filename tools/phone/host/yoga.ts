@@ -2,7 +2,7 @@
 import type { Rect } from '@/utils/geometry';
 
 import { print } from './engine';
-import { propsOf, textIn, viewsIn, type ViewNode } from './tree';
+import { isModal, propsOf, textIn, viewsIn, type ViewNode } from './tree';
 
 type Size = Pick<Rect, 'width' | 'height'>;
 type Box = Record<`set${string}`, (...given: unknown[]) => void> & {
@@ -78,6 +78,22 @@ function measureOf(node: ViewNode): ((room: number) => Size) | undefined {
   };
 }
 
+const signatures = new WeakMap<ViewNode, string>();
+
+/** Equal for two trees that lay out alike. Most commits only turn, fade or colour something. */
+export function signatureOf(node: ViewNode): string {
+  let signature = signatures.get(node);
+  if (signature === undefined) {
+    signature = `${node.tag}`;
+    for (const name in node.props)
+      if (name in STYLES || name === 'text' || name === 'fontSize')
+        signature += name + node.props[name];
+    signature += `(${node.children.map(signatureOf).join()})`;
+    signatures.set(node, signature);
+  }
+  return signature;
+}
+
 /** Each view's frame in its parent, by tag. */
 export function framesOf(root: ViewNode, window: Size): Map<number, Rect> {
   const { Node, MeasureCallback } = (yoga ??= loadYoga({ print, printErr: print }));
@@ -85,7 +101,7 @@ export function framesOf(root: ViewNode, window: Size): Map<number, Rect> {
 
   function boxFor(node: ViewNode): Box {
     const box = Node.createDefault();
-    const props = propsOf(node);
+    const props = isModal(node) ? { ...node.props, ...window } : propsOf(node);
     boxes.set(node.tag, box);
     for (const name in props) setStyle(box, name, props[name]);
     viewsIn(node).forEach((child, index) => box.insertChild(boxFor(child), index));

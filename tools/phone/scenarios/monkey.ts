@@ -18,7 +18,7 @@ function grownUpsChoices(): unknown[] {
   return [selection, !!active, stored('settings'), stored('play-time')];
 }
 
-function hammer(screen: string, seed: number): void {
+function hammer(screen: string, seed: number, mayPick = false): void {
   const before = grownUpsChoices();
   new Monkey(seed).play(FLURRIES, () => {
     expectScreen(screen, 'with no full hold');
@@ -31,7 +31,9 @@ function hammer(screen: string, seed: number): void {
   expectScreen(screen, 'afterwards');
   expect(!phone.device.exited, 'The back button closed the app');
   expectEqual(grownUpsChoices(), before, "A grown-up's choices");
-  expectEqual([...testIds('hold-ring'), ...testIds('in-hand')], [], 'Still held');
+  expectEqual(testIds('hold-ring'), [], 'Still held');
+  // From three, one tapped piece stays in hand until it is placed.
+  expect(testIds('in-hand').length <= (mayPick ? 1 : 0), 'A piece is still in hand');
   expectEqual(phone.speaker.sounding(), [], 'Still sounding');
   expect(phone.speaker.mostPlayers <= MOST_PLAYERS, `${phone.speaker.mostPlayers} audio players`);
   const lost = testIds('piece-').filter((id) => !Number.isFinite(boxOf(id).x + boxOf(id).y));
@@ -55,7 +57,7 @@ TOY_IDS.forEach((toy, index) => {
     // The two phones meet different monkeys, of either side of three years.
     const ios = phone.platform === 'ios';
     openToy(toy, { ageMonths: ios ? 50 : 26 });
-    hammer('toy', index + (ios ? 100 : 200));
+    hammer('toy', index + (ios ? 100 : 200), ios);
     leaveToy();
     expectScreen('home', 'after a full hold');
   };
