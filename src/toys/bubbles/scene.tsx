@@ -2,7 +2,7 @@ import { colours } from '@/constants/theme';
 import { Figure } from '@/toykit/pieces/Figure';
 import { things } from '@/toykit/pieces/things';
 import { band } from '@/toykit/stage/sheets';
-import { animal, CLOUD, fixture, FLOWER } from '@/toykit/world/kinds';
+import { CLOUD, fixture, FLOWER } from '@/toykit/world/kinds';
 import type { Position } from '@/toykit/world/setting';
 import type { Scene, Thing, Turn } from '@/toykit/world/Turn';
 import type { Point } from '@/utils/geometry';
@@ -60,8 +60,7 @@ function touchAir(turn: Turn, finger: Point): void {
 }
 
 const landed = (rider: Rider, home: Position): Thing => ({
-  ...animal(rider, 80),
-  is: [],
+  ...fixture(rider, things[rider], 80, rider),
   home,
   hidden: true,
 });

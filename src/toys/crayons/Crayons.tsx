@@ -1,4 +1,4 @@
-import { memo, useState, type ReactElement } from 'react';
+import { memo, useDeferredValue, useState, type ReactElement } from 'react';
 
 import { crayonsArt } from '@/assets/art/crayons';
 import { colours } from '@/constants/theme';
@@ -11,7 +11,7 @@ import { TOP_BAR, useStage, type Stage } from '@/toykit/stage/stage';
 import { useMemory, usePlay } from '@/toykit/stage/toy';
 import { centreOf, inset, rectAround, type Point, type Rect } from '@/utils/geometry';
 
-import { CRAYONS, merged, type Drawing } from './drawing';
+import { BLANK, CRAYONS, merged, type Drawing } from './drawing';
 import { Ink } from './Ink';
 import { Paper } from './Paper';
 import { drawnOn, opened, SKETCHBOOK, turned, type Sketchbook } from './sketchbook';
@@ -42,7 +42,9 @@ function desk(stage: Stage): Sheet[] {
   ];
 }
 
-const Miniature = memo(function Miniature({ sheet }: { sheet: Drawing }): ReactElement {
+const Miniature = memo(function Miniature(props: { sheet: Drawing }): ReactElement {
+  // A frame late, so that the paper never waits for the line.
+  const sheet = useDeferredValue(props.sheet, BLANK);
   const side = Math.max(sheet.width, sheet.height, 160) + 24;
   const stretches = merged(sheet.stretches, CRAYONS.length);
   return <Ink stretches={stretches} part={rectAround({ x: 0, y: 0 }, side)} scale={52 / side} />;
@@ -64,8 +66,7 @@ const Crayon = memo(function Crayon({ name, chosen, choose }: CrayonProps): Reac
       sound="pick"
       art={crayonsArt[name]}
       at={cellIn(areasOf(stage).tray, index, CRAYONS.length, stage.pick(4, 2))}
-      size={44}
-      {...(chosen && { scale: 1.3, turn: -14 })}
+      size={chosen ? 60 : 40}
       onTouch={() => choose(index)}
     />
   );

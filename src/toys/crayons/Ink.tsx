@@ -17,12 +17,12 @@ const RAINBOW = (
     <LinearGradient
       id="rainbow"
       gradientUnits="userSpaceOnUse"
-      x1={-300}
-      y1={-200}
-      x2={300}
-      y2={200}
+      x1={-190}
+      y1={-130}
+      x2={220}
+      y2={150}
     >
-      {[...INKS, ...INKS, ...INKS, ...INKS].map((ink, index, { length }) => (
+      {[...INKS, ...INKS].map((ink, index, { length }) => (
         <Stop key={index} offset={index / length} stopColor={ink} />
       ))}
     </LinearGradient>
@@ -42,8 +42,9 @@ interface InkProps {
   scale: number;
 }
 
-export function Ink({ stretches, part, scale }: InkProps): ReactElement {
+export function Ink({ stretches, part, scale }: InkProps): ReactElement | null {
   const zoom = scale * useStage().unit;
+  if (stretches.length === 0) return null;
   const { x, y, width, height } = part;
   const place = { marginLeft: x * zoom, marginTop: y * zoom };
   return (

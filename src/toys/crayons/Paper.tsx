@@ -34,10 +34,9 @@ export function Paper({ box, drawing, crayon, onMark }: PaperProps): ReactElemen
   const scale = scaleToFit(drawing, inside);
   const finished = useMemo(() => {
     const part = rectAround({ x: 0, y: 0 }, box.width / scale, box.height / scale);
-    return [drawing.stretches.slice(0, -1), drawing.stretches.slice(-1)].map(
-      (stretches, tier) =>
-        stretches.length > 0 && <Ink key={tier} stretches={stretches} part={part} scale={scale} />,
-    );
+    return [drawing.stretches.slice(0, -1), drawing.stretches.slice(-1)].map((stretches, tier) => (
+      <Ink key={tier} stretches={stretches} part={part} scale={scale} />
+    ));
   }, [drawing, box.width, box.height, scale]);
 
   const onPaper = (finger: Point): Point => {

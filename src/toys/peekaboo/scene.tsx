@@ -8,7 +8,7 @@ import { things } from '@/toykit/pieces/things';
 import { cellIn } from '@/toykit/stage/grid';
 import { band, card } from '@/toykit/stage/sheets';
 import { TOP_BAR, type Stage } from '@/toykit/stage/stage';
-import { animal } from '@/toykit/world/kinds';
+import { fixture } from '@/toykit/world/kinds';
 import type { Scene, Thing, Turn } from '@/toykit/world/Turn';
 import type { Item } from '@/toykit/world/world';
 import { rectAround, type Point } from '@/utils/geometry';
@@ -25,6 +25,7 @@ const FLAP = 156;
 const OPEN_MS = 6000;
 const HIDES_AFTER_MS = 500;
 const ROLLING = {
+  alignItems: 'center',
   transformOrigin: 'top',
   transitionProperty: 'transform',
   transitionDuration: 260,
@@ -93,7 +94,7 @@ const flapsAndAnimals = NOOKS.flatMap(({ word, paper, first }, nook): [string, T
     [
       first,
       {
-        ...animal(first, 108),
+        ...fixture(first, things[first], 108, first),
         is: ['sits'],
         home: { holder, slot: 0 },
         hidden: true,
