@@ -35,7 +35,6 @@ export type FrogBalanceArtName =
   | 'frog_5_left'
   | 'frog_5_right'
   | 'frog_5_singing'
-  | 'halo'
   | 'hub'
   | 'lily_closed'
   | 'lily_open'
@@ -91,7 +90,6 @@ export const frogBalanceArt: Record<FrogBalanceArtName, Art> = {
   frog_5_left: { width: 100, height: 96, silhouette: '247e7e7e7effffff', get source() { return require('./frog_5_left.webp'); } },
   frog_5_right: { width: 100, height: 96, silhouette: '247e7e7e7effffff', get source() { return require('./frog_5_right.webp'); } },
   frog_5_singing: { width: 100, height: 96, silhouette: '247e7e7e7effffff', get source() { return require('./frog_5_singing.webp'); } },
-  halo: { width: 100, height: 100, silhouette: '3c7effffffff7e3c', get source() { return require('./halo.webp'); } },
   hub: { width: 36, height: 36, silhouette: '003c7e7e7e7e3c00', get source() { return require('./hub.webp'); } },
   lily_closed: { width: 80, height: 80, silhouette: '0000183c3c3c7f3c', get source() { return require('./lily_closed.webp'); } },
   lily_open: { width: 80, height: 80, silhouette: '0008187e7eff7f3c', get source() { return require('./lily_open.webp'); } },

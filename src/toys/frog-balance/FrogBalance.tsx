@@ -1,53 +1,32 @@
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 
-import { frogBalanceArt } from '@/assets/art/frog_balance';
 import { colours } from '@/constants/theme';
 import { Spot } from '@/toykit/pieces/Spot';
-import { Scenery } from '@/toykit/pieces/Sprite';
 import { Backdrop } from '@/toykit/stage/Backdrop';
 import { useStage, type Stage } from '@/toykit/stage/stage';
 import { usePlay } from '@/toykit/stage/toy';
-import { offset, rectAround, type Point } from '@/utils/geometry';
+import { rectAround, type Point } from '@/utils/geometry';
 import { useLatest } from '@/utils/useLatest';
 
 import { Fly } from './Fly';
-import { layOut, SWAY_SHARE, type PondLayout } from './layout';
+import { layOut, restingAt } from './layout';
 import { Pad } from './Pad';
 import { difference, heavierSide, shownTotal, SIDES, type Rider } from './pond';
 import { RiderPiece, type Mood } from './RiderPiece';
 import { Scales } from './Scales';
 import { banksAndLeaves } from './scenery';
-import { homeOf, seatsOf, type Seat } from './seats';
+import { homeOf, seatsOf } from './seats';
 import { Cloud, Sun } from './Sky';
-import { restingAngle, swayAt } from './tilt';
 import { useBeam } from './useBeam';
 import { useCommentary } from './useCommentary';
 import { usePicked } from './usePicked';
 import { usePond } from './usePond';
+import { useRide } from './useRide';
 import { WaterLife } from './WaterLife';
-
-interface ChoiceProps {
-  rider: Rider;
-  seat: Seat;
-  layout: PondLayout;
-}
-
-/** A halo round the picked rider. One picked on a pad can also be sent to its empty leaf. */
-function Choice({ rider, seat, layout }: ChoiceProps): ReactElement {
-  const { pack } = usePlay();
-  const size = Math.max(seat.width, seat.height) * 1.4;
-  return (
-    <>
-      <Scenery testID="picked" art={frogBalanceArt.halo} at={seat} size={size} layer="ground" />
-      {rider.place !== 'water' && (
-        <Spot name="water" label={pack.text('water')} box={rectAround(homeOf(rider, layout), 68)} />
-      )}
-    </>
-  );
-}
 
 export function FrogBalance(): ReactElement {
   const stage = useStage();
+  const { pack } = usePlay();
   const { cast, pond, dispatch } = usePond();
   const [sleepy, setSleepy] = useState(false);
   const layout = useMemo(() => layOut(stage, cast), [stage, cast]);
@@ -56,20 +35,19 @@ export function FrogBalance(): ReactElement {
   const lean = difference(pond);
   const heavier = heavierSide(pond);
   const beam = useBeam(lean, layout.arm);
-  const swayRest = useMemo(() => swayAt(restingAngle(lean), layout.arm), [lean, layout]);
+  const ride = useRide(beam, lean, layout.arm);
   const { singing, counted, meant, speaker } = useCommentary(pond);
   const { pickedId, onTouch } = usePicked();
 
-  const seated = pond.map((rider, index) => {
-    const seat = seats[index] ?? homeOf(rider, layout);
-    const share = SWAY_SHARE[rider.place];
-    return { rider, seat, resting: offset(seat, swayRest.x * share, swayRest.y * share) };
-  });
-  const picked = seated.find(({ rider }) => rider.id === pickedId);
+  const seated = pond.map((rider, index) => ({
+    rider,
+    seat: seats[index] ?? homeOf(rider, layout),
+  }));
+  const picked = pond.find(({ id }) => id === pickedId);
   const mouths = useLatest((): Point[] =>
     seated
       .filter(({ rider }) => !sleepy && rider.kind === 'frog' && rider.doing === 'sitting')
-      .map(({ resting }) => resting),
+      .map(({ rider, seat }) => restingAt(seat, rider.place, ride.rest)),
   );
   const moodOf = ({ id, place }: Rider): Mood => {
     if (singing && place !== 'water') return 'singing';
@@ -89,9 +67,8 @@ export function FrogBalance(): ReactElement {
           total={shownTotal(pond, side)}
           verdict={!heavier ? 'the_same' : side === heavier ? 'heavier_side' : 'lighter_side'}
           meant={meant?.side === side && meant}
-          lit={!!picked && picked.rider.place !== side}
-          sway={beam.sway}
-          {...{ side, layout, swayRest, speaker }}
+          lit={!!picked && picked.place !== side}
+          {...{ side, layout, ride, speaker }}
         />
       ))}
       {seated.map(({ rider, seat }) => (
@@ -100,13 +77,16 @@ export function FrogBalance(): ReactElement {
           {...seat}
           mood={moodOf(rider)}
           litSpot={counted?.id === rider.id ? counted.spot : undefined}
-          sway={beam.sway}
-          swayRest={rider.place === 'water' ? undefined : swayRest}
+          ride={rider.place === 'water' ? undefined : ride}
           {...{ rider, layout, onTouch, dispatch }}
         />
       ))}
-      {picked && (
-        <Choice rider={picked.rider} seat={{ ...picked.seat, ...picked.resting }} layout={layout} />
+      {picked && picked.place !== 'water' && (
+        <Spot
+          name="water"
+          label={pack.text('water')}
+          box={rectAround(homeOf(picked, layout), 68)}
+        />
       )}
       <Fly mouths={mouths} />
     </>

@@ -1,16 +1,16 @@
-import { memo, useMemo, type ReactElement } from 'react';
-import type { SharedValue } from 'react-native-reanimated';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 
 import { frogBalanceArt } from '@/assets/art/frog_balance';
 import { Piece } from '@/toykit/pieces/Piece';
 import { Spot } from '@/toykit/pieces/Spot';
 import { Writing } from '@/toykit/pieces/Writing';
 import { usePlay } from '@/toykit/stage/toy';
-import { offset, rectAround, type Point } from '@/utils/geometry';
+import { offset, rectAround } from '@/utils/geometry';
 
-import { beamEnd, padCentre, SWAY_SHARE, type PondLayout } from './layout';
+import { beamEnd, padCentre, restingAt, type PondLayout } from './layout';
 import type { Side } from './pond';
 import type { Speaker } from './useCommentary';
+import { riding, type Ride } from './useRide';
 
 /** A second tap this far above or below a pad means that pad. */
 const SPOT_HEIGHT = 190;
@@ -25,19 +25,18 @@ interface PadProps {
   /** A rider has been picked, and could come here. */
   lit: boolean;
   layout: PondLayout;
-  sway: SharedValue<Point>;
-  swayRest: Point;
+  ride: Ride;
   speaker: Speaker;
 }
 
 /** A lily pad at one end of the beam, with its total hanging below. */
 export const Pad = memo(function Pad(props: PadProps): ReactElement {
-  const { side, total, verdict, meant, lit, layout, sway, swayRest, speaker } = props;
+  const { side, total, verdict, meant, lit, layout, ride, speaker } = props;
   const { pack } = usePlay();
   const { padWidth } = layout;
   const centre = padCentre(layout, side);
-  const riding = { sway, swayRest, swayShare: SWAY_SHARE[side] };
   const shown = `${total ?? '?'}`;
+  const [atOpening] = useState(shown);
   const number = useMemo(
     () => (
       <Writing testID={`total-${side}`} size={30} script="latin">
@@ -46,14 +45,13 @@ export const Pad = memo(function Pad(props: PadProps): ReactElement {
     ),
     [side, shown],
   );
-  const rest = offset(centre, 0, swayRest.y * SWAY_SHARE[side]);
 
   return (
     <>
       <Spot
         name={side}
         label={`${shown}, ${pack.text(verdict)}`}
-        box={rectAround(rest, padWidth + 16, SPOT_HEIGHT)}
+        box={rectAround(restingAt(centre, side, ride.rest), padWidth + 16, SPOT_HEIGHT)}
         glow={null}
       />
       <Piece
@@ -61,29 +59,27 @@ export const Pad = memo(function Pad(props: PadProps): ReactElement {
         label={pack.text(verdict)}
         sound="plop"
         art={lit ? frogBalanceArt.pad_lit : frogBalanceArt.pad}
-        at={offset(centre, 0, padWidth * 0.083)}
+        {...riding(offset(centre, 0, padWidth * 0.083), side, ride)}
         size={padWidth}
         layer="ground"
         depth={3}
         reaction="swell"
         cue={meant}
         onTouch={() => speaker.compare(side)}
-        {...riding}
       />
       <Piece
         name={`total-${side}`}
         label={shown}
         sound="click"
         art={frogBalanceArt.tag}
-        at={offset(beamEnd(layout, side), 0, 42)}
+        {...riding(offset(beamEnd(layout, side), 0, 42), side, ride)}
         size={64}
         height={96}
         layer="ground"
         depth={2}
         reaction="swell"
-        cue={shown}
+        cue={shown !== atOpening && shown}
         onTouch={() => speaker.count(side)}
-        {...riding}
       >
         {number}
       </Piece>

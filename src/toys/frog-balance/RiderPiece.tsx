@@ -1,5 +1,4 @@
 import { memo, useEffect, useMemo, useState, type Dispatch, type ReactElement } from 'react';
-import type { SharedValue } from 'react-native-reanimated';
 
 import { frogBalanceArt } from '@/assets/art/frog_balance';
 import type { SoundName } from '@/assets/sounds';
@@ -13,10 +12,11 @@ import { lightTick } from '@/utils/haptics';
 import { useTimers } from '@/utils/timers';
 import { useLatest } from '@/utils/useLatest';
 
-import { nearerSide, placeUnder, SWAY_SHARE, type PondLayout } from './layout';
+import { nearerSide, placeUnder, restingAt, type PondLayout } from './layout';
 import { Markings } from './Markings';
 import type { Move, Rider } from './pond';
 import type { Seat } from './seats';
+import { riding, type Ride } from './useRide';
 import type { FrogWeight } from './weights';
 
 const FLIGHT_MS = { leaping: 480, dropping: 200, sitting: 240, lifted: 0 };
@@ -52,22 +52,21 @@ interface RiderPieceProps extends Seat {
   mood: Mood;
   litSpot?: number;
   layout: PondLayout;
-  sway: SharedValue<Point>;
   /** Only for one that is on a pad. */
-  swayRest?: Point;
+  ride?: Ride;
   onTouch: (id: string) => void;
   dispatch: Dispatch<Move>;
 }
 
 /** A frog or a thing. It is dragged or leaps, and it weighs from landing until it is lifted off. */
 export const RiderPiece = memo(function RiderPiece(props: RiderPieceProps): ReactElement {
-  const { rider, x, y, width, height, depth, mood, litSpot, layout, swayRest, dispatch } = props;
+  const { rider, x, y, width, height, depth, mood, litSpot, layout, ride, dispatch } = props;
   const { id, kind, weight, known, place, doing, turn } = rider;
   const { voice, sparks, pack } = usePlay();
   const timers = useTimers();
   const [inHand, setInHand] = useState(false);
+  const [turnAtOpening] = useState(turn);
   const seat = { x, y };
-  const share = SWAY_SHARE[place];
   const feet = useLatest(offset(seat, 0, height * 0.3));
   const inTheAir = doing === 'leaping' || doing === 'dropping';
   const isFrog = kind === 'frog';
@@ -78,7 +77,7 @@ export const RiderPiece = memo(function RiderPiece(props: RiderPieceProps): Reac
       dispatch({ type: 'land', id });
       voice.sound(place === 'water' ? 'splash' : (LANDINGS[kind] ?? 'drop'));
       if (place !== 'water') lightTick();
-      else sparks.burst(feet.current, { colour: colours.sky, count: 7, size: 11 });
+      else sparks.burst(feet.current, { colour: colours.sky, count: 4, size: 11 });
     };
     timers.after(FLIGHT_MS[doing], land, 'flight');
     return () => timers.cancel('flight');
@@ -96,8 +95,8 @@ export const RiderPiece = memo(function RiderPiece(props: RiderPieceProps): Reac
     if (!held) dispatch({ type: 'letGo', id });
   };
   const carry = (centre: Point): void => {
-    if (!swayRest || doing === 'lifted') return;
-    const resting = offset(seat, swayRest.x * share, swayRest.y * share);
+    if (!ride || doing === 'lifted') return;
+    const resting = restingAt(seat, place, ride.rest);
     if (distance(centre, resting) > LIFT_OFF) dispatch({ type: 'lift', id });
   };
   const tap = (): void =>
@@ -124,18 +123,15 @@ export const RiderPiece = memo(function RiderPiece(props: RiderPieceProps): Reac
       word={isFrog ? undefined : kind}
       sound={isFrog ? `croak_${weight as FrogWeight}` : undefined}
       art={artOf(rider, mood, dangles)}
-      at={seat}
+      {...riding(seat, place, ride)}
       size={width}
       layer={inTheAir ? 'air' : 'front'}
       depth={depth}
       gait={doing === 'leaping' ? 'leap' : 'glide'}
       travelMs={FLIGHT_MS[doing]}
-      sway={props.sway}
-      swayShare={share}
-      swayRest={swayRest}
       idle={isFrog ? 'breathe' : undefined}
       reaction={mood === 'singing' ? 'hop' : 'squash'}
-      cue={doing === 'sitting' && (mood === 'singing' ? 'song' : turn)}
+      cue={doing === 'sitting' && (mood === 'singing' ? 'song' : turn !== turnAtOpening && turn)}
       picks
       onTouch={touch}
       onHeld={hold}

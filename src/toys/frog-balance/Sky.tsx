@@ -13,7 +13,10 @@ import { usePlay } from '@/toykit/stage/toy';
 import { offset } from '@/utils/geometry';
 import { useTimers } from '@/utils/timers';
 
+import { useAfter } from './useAfter';
+
 const DUSK_MS = 1400;
+const GATHERS_MS = 150;
 const SHOWER_MS = 1100;
 const SUN_SIZE = 76;
 /** Clear of the caption, however long it is. No pile stands in front of it either. */
@@ -22,7 +25,8 @@ const SUN_LEVEL = TOP_BAR + SUN_SIZE / 2 + 2;
 export const Cloud = memo(function Cloud(): ReactElement {
   const stage = useStage();
   const timers = useTimers();
-  const [raining, setRaining] = useState(false);
+  const [squeezed, setSqueezed] = useState(false);
+  const raining = useAfter(GATHERS_MS, squeezed);
   const at = { x: stage.pick(58, 48), y: SUN_LEVEL };
   return (
     <>
@@ -50,8 +54,8 @@ export const Cloud = memo(function Cloud(): ReactElement {
         idle="float"
         reaction="squash"
         onTouch={() => {
-          setRaining(true);
-          timers.after(SHOWER_MS, () => setRaining(false), 'shower');
+          setSqueezed(true);
+          timers.after(GATHERS_MS + SHOWER_MS, () => setSqueezed(false), 'shower');
         }}
       />
     </>

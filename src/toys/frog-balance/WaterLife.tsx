@@ -12,9 +12,12 @@ import { clamp, offset, type Point } from '@/utils/geometry';
 import { useTimers } from '@/utils/timers';
 
 import type { PondLayout } from './layout';
+import { useAfter } from './useAfter';
 
 const GROWING = [frogBalanceArt.tadpole, frogBalanceArt.tadpole_legs, things.frog];
 const RIPPLES_TO_A_FISH = 3;
+/** A butterfly or a fish comes a moment after the touch that calls it. */
+const COMES_OUT_MS = 200;
 const FISH_LEAP_MS = 700;
 
 /** Each touch grows it a step. The froglet hops off and a new tadpole swims up. */
@@ -43,9 +46,10 @@ function Tadpole({ at }: { at: Point }): ReactElement {
 
 function Lily({ at }: { at: Point }): ReactElement {
   const [open, setOpen] = useState(false);
+  const butterfly = useAfter(COMES_OUT_MS, open);
   return (
     <>
-      {open && (
+      {butterfly && (
         <Sprite
           testID="butterfly"
           art={things.butterfly}
@@ -101,7 +105,8 @@ function Water({ waterline }: { waterline: number }): ReactElement {
           sparks.ripple(finger);
           picking.getState()?.placeAt(finger);
           setRipples(ripples + 1);
-          if (!fish && (ripples + 1) % RIPPLES_TO_A_FISH === 0) jumpFrom(finger);
+          if (!fish && (ripples + 1) % RIPPLES_TO_A_FISH === 0)
+            timers.after(COMES_OUT_MS, () => jumpFrom(finger), 'fish');
         }}
       />
       {fish && (

@@ -128,6 +128,11 @@ export function padCentre(layout: PondLayout, side: Side): Point {
   return offset(beamEnd(layout, side), 0, -PAD_RISE * layout.padWidth);
 }
 
+/** Where a point that rides in this place is, once the right end of the beam rests at `sway`. */
+export function restingAt(level: Point, place: Place, sway: Point): Point {
+  return offset(level, sway.x * SWAY_SHARE[place], sway.y * SWAY_SHARE[place]);
+}
+
 export function nearerSide(point: Point, { pivot }: PondLayout): Side {
   return point.x < pivot.x ? 'left' : 'right';
 }
