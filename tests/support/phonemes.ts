@@ -19,8 +19,7 @@ export const FOLDS = {
   es: folding('β>b ð>d ɣ>ɡ jj>ʝ'),
   // An o before the last syllable is said anywhere between open and close.
   fr: folding('o(?=.*[aeiouyɛɔɑ])>ɔ'),
-  // A long vowel shortens out of stress, as in Elefant and Baby.
-  de: folding('[aɑ]ː?>a [rɾ]>ʁ i$>iː ^e(?!ː)>eː'),
+  de: folding('ɑ>a [rɾ]>ʁ'),
 };
 
 // A sound's key in these languages is its romanisation, so the phonemes are romanised to match.

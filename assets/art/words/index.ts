@@ -20,7 +20,6 @@ export type WordsArtName =
   | 'sea'
   | 'shore'
   | 'sky'
-  | 'slot'
   | 'spark'
   | 'stand'
   | 'table'
@@ -49,7 +48,6 @@ export const wordsArt: Record<WordsArtName, Art> = {
   sea: { width: 300, height: 220, silhouette: 'ffffffffffffffff', get source() { return require('./sea.webp'); } },
   shore: { width: 300, height: 220, silhouette: 'ffffffffffffffff', get source() { return require('./shore.webp'); } },
   sky: { width: 300, height: 220, silhouette: 'ffffffffffffffff', get source() { return require('./sky.webp'); } },
-  slot: { width: 72, height: 84, silhouette: '7effffffffffff7e', get source() { return require('./slot.webp'); } },
   spark: { width: 28, height: 28, silhouette: '0000187e3e3c3c00', get source() { return require('./spark.webp'); } },
   stand: { width: 340, height: 110, silhouette: 'ffffffffffdb4242', get source() { return require('./stand.webp'); } },
   table: { width: 300, height: 220, silhouette: 'ffffffffffffffff', get source() { return require('./table.webp'); } },

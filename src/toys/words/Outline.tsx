@@ -2,10 +2,10 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
-import { wordsArt } from '@/assets/art/words';
-import { Picture } from '@/components/common/Picture';
+import { colours } from '@/constants/theme';
 import type { Tile } from '@/i18n/spellings/spelling';
 import { useStage } from '@/toykit/stage/stage';
+import { inset } from '@/utils/geometry';
 import { placedAt } from '@/utils/placement';
 
 import type { Row } from './layout';
@@ -23,13 +23,11 @@ interface OutlineProps {
 export const Outline = memo(function Outline({ tiles, row, pencil }: OutlineProps): ReactElement {
   const { toWindow, unit } = useStage();
   const faded = useAnimatedStyle(() => ({ opacity: pencil.get() }));
-  const inSlot = (index: number): ViewStyle[] => placedAt(toWindow(row.slot(index)));
+  const inSlot = (index: number): ViewStyle[] => placedAt(toWindow(inset(row.slot(index), 4)));
   return (
     <>
       {tiles.map((_, index) => (
-        <View key={index} style={inSlot(index)}>
-          <Picture art={wordsArt.slot} width={row.tileWidth * unit} />
-        </View>
+        <View key={index} style={[inSlot(index), styles.slot, { borderRadius: 14 * unit }]} />
       ))}
       <Animated.View testID="pencilled" style={[StyleSheet.absoluteFill, faded]}>
         {tiles.map((tile, index) => (
@@ -40,4 +38,13 @@ export const Outline = memo(function Outline({ tiles, row, pencil }: OutlineProp
       </Animated.View>
     </>
   );
+});
+
+const styles = StyleSheet.create({
+  slot: {
+    backgroundColor: colours.paper,
+    borderColor: colours.wood,
+    borderWidth: 2,
+    borderStyle: 'dashed',
+  },
 });

@@ -1,4 +1,4 @@
-import { memo, useEffect, type ReactElement } from 'react';
+import { memo, useDeferredValue, useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   Easing,
@@ -27,6 +27,7 @@ export const CURTAIN_MS = 380;
 // In the units of the theatre's drawing.
 const OPENING = { x: 20, y: 32, width: 300, height: 220 };
 const ACTOR = { x: 70, y: 44, width: 160 };
+const SIDES = [-1, 1];
 
 interface ActorProps {
   word: string;
@@ -90,14 +91,16 @@ export function Theatre({ word, shows, nudge, width, curtained }: TheatreProps):
     width: OPENING.width * zoom,
     height: OPENING.height * zoom,
   };
+  // They start out of sight, so the toy's first frame need not wait for them.
+  const curtains = useDeferredValue(SIDES, []);
   const curtainWidth = wordsArt.curtain.width * zoom;
 
   return (
-    <View>
+    <View style={StyleSheet.absoluteFill}>
       <View style={[placedAt(opening), styles.opening]}>
         <Picture art={wordsArt[roleOf(word).scene]} width={opening.width} />
         <Actor key={word} {...{ word, shows, nudge, zoom }} />
-        {[-1, 1].map((side) => (
+        {curtains.map((side) => (
           <Animated.View
             key={side}
             style={{
@@ -113,10 +116,11 @@ export function Theatre({ word, shows, nudge, width, curtained }: TheatreProps):
           </Animated.View>
         ))}
       </View>
-      {/* In a view, or a browser would paint it under the scene. */}
-      <View>
-        <Picture art={wordsArt.theatre} width={wordsArt.theatre.width * zoom} />
-      </View>
+      <Picture
+        art={wordsArt.theatre}
+        width={wordsArt.theatre.width * zoom}
+        placing={styles.corner}
+      />
     </View>
   );
 }

@@ -44,9 +44,7 @@ export const TileCreature = memo(function TileCreature({
       <View style={[StyleSheet.absoluteFill, { transform: [{ scaleX: narrowing }] }]}>
         <Picture art={wordsArt[`tile_${tile.sound ? tile.kind : 'silent'}`]} width={full} />
         {happy && !!tile.sound && (
-          <View style={StyleSheet.absoluteFill}>
-            <Picture art={wordsArt.eyes_happy} width={full} />
-          </View>
+          <Picture art={wordsArt.eyes_happy} width={full} placing={styles.eyes} />
         )}
       </View>
       <Lettering tile={tile} size={row.fontSize} colour={tile.sound ? colours.ink : PALE_INK} />
@@ -55,5 +53,6 @@ export const TileCreature = memo(function TileCreature({
 });
 
 const styles = StyleSheet.create({
+  eyes: { position: 'absolute', top: 0 },
   centred: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -55,10 +55,12 @@ export const WordCard = memo(function WordCard({
       style={[placedAt(toWindow(box)), chosen ? styles.chosen : styles.lying]}
       {...assistiveButton(text, choose)}
     >
-      <View style={styles.paper}>
-        <Picture art={built ? wordsArt.card_built : wordsArt.card_new} width={CARD * unit} />
-      </View>
-      {built ? <Idle kind={index % 2 ? 'float' : 'sway'}>{picture}</Idle> : <View>{picture}</View>}
+      <Picture
+        art={built ? wordsArt.card_built : wordsArt.card_new}
+        width={CARD * unit}
+        placing={styles.paper}
+      />
+      {built ? <Idle kind={index % 2 ? 'float' : 'sway'}>{picture}</Idle> : picture}
       {built && <Writing size={text.length > 8 ? 14 : text.length > 4 ? 16 : 18}>{text}</Writing>}
     </View>
   );
@@ -67,5 +69,5 @@ export const WordCard = memo(function WordCard({
 const styles = StyleSheet.create({
   lying: { zIndex: orderOf('ground') },
   chosen: { zIndex: orderOf('front'), transform: [{ scale: 1.18 }, { rotate: '-4deg' }] },
-  paper: { position: 'absolute' },
+  paper: { position: 'absolute', zIndex: -1 },
 });
