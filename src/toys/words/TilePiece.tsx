@@ -52,7 +52,6 @@ export const TilePiece = memo(function TilePiece(props: TilePieceProps): ReactEl
   const { index, tile, row, x, y, slot, joinedWidth, movable, cue, isHushed } = props;
   const { voice } = usePlay();
   const timers = useTimers();
-  const [held, setHeld] = useState(false);
   const [tapped, setTapped] = useState(false);
   const loose = slot < 0;
   const walks = !joinedWidth && (loose || tapped);
@@ -82,7 +81,6 @@ export const TilePiece = memo(function TilePiece(props: TilePieceProps): ReactEl
   };
 
   const hold = (holding: boolean): void => {
-    setHeld(holding);
     if (holding && !isHushed()) timers.after(FIRST_CHANT_MS, () => chant(CHANTS), 'chant');
     else timers.cancel('chant');
   };
@@ -118,7 +116,7 @@ export const TilePiece = memo(function TilePiece(props: TilePieceProps): ReactEl
         row={row}
         width={joinedWidth ?? row.tileWidth}
         tilt={loose ? (TILTS[index] ?? 0) : 0}
-        happy={held || cue}
+        happy={cue}
       />
     </Piece>
   );

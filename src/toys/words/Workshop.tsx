@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useEffect, useState, type ReactElement } from 'react';
 
 import { wordsArt } from '@/assets/art/words';
 import type { BuiltWord } from '@/i18n/spellings/spelling';
@@ -32,6 +32,8 @@ export function Workshop({ session, moves, room }: WorkshopProps): ReactElement 
   const timers = useTimers();
   const { word, tiles } = session.table;
   const [curtained, setCurtained] = useState(false);
+  // The word comes first, and its buttons a frame later.
+  const hasButtons = useDeferredValue(true, false);
   const [pencil, peek] = usePencil();
   const reading = useReading(session, moves, peek);
   const alive = isAlive(reading);
@@ -82,12 +84,14 @@ export function Workshop({ session, moves, room }: WorkshopProps): ReactElement 
         {...{ session, room, reading, pencil, isHushed }}
         arrange={moves.arrange}
       />
-      <Buttons
-        room={room}
-        built={alive ? word : undefined}
-        putAway={wordPutAway(session)}
-        onTurn={turnTo}
-      />
+      {hasButtons && (
+        <Buttons
+          room={room}
+          built={alive ? word : undefined}
+          putAway={wordPutAway(session)}
+          onTurn={turnTo}
+        />
+      )}
     </>
   );
 }
