@@ -15,11 +15,12 @@ const folding = (rules) => (phonemes) =>
 // Each rule joins two spellings of one phoneme, or two of its allophones.
 export const FOLDS = {
   en: folding('ː>'),
-  pt: folding('ɐ̃ŋ?|[æɐ]>a ʊ>u y>i lj>ʎ ɾə>ɾ'),
+  pt: folding('ɐ̃ŋ?|[æɐ]>a ʊ>u [yɪ]>i lj>ʎ ɾə>ɾ'),
   es: folding('β>b ð>d ɣ>ɡ jj>ʝ'),
   // An o before the last syllable is said anywhere between open and close.
   fr: folding('o(?=.*[aeiouyɛɔɑ])>ɔ'),
-  de: folding('ɑ>a [rɾ]>ʁ'),
+  // An r after a long vowel is said as a vowel, as in Tür.
+  de: folding('ɑ>a [rɾ]|(?<=ː)ɐ>ʁ'),
 };
 
 // A sound's key in these languages is its romanisation, so the phonemes are romanised to match.
