@@ -116,7 +116,7 @@ export const Board = memo(function Board(props: BoardProps): ReactElement {
       >
         <Picture art={lettersArt.frame} width={layout.board.width * unit} />
       </View>
-      <Animated.View style={[placedAt(toWindow(face)), flight]} aria-hidden>
+      <Animated.View style={[placedAt(toWindow(face)), styles.face, flight]} aria-hidden>
         <Picture art={lettersArt[`face_${card.kind}`]} width={FACE.width * cardZoom} />
         {card.origin && (
           <Origin
@@ -146,7 +146,7 @@ export const Board = memo(function Board(props: BoardProps): ReactElement {
   );
 });
 
-const styles = StyleSheet.create({ unseen: { opacity: 0 } });
+const styles = StyleSheet.create({ face: { pointerEvents: 'none' }, unseen: { opacity: 0 } });
 
 const animations = css.create({
   squash: {

@@ -78,7 +78,7 @@ describe.each([
     expect(events.began).toHaveBeenCalledTimes(1);
   });
 
-  it('wakes once, is tickled by a hand that goes on, and begins again at a later touch', () => {
+  it('wakes once, is tickled by a hand that goes on, and begins again at a later touch on it', () => {
     const { strokes, events, follow, now } = onBoard('o', inOrder);
     follow(strokes[0]);
     follow(strokes[0]);
@@ -86,6 +86,7 @@ describe.each([
     expect(events.tickled).toHaveBeenCalledTimes(1);
 
     jest.runAllTimers();
+    follow([{ x: -10, y: 310 }]);
     expect(now().isAwake).toBe(true);
     follow(strokes[0].slice(0, 3));
     expect(now()).toMatchObject({ isAwake: false, round: 1 });

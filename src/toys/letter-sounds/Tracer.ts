@@ -1,12 +1,12 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import type { Grip } from '@/touch/fingers';
-import { distance, least, type Point } from '@/utils/geometry';
+import { distance, gapTo, least, type Point } from '@/utils/geometry';
 import { Timers } from '@/utils/timers';
 
 import { colourUpTo, Follower, isByTip, tipOf } from './following';
 import { poseAt, routeAlong, type Pose } from './route';
-import type { Glyph } from './strokes/glyph';
+import { boundsOf, type Glyph } from './strokes/glyph';
 import { blank, colourIn, isCovered, piecesOf, type Colouring, type Swipe } from './tracing';
 
 const HINT_AFTER_MS = 1400;
@@ -75,7 +75,7 @@ export class Tracer<Shape extends Glyph = Glyph> {
   }
 
   press(start: Point, fingerWidth: number): Grip {
-    this.rouse();
+    this.rouse(gapTo(boundsOf(this.glyph.strokes.flat()), start) <= this.glyph.pen);
     const finger = { width: fingerWidth, follower: new Follower(this.glyph) };
     this.swipe({ from: start, to: start }, finger);
     let from = start;
@@ -89,7 +89,7 @@ export class Tracer<Shape extends Glyph = Glyph> {
 
   /** For a switch or a screen reader: one press colours the next stroke. */
   traceNextStroke(): void {
-    this.rouse();
+    this.rouse(true);
     const { colouring, isAwake } = this.state.getState();
     const tip = tipOf(colouring);
     if (isAwake || !tip) return;
@@ -104,9 +104,10 @@ export class Tracer<Shape extends Glyph = Glyph> {
     this.timers.clear();
   }
 
-  private rouse(): void {
-    if (this.isWaking) return this.on.tickled();
+  /** A woken letter begins again, but not for a hand that comes down beside it. */
+  private rouse(isOnLetter: boolean): void {
     if (!this.state.getState().isAwake) return;
+    if (this.isWaking || !isOnLetter) return this.on.tickled();
     this.hasBegun = false;
     this.state.setState(({ round, colouring }) => ({
       isAwake: false,

@@ -114,7 +114,7 @@ export const Tray = memo(function Tray(props: TrayProps): ReactElement {
 });
 
 const styles = StyleSheet.create({
-  cards: { ...StyleSheet.absoluteFillObject, zIndex: orderOf('front') },
+  cards: { ...StyleSheet.absoluteFillObject, zIndex: orderOf('front'), pointerEvents: 'box-none' },
 });
 
 // Less than half a card, so that a quick finger still gets the card that it sees.
