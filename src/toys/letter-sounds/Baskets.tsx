@@ -2,9 +2,9 @@ import { useMemo, type ReactElement } from 'react';
 
 import { Spot } from '@/toykit/pieces/Spot';
 import { useStage } from '@/toykit/stage/stage';
-import { centreOf, offset, type Point } from '@/utils/geometry';
+import type { Point } from '@/utils/geometry';
 
-import { basketLayoutFor, PEEKING, seatIn } from './basketLayout';
+import { basketLayoutFor, perchOver, seatIn } from './basketLayout';
 import { BasketPiece, FindPiece } from './BasketPieces';
 import type { Reader } from './cards';
 import { Door } from './Door';
@@ -34,13 +34,15 @@ export function Baskets(props: BasketsProps): ReactElement {
   const [left, right] = useMemo(() => trayEnds(layout.tray), [layout]);
   const { round, visits, cues, acts } = useSorting(dealt, layout.baskets, onChange);
 
+  const insideOf = (basket: number): number[] =>
+    round.sorted.filter((index) => finds[index]?.basket === basket);
   const whereIs = ({ basket }: Find, index: number): Point | undefined => {
     const own = layout.baskets[basket];
-    const inside = round.sorted.filter((other) => finds[other]?.basket === basket);
+    const inside = insideOf(basket);
     if (own && inside.includes(index)) return seatIn(own, inside.indexOf(index), inside.length);
-    const visited = layout.baskets[visits[index] ?? -1];
-    if (!visited) return layout.homes[index];
-    return offset(centreOf(visited), 0, -(visited.height + PEEKING) / 2);
+    const host = visits[index] ?? -1;
+    const visited = layout.baskets[host];
+    return visited ? perchOver(visited, insideOf(host).length === 0) : layout.homes[index];
   };
 
   return (

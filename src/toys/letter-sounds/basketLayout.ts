@@ -57,3 +57,8 @@ export function seatIn(basket: Rect, seat: number, count: number): Point {
   const across = (seat - (count - 1) / 2) * (basket.width / (count + 0.3));
   return offset(centreOf(basket), across, -basket.height / 2 - 0.24 * PEEKING);
 }
+
+/** Where a picture that is only visiting waits: on the rim, or above those inside. */
+export function perchOver(basket: Rect, isEmpty: boolean): Point {
+  return offset(centreOf(basket), 0, -basket.height / 2 - (isEmpty ? 0.5 : 1.05) * PEEKING);
+}

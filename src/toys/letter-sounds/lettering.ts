@@ -1,5 +1,7 @@
 import type { Script } from '@/toykit/speech/languagePack';
 
+/** The font draws these as small as they are in a block. */
+const HANGUL_CONSONANT = /[\u3131-\u314e]/;
 const WIDE_LETTERS = /[mwMW]/g;
 
 export interface Lettering {
@@ -11,6 +13,7 @@ export interface Lettering {
 /** How a card's forms are written on it: `Aa` side by side, and `Sch` above `sch`. */
 export function letteringOf(forms: readonly string[], script: Script): Lettering {
   const [first = ''] = forms;
+  if (HANGUL_CONSONANT.test(first)) return { text: first, share: 0.92 };
   if (script !== 'latin') return { text: first, share: script === 'zh' ? 0.68 : 0.75 };
   if (forms.length > 1 && first.length > 1) return { text: forms.join('\n'), share: 0.36 };
   const text = forms.join('');
