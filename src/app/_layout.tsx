@@ -16,7 +16,7 @@ import { TouchSurface } from '@/touch/TouchSurface';
 listenAheadOfRouter();
 startLoading();
 
-export default function RootLayout(): ReactElement | null {
+export default function ToyRoomWindow(): ReactElement | null {
   const screen = useApp((state) => state.screen);
   useAppLifecycle();
   useBackButton();

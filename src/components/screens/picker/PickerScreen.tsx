@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { avatarsArt } from '@/assets/art/avatars';
 import { Grain } from '@/components/common/Grain';
-import { Picture } from '@/components/common/Picture';
 import { Heading } from '@/components/screens/shared/Heading';
+import { Sheet } from '@/components/screens/shared/Sheet';
 import { type ShelfItem, Shelves } from '@/components/screens/shared/Shelves';
 import { useViewport } from '@/hooks/useViewport';
 import { useMenuText } from '@/i18n/menus/useMenuText';
 import { useApp } from '@/store/store';
-import { inset } from '@/utils/geometry';
+import { centreOf, inset, rectAround } from '@/utils/geometry';
 import { placedAt } from '@/utils/placement';
 
 export function PickerScreen(): ReactElement {
@@ -26,7 +26,9 @@ export function PickerScreen(): ReactElement {
     name: profile.name,
     label: profile.name,
     onTouch: () => pickProfile(profile.id),
-    draw: ({ height }) => <Picture art={avatarsArt[profile.avatarId]} width={height} />,
+    draw: (card) => (
+      <Sheet art={avatarsArt[profile.avatarId]} box={rectAround(centreOf(card), card.height)} />
+    ),
   }));
   return (
     <View testID="screen-picker" role="main" style={StyleSheet.absoluteFill}>

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 
 import { shellArt } from '@/assets/art/shell';
 import { faces } from '@/constants/faces';
@@ -19,7 +19,8 @@ export interface ShelfItem {
   /** For a screen reader. */
   label: string;
   onTouch: () => void;
-  draw: (card: Slot['card']) => ReactNode;
+  /** Given the card's box within the tile. */
+  draw: (card: Rect) => ReactNode;
 }
 
 function Standing({ item, slot }: { item: ShelfItem; slot: Slot }): ReactElement {
@@ -27,17 +28,15 @@ function Standing({ item, slot }: { item: ShelfItem; slot: Slot }): ReactElement
   const fontSize = Math.max(12, Math.min(labelHeight * 0.58, box.width / LONGEST_NAME));
   return (
     <TapTarget box={box} label={item.label} testID={item.testID} onTouch={item.onTouch}>
-      <View style={[styles.centred, card, { top: card.height * 0.04 }]}>{item.draw(card)}</View>
-      <View style={[styles.centred, { width: box.width, height: labelHeight }]}>
-        <Text
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          maxFontSizeMultiplier={1.2}
-          style={[styles.name, { fontSize }]}
-        >
-          {item.name}
-        </Text>
-      </View>
+      {item.draw({ ...card, x: (box.width - card.width) / 2, y: card.height * 0.04 })}
+      <Text
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.2}
+        style={[styles.name, { fontSize, marginTop: card.height }]}
+      >
+        {item.name}
+      </Text>
     </TapTarget>
   );
 }
@@ -47,12 +46,8 @@ export function Shelves({ area, items }: { area: Rect; items: ShelfItem[] }): Re
   const { planks, slots } = shelfLayout(area, items.length);
   return (
     <>
-      {planks.map(({ x, y, width, height }, row) => (
-        <Sheet
-          key={row}
-          art={shellArt.plank}
-          style={{ position: 'absolute', left: x, top: y, width, height }}
-        />
+      {planks.map((plank, row) => (
+        <Sheet key={row} art={shellArt.plank} box={plank} />
       ))}
       {items.map((item, index) => (
         <Standing key={item.testID} item={item} slot={slots[index]!} />
@@ -62,6 +57,5 @@ export function Shelves({ area, items }: { area: Rect; items: ShelfItem[] }): Re
 }
 
 const styles = StyleSheet.create({
-  centred: { alignItems: 'center', justifyContent: 'center' },
   name: { maxWidth: '98%', ...faces.button, color: tints.plankText },
 });

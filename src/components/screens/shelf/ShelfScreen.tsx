@@ -41,9 +41,7 @@ export function ShelfScreen(): ReactElement | null {
       label: unlocked ? name : t('shelf.locked', { toy: name }),
       onTouch: () =>
         openToy(toyId, (opened) => mixer.effect(opened ? sounds.tap : sounds.lock_chime)),
-      draw: ({ height }) => (
-        <ToyCard toyId={toyId} language={language} height={height} locked={!unlocked} />
-      ),
+      draw: (box) => <ToyCard toyId={toyId} language={language} box={box} locked={!unlocked} />,
     };
   }
 

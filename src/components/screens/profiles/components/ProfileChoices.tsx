@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { avatarsArt } from '@/assets/art/avatars';
 import { Choice, Choices } from '@/components/common/Choices';
@@ -8,6 +8,7 @@ import { Panel } from '@/components/common/Panel';
 import { Picture } from '@/components/common/Picture';
 import { Touchable } from '@/components/common/Touchable';
 import { colours, size } from '@/constants/theme';
+import { useViewport } from '@/hooks/useViewport';
 import { useAdultText } from '@/i18n/menus/useAdultText';
 import { useDates } from '@/i18n/menus/useDates';
 import { birthYears } from '@/rules/age';
@@ -70,7 +71,7 @@ export function BirthChoices({
 
 export function AvatarChoices({ draft, onChoose }: ChoicesProps): ReactElement {
   const t = useAdultText();
-  const columns = useWindowDimensions().width < size.column ? 4 : 6;
+  const columns = useViewport().width < size.column ? 4 : 6;
   return (
     <Panel title={t('form.avatar')}>
       <View accessibilityRole="radiogroup" aria-label={t('form.avatar')} style={styles.avatars}>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { iconsArt } from '@/assets/art/icons';
 import { Copy } from '@/components/common/Copy';
@@ -9,6 +9,7 @@ import { Picture } from '@/components/common/Picture';
 import { Points } from '@/components/common/Points';
 import { AdultPage } from '@/components/screens/shared/AdultPage';
 import { colours, size, space, tints } from '@/constants/theme';
+import { useViewport } from '@/hooks/useViewport';
 import { useAdultText } from '@/i18n/menus/useAdultText';
 import { LANGUAGES } from '@/rules/language';
 import { HoldButton } from '@/touch/HoldButton';
@@ -18,7 +19,7 @@ const SETUP_HOLD_MS = 1000;
 
 export function Welcome({ onHeld }: { onHeld: () => void }): ReactElement {
   const t = useAdultText();
-  const { width, height } = useWindowDimensions();
+  const { width, height } = useViewport();
   const label = t('setup.hold');
 
   const hold = (

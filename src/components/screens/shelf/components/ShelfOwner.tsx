@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { avatarsArt } from '@/assets/art/avatars';
-import { Picture } from '@/components/common/Picture';
 import { CornerHold } from '@/components/screens/shared/CornerHold';
 import { Heading } from '@/components/screens/shared/Heading';
+import { Sheet } from '@/components/screens/shared/Sheet';
 import type { Room } from '@/components/screens/shared/shelfLayout';
 import { useMenuText } from '@/i18n/menus/useMenuText';
 import type { Profile } from '@/rules/profile';
@@ -29,9 +29,7 @@ export function ShelfOwner({ profile, room }: { profile: Profile; room: Room }):
           onHeld={goToStart}
         />
       ) : (
-        <View style={placedAt(room.avatar)}>
-          <Picture art={art} width={room.avatar.width} />
-        </View>
+        <Sheet art={art} box={room.avatar} />
       )}
       <View style={[placedAt(room.name), !room.low && styles.besideAvatar]}>
         <Heading testID="child-name" size={room.low ? 16 : 25 * room.scale} numberOfLines={1}>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { shellArt } from '@/assets/art/shell';
 import { Picture } from '@/components/common/Picture';
@@ -7,32 +7,33 @@ import { Sheet } from '@/components/screens/shared/Sheet';
 import { toyBacking, toyPicture } from '@/components/screens/shared/toyLooks';
 import type { ToyId } from '@/rules/catalogue';
 import type { Language } from '@/rules/language';
+import { centreOf, rectAround, type Rect } from '@/utils/geometry';
+import { placedAt } from '@/utils/placement';
 
 interface ToyCardProps {
   toyId: ToyId;
   language: Language;
-  height: number;
+  box: Rect;
   locked: boolean;
 }
 
-/** A toy's picture on its coloured card, filling its parent. */
-export function ToyCard({ toyId, language, height, locked }: ToyCardProps): ReactElement {
+/** A toy's picture on its coloured card. */
+export function ToyCard({ toyId, language, box, locked }: ToyCardProps): ReactElement {
+  const { x, y, width, height } = box;
+  const lock = rectAround({ x: x + width - height * 0.19, y: y + height * 0.8 }, height * 0.3);
   return (
     <>
-      <Sheet art={toyBacking(toyId)} style={StyleSheet.absoluteFill} />
-      <View style={locked && styles.veiled}>
-        <Picture art={toyPicture(toyId, language)} width={height * 0.82} />
-      </View>
+      <Sheet art={toyBacking(toyId)} box={box} />
+      <Sheet
+        art={toyPicture(toyId, language)}
+        box={rectAround(centreOf(box), height * 0.82)}
+        opacity={locked ? 0.6 : 1}
+      />
       {locked && (
-        <View testID={`lock-${toyId}`} style={styles.lock}>
-          <Picture art={shellArt.lock} width={height * 0.3} />
+        <View testID={`lock-${toyId}`} style={placedAt(lock)}>
+          <Picture art={shellArt.lock} width={lock.width} />
         </View>
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  veiled: { opacity: 0.6 },
-  lock: { position: 'absolute', right: '4%', bottom: '5%' },
-});
