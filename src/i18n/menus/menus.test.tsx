@@ -39,6 +39,8 @@ const BUILT_KEYS = [
     (problem) => `form.${problem}`,
   ),
   'plans.none',
+  'words.more',
+  'words.earlier',
   'news.came',
   'news.went',
 ];
