@@ -1,21 +1,25 @@
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import * as pages from '@/navigation/adultScreens';
+import { AboutScreen } from '@/components/screens/about/AboutScreen';
+import { GrownupsScreen } from '@/components/screens/grownups/GrownupsScreen';
+import { LanguageScreen } from '@/components/screens/language/LanguageScreen';
+import { PlaytimeScreen } from '@/components/screens/playtime/PlaytimeScreen';
+import { ProfilesScreen } from '@/components/screens/profiles/ProfilesScreen';
+import { SelectionScreen } from '@/components/screens/selection/SelectionScreen';
 import { TOY_IDS } from '@/rules/catalogue';
 import { useApp } from '@/store/store';
 
-jest.mock('@/audio/player', () => ({ loadPlayer: () => new Promise(() => undefined) }));
 // The first render compiles every page when the cache is cold.
 jest.setTimeout(120_000);
 
 const PAGES = {
-  grownups: pages.GrownupsScreen,
-  profiles: pages.ProfilesScreen,
-  toys: pages.SelectionScreen,
-  language: pages.LanguageScreen,
-  playtime: pages.PlaytimeScreen,
-  about: pages.AboutScreen,
+  grownups: GrownupsScreen,
+  profiles: ProfilesScreen,
+  toys: SelectionScreen,
+  language: LanguageScreen,
+  playtime: PlaytimeScreen,
+  about: AboutScreen,
 };
 const PHONE = {
   frame: { x: 0, y: 0, width: 390, height: 844 },

@@ -21,6 +21,7 @@ export function Copy({ kind = 'body', colour, centred, style, ...rest }: CopyPro
   return (
     <Text
       maxFontSizeMultiplier={2}
+      lineBreakStrategyIOS="hangul-word"
       {...(level ? { accessibilityRole: 'header', 'aria-level': level } : null)}
       style={[
         styles.base,
