@@ -11,9 +11,6 @@ import { distance, least, rectAround, type Point } from '@/utils/geometry';
 import { placedAt } from '@/utils/placement';
 import { useTimers } from '@/utils/timers';
 
-import { useAfter } from './useAfter';
-
-const ARRIVES_AFTER_MS = 400;
 const BUZZ_MS = 900;
 const LICK_MS = 200;
 const AWAY_MS = 2600;
@@ -66,7 +63,7 @@ const NEXT: Record<Flight, [next: Flight, afterMs: number] | null> = {
 };
 
 /** Touched, it buzzes down to a frog, who catches it. Another soon comes. */
-export const Fly = memo(function Fly({ mouths }: FlyProps): ReactElement | null {
+export const Fly = memo(function Fly({ mouths }: FlyProps): ReactElement {
   const stage = useStage();
   const perch = { x: stage.pick(stage.width - 40, stage.width / 2), y: TOP_BAR + 32 };
   const { voice } = usePlay();
@@ -76,8 +73,6 @@ export const Fly = memo(function Fly({ mouths }: FlyProps): ReactElement | null 
   const within = mouth
     ? { x: (mouth.x * 2 + perch.x) / 3, y: Math.max(TOP_BAR, mouth.y - 96) }
     : perch;
-
-  if (!useAfter(ARRIVES_AFTER_MS)) return null;
 
   const goOn = (to: Flight): void => {
     setFlight(to);
@@ -104,7 +99,6 @@ export const Fly = memo(function Fly({ mouths }: FlyProps): ReactElement | null 
         word="fly"
         sound="buzz"
         art={things.fly}
-        from={{ x: stage.bleed.x + stage.bleed.width + 30, y: TOP_BAR }}
         at={places[flight]}
         size={42}
         layer={flight === 'hovering' ? 'far' : 'air'}
