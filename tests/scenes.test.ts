@@ -55,8 +55,8 @@ function shownShare(seen, id) {
 describe.each(SCENES)('%s', (_id, scene) => {
   const holds = (check, numRuns = 12) =>
     fc.assert(
-      fc.property(fc.constantFrom(...STAGES), moves, (stage, list) =>
-        check(played(scene, stage, list), stage),
+      fc.property(fc.nat(STAGES.length - 1), moves, (window, list) =>
+        check(played(scene, STAGES[window], list), STAGES[window]),
       ),
       { numRuns: Number(process.env.PLAYS ?? numRuns), endOnFailure: true },
     );

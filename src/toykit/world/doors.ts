@@ -19,6 +19,9 @@ export function fitsThroughDoors(turn: Turn, id: string): boolean {
 export function goThrough(turn: Turn, door: string, carried?: string): void {
   const { leadsTo } = turn.thing(door);
   if (!leadsTo) return;
+  // Whatever travelled there earlier has long since arrived.
+  for (const id of turn.here(leadsTo).filter((one) => turn.item(one).trip?.from))
+    turn.change(id, { trip: undefined });
   if (carried && fitsThroughDoors(turn, carried)) carryThrough(turn, carried, leadsTo);
   turn.alter({ place: leadsTo, follower: undefined });
 }

@@ -37,7 +37,7 @@ function hatch(turn: Turn, index: number): void {
   if (!turn.isShown(egg) || turn.item(egg).held) return;
   const from = turn.pointOf(egg);
   turn.change(egg, { hidden: true });
-  turn.send(chick, turn.item(egg).at, { from });
+  turn.putDown(chick, from, { from, place: turn.placeOf(egg) });
   turn.react(chick);
   if (turn.placeOf(chick) !== turn.world.place) return;
   turn.burst(from, { size: 10 });
