@@ -71,6 +71,6 @@ test('a picture turns into its Chinese character', async ({ page, hands, openToy
   await expect(page.getByTestId('pinyin')).toHaveText('shān');
   await expect(page.getByTestId('origin-large')).toBeVisible();
   await hands.tap('piece-board');
-  await expect(page.getByTestId('origin-small')).toBeVisible();
+  await expect(page.getByTestId('origin-large')).toBeHidden();
   expect(await strokesOn(page)).toHaveLength(3);
 });

@@ -1,6 +1,6 @@
 import { memo, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { css, type CSSAnimationProperties } from 'react-native-reanimated';
+import Animated, { type CSSAnimationProperties } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import { lettersArt } from '@/assets/art/letters';
@@ -16,17 +16,18 @@ import { useTimers } from '@/utils/timers';
 
 import type { Laid } from './cards';
 import { Face } from './Face';
-import { GrowingStrokes, TURNING_MS } from './GrowingStrokes';
+import { TURNING_MS } from './GrowingStrokes';
 import { GuideDot } from './GuideDot';
 import { FACE, type Layout } from './layout';
 import { Letter } from './Letter';
-import { Origin } from './Origin';
+import { Origin, Turning } from './Origin';
 import { BOARD } from './strokes/glyph';
 import { FINGER_WIDTH } from './tracing';
 import { useTracer, type Surroundings } from './useTracer';
 import type { Arrival } from './useWays';
 
 const LAYING_MS = 320;
+const DANCE_MS = 520;
 const FIRST_HINT_MS = 900;
 /** A letter makes room under itself for its pinyin or its other form. */
 const OVER_A_FOOT = { size: 0.88, rise: 24 };
@@ -106,7 +107,7 @@ export const Board = memo(function Board(props: BoardProps): ReactElement {
   const face = rectAround(centre, FACE.width * layout.scale, FACE.height * layout.scale);
   const down = FACE.height / 2 - rise;
   const letter = rectAround({ x: (FACE.width / 2) * cardZoom, y: down * cardZoom }, BOARD * zoom);
-  const dance = dances > 0 && (dances % 2 ? animations.squash : animations.wiggle);
+  const dance = dances > 0 && (dances % 2 ? SQUASH : WIGGLE);
   return (
     <>
       <View
@@ -118,16 +119,7 @@ export const Board = memo(function Board(props: BoardProps): ReactElement {
       </View>
       <Animated.View style={[placedAt(toWindow(face)), styles.face, flight]} aria-hidden>
         <Picture art={lettersArt[`face_${card.kind}`]} width={FACE.width * cardZoom} />
-        {card.origin && (
-          <Origin
-            key={written}
-            picture={card.origin}
-            pinyin={card.pinyin}
-            zoom={cardZoom}
-            middle={down}
-            isLarge={isTurning}
-          />
-        )}
+        {card.origin && <Origin card={card} zoom={cardZoom} />}
         <Animated.View
           testID="letter"
           style={[placedAt(letter), dance, isTurning && styles.unseen]}
@@ -136,10 +128,8 @@ export const Board = memo(function Board(props: BoardProps): ReactElement {
           {isAwake && <Face glyph={tracer.glyph} {...{ zoom, isSpeaking }} />}
           <GuideDot tracer={tracer} zoom={zoom} />
         </Animated.View>
-        {isTurning && (
-          <View style={placedAt(letter)}>
-            <GrowingStrokes glyph={tracer.glyph} />
-          </View>
+        {isTurning && card.origin && (
+          <Turning key={written} picture={card.origin} glyph={tracer.glyph} box={letter} />
         )}
       </Animated.View>
     </>
@@ -148,20 +138,17 @@ export const Board = memo(function Board(props: BoardProps): ReactElement {
 
 const styles = StyleSheet.create({ face: { pointerEvents: 'none' }, unseen: { opacity: 0 } });
 
-const animations = css.create({
-  squash: {
-    transformOrigin: '50% 90%',
-    animationName: css.keyframes({
-      '25%': { transform: [{ scaleX: 1.1 }, { scaleY: 0.88 }] },
-      '60%': { transform: [{ scaleX: 0.96 }, { scaleY: 1.06 }] },
-    }),
-    animationDuration: 520,
+const SQUASH: CSSAnimationProperties = {
+  animationName: {
+    '25%': { transform: [{ scaleX: 1.1 }, { scaleY: 0.88 }] },
+    '60%': { transform: [{ scaleX: 0.96 }, { scaleY: 1.06 }] },
   },
-  wiggle: {
-    animationName: css.keyframes({
-      '25%': { transform: [{ rotate: '7deg' }] },
-      '60%': { transform: [{ rotate: '-5deg' }] },
-    }),
-    animationDuration: 520,
+  animationDuration: DANCE_MS,
+};
+const WIGGLE: CSSAnimationProperties = {
+  animationName: {
+    '25%': { transform: [{ rotate: '7deg' }] },
+    '60%': { transform: [{ rotate: '-5deg' }] },
   },
-});
+  animationDuration: DANCE_MS,
+};

@@ -33,7 +33,6 @@ export function GrowingStrokes({ glyph }: { glyph: Glyph }): ReactElement {
       path.set(grownPath(glyph, frame / FRAMES));
       if (frame < FRAMES) timers.after(FRAME_MS, () => grow(frame + 1), 'growth');
     };
-    path.set(NO_PATH);
     timers.after(PICTURE_ALONE_MS, () => grow(1), 'growth');
   }, [glyph, path, timers]);
 

@@ -1,60 +1,70 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { css } from 'react-native-reanimated';
 
 import { Picture } from '@/components/common/Picture';
+import type { LetterCard } from '@/i18n/alphabets/alphabet';
 import { Writing } from '@/toykit/pieces/Writing';
 import { useStage } from '@/toykit/stage/stage';
-import { rectAround } from '@/utils/geometry';
+import { rectAround, type Rect } from '@/utils/geometry';
 import { placedAt } from '@/utils/placement';
 
-import { GROWING_MS, PICTURE_ALONE_MS } from './GrowingStrokes';
+import { GROWING_MS, GrowingStrokes, PICTURE_ALONE_MS } from './GrowingStrokes';
 import { FACE } from './layout';
 import { pictureOf } from './pictureOf';
+import type { Glyph } from './strokes/glyph';
 
 /** In board units. */
-const LARGE = 240;
 const SMALL = 52;
+const CORNER = 16;
 const FOOT = FACE.height - 38;
+const LARGE_SHARE = 0.9;
 
-interface OriginProps {
+interface TurningProps {
   picture: string;
-  pinyin?: string;
-  /** Points to a board unit. */
-  zoom: number;
-  /** How far down the card the middle of the character is, in board units. */
-  middle: number;
-  isLarge: boolean;
+  glyph: Glyph;
+  /** The character's square on the card, in points. */
+  box: Rect;
 }
 
-/** The picture that a character came from. It melts into the strokes, then returns by the pinyin. */
-export function Origin({ picture, pinyin, zoom, middle, isLarge }: OriginProps): ReactElement {
-  const { unit } = useStage();
+/** The picture that a character came from, melting into its strokes. */
+export function Turning({ picture, glyph, box }: TurningProps): ReactElement {
   const art = pictureOf(picture);
-  const size = (isLarge ? LARGE : SMALL) * zoom;
-  const [x, y] = isLarge ? [FACE.width / 2, middle] : [FACE.width - FOOT + SMALL / 2 + 10, FOOT];
-  const foot = { x: (FACE.width / 2) * zoom, y: FOOT * zoom };
+  return (
+    <View testID="origin-large" style={placedAt(box)}>
+      <Animated.View style={animations.melt}>
+        {art && <Picture art={art} width={LARGE_SHARE * box.width} />}
+      </Animated.View>
+      <GrowingStrokes glyph={glyph} />
+    </View>
+  );
+}
 
+interface OriginProps {
+  card: LetterCard;
+  /** Points to a board unit. */
+  zoom: number;
+}
+
+/** The foot of a Chinese card: the same picture, small, and the pinyin. */
+export const Origin = memo(function Origin({ card, zoom }: OriginProps): ReactElement {
+  const { unit } = useStage();
+  const art = pictureOf(card.origin ?? '');
+  const foot = { x: (FACE.width / 2) * zoom, y: FOOT * zoom };
+  const [left, top] = [CORNER * zoom, (FOOT - SMALL / 2) * zoom];
   return (
     <>
-      <Animated.View
-        key={size}
-        testID={isLarge ? 'origin-large' : 'origin-small'}
-        style={[
-          placedAt(rectAround({ x: x * zoom, y: y * zoom }, size)),
-          isLarge ? animations.melt : animations.appear,
-        ]}
-      >
-        {art && <Picture art={art} width={size} />}
-      </Animated.View>
+      {art && (
+        <Picture art={art} width={SMALL * zoom} placing={{ position: 'absolute', left, top }} />
+      )}
       <View testID="pinyin" style={placedAt(rectAround(foot, 140 * zoom, 40 * zoom))}>
         <Writing size={(24 * zoom) / unit} script="latin">
-          {pinyin}
+          {card.pinyin}
         </Writing>
       </View>
     </>
   );
-}
+});
 
 const animations = css.create({
   melt: {
@@ -62,9 +72,5 @@ const animations = css.create({
     animationDelay: PICTURE_ALONE_MS,
     animationDuration: GROWING_MS,
     animationFillMode: 'forwards',
-  },
-  appear: {
-    animationName: css.keyframes({ from: { opacity: 0, transform: [{ scale: 2 }] } }),
-    animationDuration: 400,
   },
 });

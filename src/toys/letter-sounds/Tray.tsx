@@ -1,6 +1,6 @@
 import { memo, useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { css, type CSSAnimationProperties } from 'react-native-reanimated';
+import Animated, { type CSSAnimationProperties } from 'react-native-reanimated';
 
 import type { LetterCard } from '@/i18n/alphabets/alphabet';
 import { orderOf } from '@/toykit/stage/layers';
@@ -17,6 +17,8 @@ import { CARD, trayCard, trayEnds } from './layout';
 import { shapeOf } from './shapes';
 import { cardLines } from './speech';
 
+/** Less than half a card, so that a quick finger still gets the card that it sees. */
+const DEALT_FROM = 28;
 const TILTS = [-2, 1.5, -1];
 /** Once the cards are drawn, each has its sound loaded and its strokes worked out, in turn. */
 const READY_EVERY_MS = 80;
@@ -93,7 +95,7 @@ export const Tray = memo(function Tray(props: TrayProps): ReactElement {
     },
     [turn, voice],
   );
-  const dealing = way !== 0 && (way > 0 ? animations.fromRight : animations.fromLeft);
+  const dealing = useMemo(() => way !== 0 && dealtFrom(way * DEALT_FROM), [way]);
 
   return (
     <>
@@ -117,7 +119,6 @@ const styles = StyleSheet.create({
   cards: { ...StyleSheet.absoluteFillObject, zIndex: orderOf('front'), pointerEvents: 'box-none' },
 });
 
-// Less than half a card, so that a quick finger still gets the card that it sees.
 function dealtFrom(translateX: number): CSSAnimationProperties {
   return {
     animationName: { from: { opacity: 0, transform: [{ translateX }] } },
@@ -125,5 +126,3 @@ function dealtFrom(translateX: number): CSSAnimationProperties {
     animationTimingFunction: 'ease-out',
   };
 }
-
-const animations = css.create({ fromRight: dealtFrom(28), fromLeft: dealtFrom(-28) });
