@@ -42,6 +42,10 @@ export class Survey<Thing extends Placed = Placed> {
     return this.thing(id).is?.includes(trait) ?? false;
   }
 
+  keepsToLane(id: string): boolean {
+    return this.thing(id).range?.(this.stage).height === 0;
+  }
+
   isShown(id: string): boolean {
     return !(this.item(id).hidden ?? this.thing(id).hidden);
   }

@@ -53,7 +53,7 @@ export const ThingPiece = memo(function ThingPiece({ id, live }: ThingPieceProps
   const { Over, slots } = thing;
   const range = thing.range?.(stage);
   const keepTo = (point: Point): Point =>
-    range?.height === 0 ? nearestPointIn(range, point) : point;
+    range && seen.keepsToLane(id) ? nearestPointIn(range, point) : point;
 
   return (
     <>

@@ -6,7 +6,7 @@ import { travelTime, type Gait } from '@/toykit/motion/trip';
 import type { Burst } from '@/toykit/stage/sparks';
 import type { Point } from '@/utils/geometry';
 
-import { roomFor } from './makingRoom';
+import { crowding, roomFor } from './makingRoom';
 import type { Placed, Setting } from './setting';
 import { Survey } from './Survey';
 import type { Item, World } from './world';
@@ -111,8 +111,19 @@ export class Turn extends Survey<Thing> {
   walk(id: string, point: Point, going: Going = {}): number {
     const ms = this.putDown(id, point, going);
     const { landed } = this.thing(id);
+    if (this.keepsToLane(id)) this.clearTheWay(id);
     if (landed) this.after(ms, `${id} lands`, (later) => landed(later, id));
     return ms;
+  }
+
+  /** For what cannot choose its place: whoever stands there steps aside. */
+  clearTheWay(arrival: string): void {
+    for (const id of this.here(this.placeOf(arrival))) {
+      const { held, inFlight } = this.item(id);
+      const isFree = this.is(id, 'sits') && !this.seatOf(id) && !held && !inFlight;
+      if (isFree && crowding(this.boxOf(id), this.boxOf(arrival)) >= 1)
+        this.putDown(id, this.pointOf(id));
+    }
   }
 
   /** Puts it back as it started, with no journey. */

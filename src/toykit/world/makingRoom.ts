@@ -73,7 +73,7 @@ export function roomFor(seen: Survey, id: string, wanted: Point, place: string):
     areas.map((area) => nearestPointIn(area, wanted)),
     away,
   );
-  if (!nearest || thing.range?.(seen.stage).height === 0) return nearest ?? wanted;
+  if (!nearest || seen.keepsToLane(id)) return nearest ?? wanted;
 
   const others = seen
     .here(place)

@@ -1,6 +1,5 @@
 import { distance, least, offset, type Point } from '@/utils/geometry';
 
-import { crowding } from './makingRoom';
 import type { InSlot } from './setting';
 import type { Survey } from './Survey';
 import type { Turn } from './Turn';
@@ -24,16 +23,6 @@ export function standUp(turn: Turn, guest: string): void {
   turn.walk(guest, offset(turn.pointOf(guest), 0, 40), { gait: 'leap' });
 }
 
-/** Whoever stands where a guest has arrived steps aside. */
-function clearTheWay(turn: Turn, guest: string): void {
-  for (const id of turn.here()) {
-    const { held, inFlight } = turn.item(id);
-    const isFree = turn.is(id, 'sits') && !turn.seatOf(id) && !held && !inFlight;
-    if (isFree && crowding(turn.boxOf(id), turn.boxOf(guest)) >= 1)
-      turn.putDown(id, turn.pointOf(id));
-  }
-}
-
 /** Puts it in the free slot nearest to `near`. If all are taken, somebody makes way. */
 export function seat(turn: Turn, guest: string, holder: string, near?: Point): void {
   const seats = seatsFor(turn, guest, holder);
@@ -45,7 +34,7 @@ export function seat(turn: Turn, guest: string, holder: string, near?: Point): v
   const sitter = sitterIn(turn, chosen);
   const ms = turn.send(guest, chosen, { gait: turn.thing(holder).art ? 'leap' : undefined });
   if (sitter && sitter !== guest) standUp(turn, sitter);
-  clearTheWay(turn, guest);
+  turn.clearTheWay(guest);
 
   turn.after(ms, guest, (later) => {
     if (later.seatOf(guest)?.holder !== holder) return;

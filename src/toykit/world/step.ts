@@ -23,11 +23,11 @@ export type WorldEvent =
   | { waited: Rule };
 
 function tap(turn: Turn, id: string): void {
-  const { tapped, range } = turn.thing(id);
+  const { tapped } = turn.thing(id);
   turn.alter({ follower: id });
   turn.after(FOLLOWS_FOR_MS, 'follower', (later) => later.alter({ follower: undefined }));
   if (tapped && tapped(turn, id) !== false) return;
-  if (range?.(turn.stage).height === 0) return drive(turn, id);
+  if (turn.keepsToLane(id)) return drive(turn, id);
   const eater = turn.is(id, 'food') && hungriest(turn, turn.pointOf(id));
   if (eater) return feed(turn, id, eater);
   const holder = nextHolder(turn, id);
