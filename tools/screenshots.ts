@@ -1,7 +1,7 @@
 // Usage: npm run screenshots. Remakes the pictures in docs/ from the web export.
 import path from 'node:path';
 
-import type { Browser } from '@playwright/test';
+import type { Browser, Page } from '@playwright/test';
 import sharp from 'sharp';
 
 import { storeFamily, type Family } from '../e2e/support/family';
@@ -14,16 +14,41 @@ import { exportAndServe, launch, ROOT } from './bench/browser/site';
 const PHONE = { width: 390, height: 844 };
 const TABLET = { width: 1180, height: 820 };
 const GAP = 12;
+const BETWEEN_TAPS_MS = 1000;
+const SETTLES_IN_MS = 1200;
 
 interface Shot {
-  family: Family;
-  taps: string[];
+  /** Without one, the app is new. */
+  family?: Family;
+  play: (page: Page, hands: Hands) => Promise<unknown>;
 }
 
-function toy(id: string, ageMonths: number, ...pieces: string[]): Shot {
+async function tapInTurn(page: Page, hands: Hands, ids: string[]): Promise<void> {
+  for (const id of ids) {
+    await hands.tap(id);
+    await page.waitForTimeout(BETWEEN_TAPS_MS);
+  }
+}
+
+/** Through the hold and the gate. `taps` are on the grown-ups list. */
+function grownUps(...taps: string[]): Shot {
+  return {
+    family: { ageMonths: 30, plan: taps.includes('open-plans') ? null : undefined },
+    async play(page, hands) {
+      await hands.hold('hold-grownups', 2300);
+      await page.waitForTimeout(BETWEEN_TAPS_MS);
+      const question = await page.getByTestId('gate-question').innerText();
+      const [left = 0, right = 0] = (question.match(/\d+/g) ?? []).map(Number);
+      const answers = await page.getByTestId(/^gate-answer-/).allTextContents();
+      await tapInTurn(page, hands, [`gate-answer-${answers.indexOf(`${left * right}`)}`, ...taps]);
+    },
+  };
+}
+
+function toy(id: string, ageMonths: number, ...taps: string[]): Shot {
   return {
     family: { toys: [id], ageMonths },
-    taps: [`toy-${id}`, ...pieces.map((piece) => `piece-${piece}`)],
+    play: (page, hands) => tapInTurn(page, hands, [`toy-${id}`, ...taps]),
   };
 }
 
@@ -31,14 +56,14 @@ async function shoot(
   browser: Browser,
   address: string,
   viewport: typeof PHONE,
-  { family, taps }: Shot,
+  { family, play }: Shot,
 ): Promise<Buffer> {
   const page = await browser.newPage({ viewport, hasTouch: true, reducedMotion: 'reduce' });
   const hands = await Hands.on(page);
-  await storeFamily(page, family);
+  if (family) await storeFamily(page, family);
   await page.goto(address);
-  for (const place of taps) await hands.tap(place);
-  await page.waitForTimeout(taps.length > 1 ? 4500 : 1200);
+  await play(page, hands);
+  await page.waitForTimeout(SETTLES_IN_MS);
   const picture = await page.screenshot();
   await page.close();
   return picture;
@@ -76,10 +101,20 @@ async function main(): Promise<void> {
       .toFile(path.join(ROOT, 'docs', `${name}.webp`));
   }
 
-  const shelf = { family: { ageMonths: 30 }, taps: [] };
-  const frogs = toy('frog-balance', 40, 'frog-3-0', 'frog-1-0', 'frog-1-1', 'frog-2-0');
+  const welcome = { play: () => Promise.resolve() };
+  const shelf = { ...welcome, family: { ageMonths: 30 } };
+  const frogs = toy(
+    'frog-balance',
+    40,
+    'piece-frog-3-0',
+    'spot-left',
+    'piece-frog-2-0',
+    'spot-right',
+  );
   const everyToy = TOY_IDS.map((id) => toy(id, 30));
   await sheet('screens', [shelf, frogs, toy('letter-sounds', 30), toy('words', 40)], PHONE, 4, 390);
+  const adults = [welcome, grownUps(), grownUps('open-toys'), grownUps('open-plans')];
+  await sheet('grown-ups', adults, PHONE, 4, 390);
   await sheet('toys-phone', everyToy, PHONE, 10, 190);
   await sheet('toys-tablet', everyToy, TABLET, 5, 390);
   await browser.close();
