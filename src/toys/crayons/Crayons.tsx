@@ -11,7 +11,7 @@ import { TOP_BAR, useStage, type Stage } from '@/toykit/stage/stage';
 import { useMemory, usePlay } from '@/toykit/stage/toy';
 import { centreOf, inset, rectAround, type Point, type Rect } from '@/utils/geometry';
 
-import { BLANK, CRAYONS, merged, type Drawing } from './drawing';
+import { CRAYONS, merged, type Drawing } from './drawing';
 import { Ink } from './Ink';
 import { Paper } from './Paper';
 import { drawnOn, opened, SKETCHBOOK, turned, type Sketchbook } from './sketchbook';
@@ -42,9 +42,7 @@ function desk(stage: Stage): Sheet[] {
   ];
 }
 
-const Miniature = memo(function Miniature(props: { sheet: Drawing }): ReactElement {
-  // A frame late, so that the paper never waits for the line.
-  const sheet = useDeferredValue(props.sheet, BLANK);
+const Miniature = memo(function Miniature({ sheet }: { sheet: Drawing }): ReactElement {
   const side = Math.max(sheet.width, sheet.height, 160) + 24;
   const stretches = merged(sheet.stretches, CRAYONS.length);
   return <Ink stretches={stretches} part={rectAround({ x: 0, y: 0 }, side)} scale={52 / side} />;
@@ -88,6 +86,8 @@ export function Crayons(): ReactElement {
   const [crayon, setCrayon] = useState(0);
   const [first, setFirst] = useState(0);
   const [leaving, setLeaving] = useState<Sketchbook['line'][0]>();
+  // A frame late, so that the paper never waits for the line.
+  const kept = useDeferredValue(book.line, []);
   const { line, paper } = areasOf(stage);
   const peg = (index: number): Point =>
     cellIn(line, index, IN_VIEW + 1, stage.pick(IN_VIEW + 1, 1));
@@ -119,7 +119,7 @@ export function Crayons(): ReactElement {
         size={60}
         onTouch={() => change(turned(memory.value))}
       />
-      {book.line.slice(first, first + IN_VIEW).map((sheet, index) => (
+      {kept.slice(first, first + IN_VIEW).map((sheet, index) => (
         <Piece
           key={sheet.id}
           name={`sheet-${first + index}`}
@@ -133,7 +133,7 @@ export function Crayons(): ReactElement {
           <Miniature sheet={sheet} />
         </Piece>
       ))}
-      {book.line.length > IN_VIEW && (
+      {kept.length > IN_VIEW && (
         <Piece
           name="more-sheets"
           label={pack.text('drawing')}
@@ -141,7 +141,7 @@ export function Crayons(): ReactElement {
           art={crayonsArt.more_sheets}
           at={peg(IN_VIEW)}
           size={72}
-          onTouch={() => setFirst(first + IN_VIEW < book.line.length ? first + IN_VIEW : 0)}
+          onTouch={() => setFirst(first + IN_VIEW < kept.length ? first + IN_VIEW : 0)}
         />
       )}
       {leaving && (

@@ -1,12 +1,11 @@
-import { useRef, useState, type ReactElement } from 'react';
-import { createStore, useStore, type StoreApi } from 'zustand';
+import { useRef, type ReactElement } from 'react';
 
 import { musicArt } from '@/assets/art/music';
 import { colours } from '@/constants/theme';
 import type { Grip } from '@/touch/fingers';
+import type { SpriteMotion } from '@/toykit/motion/SpriteMotion';
 import { Ground } from '@/toykit/pieces/Ground';
 import { Piece } from '@/toykit/pieces/Piece';
-import { Sprite } from '@/toykit/pieces/Sprite';
 import { things } from '@/toykit/pieces/things';
 import { Backdrop } from '@/toykit/stage/Backdrop';
 import { cellIn } from '@/toykit/stage/grid';
@@ -49,22 +48,12 @@ function stageFloor(stage: Stage): Sheet[] {
   ];
 }
 
-type Strikes = StoreApi<Partial<Record<Note, number>>>;
-
-/** It watches its own strikes, so a note renders one bar. */
-function Bar({ note, strikes }: { note: Note; strikes: Strikes }): ReactElement {
-  const stage = useStage();
-  const [art, cue] = [musicArt[`bar_${note}`], useStore(strikes, (struck) => struck[note])];
-  const look = { art, size: art.width, turn: stage.pick(undefined, 90) };
-  return <Sprite {...look} at={centreOf(barBox(stage, note))} reaction="swell" cue={cue} />;
-}
-
 export function Music(): ReactElement {
   const stage = useStage();
   const { voice, sparks, pack } = usePlay();
   const timers = useTimers();
-  const [strikes] = useState<Strikes>(() => createStore(() => ({})));
-  const [chirps, setChirps] = useState(0);
+  // Bars and bird are moved directly, so that a note costs no render.
+  const motions = useRef<Partial<Record<Note | 'bird', SpriteMotion | null>>>({}).current;
   const played = useRef({ tune: [] as Note[], instrument: '' });
 
   // A name on every beat would drown the music, so it is said when the instrument changes.
@@ -79,7 +68,7 @@ export function Music(): ReactElement {
     played.current.tune.forEach((note, beat) =>
       timers.after(beat * CHIRP_MS, () => {
         voice.sound(`chirp_${note}`);
-        setChirps((before) => before + 1);
+        motions.bird?.react('hop');
         sparks.burst(besideFrame(stage, 0), { art: musicArt.note, count: 1, size: 28 });
       }),
     );
@@ -87,7 +76,7 @@ export function Music(): ReactElement {
 
   const play = (note: Note): void => {
     voice.sound(`note_${note}`);
-    strikes.setState((before) => ({ [note]: (before[note] ?? 0) + 1 }));
+    motions[note]?.react('swell');
     played.current.tune = [...played.current.tune, note].slice(-REMEMBERED);
     timers.clear();
     timers.after(BIRD_WAITS_MS, singBack);
@@ -120,7 +109,17 @@ export function Music(): ReactElement {
         />
       ))}
       {NOTES.map((note) => (
-        <Bar key={note} note={note} strikes={strikes} />
+        <Piece
+          key={note}
+          name={`bar-${note}`}
+          word="xylophone"
+          art={musicArt[`bar_${note}`]}
+          at={centreOf(barBox(stage, note))}
+          size={musicArt[`bar_${note}`].width}
+          turn={stage.pick(undefined, 90)}
+          motionRef={(motion) => void (motions[note] = motion)}
+          disabled
+        />
       ))}
       <Piece
         name="bird"
@@ -129,7 +128,7 @@ export function Music(): ReactElement {
         at={besideFrame(stage, 0)}
         size={80}
         idle="breathe"
-        cue={chirps}
+        motionRef={(motion) => void (motions.bird = motion)}
         onTouch={() => (played.current.tune.length > 0 ? singBack() : voice.call('bird', 'bird'))}
       />
       {INSTRUMENTS.map(({ name, sound, reaction }, index) => (

@@ -67,7 +67,6 @@ function touched(turn: Turn, flap: string): void {
   const { sound = 'boing', word } = turn.thing(hider);
   turn.change(flap, { pose: 'open' });
   turn.change(hider, { hidden: false });
-  turn.react(hider);
   turn.say('peekaboo');
   turn.after(1300, 'greeting', (later) => later.isShown(hider) && later.sound(sound, word));
   turn.after(OPEN_MS, flap, (later) => fallShut(later, flap));

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { kitchenArt } from '@/assets/art/kitchen';
+import { Picture } from '@/components/common/Picture';
 import { colours } from '@/constants/theme';
 import { Figure } from '@/toykit/pieces/Figure';
 import { Piece } from '@/toykit/pieces/Piece';
@@ -69,8 +70,11 @@ function Needs({ seen }: { seen: Survey }): ReactElement[] {
   return RECIPES[openRecipe(seen)].map((food, index, { length }) => {
     const opacity = seen.item('bowl').contents?.includes(food) ? 1 : 0.45;
     const at = cellIn(rowOf(seen.stage, 1), index, length);
-    const look = { art: things[food], at, size: 56, opacity };
-    return <Piece key={food} name={`needs-${food}`} word={food} sound="paper" {...look} />;
+    return (
+      <Piece key={food} name={`needs-${food}`} word={food} sound="paper" at={at} size={56}>
+        <Picture art={things[food]} width={56 * seen.stage.unit} placing={{ opacity }} />
+      </Piece>
+    );
   });
 }
 

@@ -13,7 +13,7 @@ import type { Scene, Thing } from '@/toykit/world/Turn';
 import type { Item } from '@/toykit/world/world';
 import { offset, rectAround, type Point } from '@/utils/geometry';
 
-import { arrive, dropRocket, flyTo, meet, overPad, tapRocket } from './voyage';
+import { arrive, dropRocket, flyTo, meet, overPad, tapCrew, tapRocket } from './voyage';
 
 const byPad =
   (across: number, wideAcross: number, down: number) =>
@@ -88,10 +88,11 @@ export const scene: Scene = {
     },
     astronaut: {
       ...creature('astronaut', things.astronaut, 104, 'pick'),
+      tapped: tapCrew,
       upright: true,
       home: byPad(-124, -170, 150),
     },
-    dog: { ...animal('dog', 76), home: byPad(10, 170, 160) },
+    dog: { ...animal('dog', 76), tapped: tapCrew, home: byPad(10, 170, 160) },
     tower: {
       ...fixture('tower', rocketArt.gantry, 72),
       layer: 'back',
@@ -110,6 +111,7 @@ export const scene: Scene = {
     ...inPlace('moon', {
       alien: {
         ...creature('alien', things.alien, 88, 'alien'),
+        tapped: tapCrew,
         upright: true,
         home: byPad(124, 280, 150),
         hidden: true,

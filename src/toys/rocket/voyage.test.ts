@@ -23,7 +23,7 @@ test('it counts down, and takes its pilot and whoever boarded', () => {
 });
 
 test('the alien is met only on the moon, and can come to visit', () => {
-  const play = tapAll(playWorld(scene), 'dog', 'rocket');
+  const play = tapAll(playWorld(scene), 'dog', 'dog');
   expect(play.seen().isShown('alien')).toBe(false);
   tapAll(play, 'moon');
   expect(play.seen().here()).toEqual(expect.arrayContaining(['alien', 'dog', 'astronaut']));

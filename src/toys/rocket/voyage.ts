@@ -85,6 +85,12 @@ export function tapRocket(turn: Turn): void {
   countDown(turn, 3);
 }
 
+/** A tap boards, and a tap on a face in a porthole is a tap on the rocket. A drag takes it out. */
+export function tapCrew(turn: Turn, id: string): void {
+  if (turn.seatOf(id)) tapRocket(turn);
+  else seat(turn, id, 'rocket');
+}
+
 export function dropRocket(turn: Turn, _rocket: string, point: Point): boolean {
   if (turn.world.place === 'space') flyTo(turn, point);
   else tapRocket(turn);
