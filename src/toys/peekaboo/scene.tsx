@@ -67,8 +67,7 @@ function touched(turn: Turn, flap: string): void {
   const { sound = 'boing', word } = turn.thing(hider);
   turn.change(flap, { pose: 'open' });
   turn.change(hider, { hidden: false });
-  turn.say('peekaboo');
-  turn.after(1300, 'greeting', (later) => later.isShown(hider) && later.sound(sound, word));
+  turn.after(1600, 'greeting', (later) => later.isShown(hider) && later.sound(sound, word));
   turn.after(OPEN_MS, flap, (later) => fallShut(later, flap));
 }
 
@@ -87,9 +86,10 @@ const flapsAndAnimals = NOOKS.flatMap(({ word, paper, first }, nook): [string, T
       </Figure>
     </Animated.View>
   );
+  const flap = { word: 'peekaboo', sound: 'swish', size: FLAP, reaction: 'squash' } as const;
   const [holder, slots] = [`flap-${nook}`, [{ takes: 'sits', at: [0, 0.08] }] as const];
   return [
-    [holder, { word, sound: 'swish', size: FLAP, reaction: 'squash', home, slots, touched, Over }],
+    [holder, { ...flap, poses: { open: { word } }, home, slots, touched, Over }],
     [
       first,
       {
