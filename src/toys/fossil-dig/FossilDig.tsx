@@ -82,8 +82,10 @@ export function FossilDig(): ReactElement {
     voice.rub('brush');
     if (next === memory.value) return;
     change(next);
+    if (hidden().length === before) return;
+    sparks.burst(to, { art: things.star, size: 20 });
     if (next.heaps.length === 0) voice.call(dinosaur.sound, dinosaur.word);
-    else if (hidden().length < before) voice.call('sparkle', 'bone');
+    else voice.call('sparkle', 'bone');
   };
   const press = (start: Point): Grip => {
     let last = start;
@@ -116,7 +118,6 @@ export function FossilDig(): ReactElement {
             size={art[bone].width}
             gait="leap"
             layer={found ? 'ground' : 'far'}
-            cue={found}
             disabled={!found}
           />
         );
@@ -145,7 +146,6 @@ export function FossilDig(): ReactElement {
         at={tool(1)}
         size={78}
         idle={joined ? 'float' : undefined}
-        cue={joined}
         onTouch={pour}
       />
       <Piece name="shell" word="shell" sound="click" art={things.shell} at={tool(2)} size={70} />

@@ -101,7 +101,7 @@ export const scene: Scene = {
     tree: { ...fixture('tree', things.tree, 96, 'bird'), home: byPad(126, 270, 30) },
     sun: { ...SUN, home: [0.2, 0.22, 0.2, 0.3] },
     cloud: { ...CLOUD, home: [0.82, 0.38, 0.72, 0.36] },
-    'far-moon': { ...MOON, home: [0.87, 0.1, 0.9, 0.16] },
+    'far-moon': { ...MOON, home: ({ width }) => ({ x: width - 48, y: 48 }) },
     ...inPlace('space', {
       earth: destination(EARTH, [0.2, 0.85, 0.12, 0.8]),
       moon: destination(MOON, [0.8, 0.22, 0.88, 0.26]),
