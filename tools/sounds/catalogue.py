@@ -4,6 +4,7 @@ from collections.abc import Callable
 from dataclasses import dataclass
 from functools import partial
 from pathlib import Path
+from types import FunctionType
 
 from numpy.random import Generator
 
@@ -30,8 +31,10 @@ class Clip:
         return ASSETS / self.folder / f"{self.name}.mp3"
 
 
-def clips(*recipes: Recipe, **limits: float) -> list[Clip]:
-    return [Clip(recipe.__name__, recipe, **limits) for recipe in recipes]
+def clips(
+    *recipes: FunctionType, lufs: float = Clip.lufs, longest_seconds: float = Clip.longest_seconds
+) -> list[Clip]:
+    return [Clip(recipe.__name__, recipe, lufs, longest_seconds) for recipe in recipes]
 
 
 animals = partial(clips, longest_seconds=1.55)

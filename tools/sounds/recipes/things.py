@@ -31,10 +31,11 @@ def tumble(rng: Generator) -> Wave:
 def horn(rng: Generator) -> Wave:
     def toot(seconds: float) -> Wave:
         formants = [(750, 700, 0), (1900, 800, -12)]
-        return sum(
+        low, high = (
             voice(rng, seconds, hz, formants, STEADY, breath=0, rough=0, tremor=0)
             for hz in (392, 494)
         )
+        return low + high
 
     return echo(rng, mix((0, toot(0.15)), (0.22, toot(0.28))))
 

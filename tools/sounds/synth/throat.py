@@ -1,5 +1,7 @@
 """A voice: vocal-fold pulses and breath, passed through moving formants."""
 
+from collections.abc import Sequence
+
 import numpy as np
 from numpy.random import Generator
 
@@ -21,7 +23,7 @@ SKIRT = 1.6
 DULLING = 8
 
 
-def cavities(formants: list[Formant], hertz: Wave, count: int) -> Wave:
+def cavities(formants: Sequence[Formant], hertz: Wave, count: int) -> Wave:
     """The small peaks and notches of a nose and windpipe, which shift a little with the jaw.
 
     Without them a voice sounds like a synthesiser.
@@ -32,7 +34,7 @@ def cavities(formants: list[Formant], hertz: Wave, count: int) -> Wave:
     return gain(np.interp(hertz / (jaw[:, None] / jaw.mean()) ** 0.2, steps, ripple))
 
 
-def resonate(source: Wave, formants: list[Formant], effort: Curve, ragged: float) -> Wave:
+def resonate(source: Wave, formants: Sequence[Formant], effort: Curve, ragged: float) -> Wave:
     """Filters through moving formants. Minimum phase makes each pulse ring after it, not before."""
     count = len(source) // HOP + 2
     hertz = np.fft.rfftfreq(FRAME, 1 / RATE)
@@ -66,7 +68,7 @@ def voice(
     rng: Generator,
     seconds: float,
     pitch: Curve,
-    formants: list[Formant],
+    formants: Sequence[Formant],
     level: Curve,
     *,
     breath: Curve = 0.08,
@@ -101,7 +103,7 @@ def voice(
     return unit(shape(resonate(source, formants, level, ragged=1) * strength, level))
 
 
-def whoosh(rng: Generator, seconds: float, formants: list[Formant], level: Curve) -> Wave:
+def whoosh(rng: Generator, seconds: float, formants: Sequence[Formant], level: Curve) -> Wave:
     """Air alone through the formants."""
     return unit(
         shape(

@@ -1,5 +1,8 @@
 """Curves, noise, filters and mixing: what every recipe is built from."""
 
+from collections.abc import Mapping, Sequence
+from typing import overload
+
 import numpy as np
 from numpy.random import Generator
 from numpy.typing import NDArray
@@ -7,9 +10,9 @@ from scipy import interpolate, signal
 
 RATE = 24_000
 
-Wave = NDArray[np.float64]
+Wave = NDArray[np.floating]
 # A constant, evenly spaced values, or {position from 0 to 1: value}.
-Curve = float | list[float] | dict[float, float]
+Curve = float | Sequence[float] | Mapping[float, float]
 
 
 def samples(seconds: float) -> int:
@@ -22,14 +25,18 @@ def clock(seconds: float) -> Wave:
 
 def trace(curve: Curve, count: int) -> Wave:
     """Draws a curve smoothly, without overshoot, as `count` values."""
-    if isinstance(curve, list):
+    if isinstance(curve, Sequence):
         curve = dict(zip(np.linspace(0, 1, len(curve)), curve))
-    if not isinstance(curve, dict):
+    if not isinstance(curve, Mapping):
         return np.full(count, float(curve))
     positions = np.linspace(0, 1, count).clip(min(curve), max(curve))
     return interpolate.pchip_interpolate(list(curve), list(curve.values()), positions)
 
 
+@overload
+def gain(decibels: float) -> float: ...
+@overload
+def gain(decibels: Wave) -> Wave: ...
 def gain(decibels: float | Wave) -> float | Wave:
     return 10 ** (decibels / 20)
 
