@@ -1,68 +1,119 @@
-"""Respells a language's phonemes in the alphabet that Kokoro was trained on."""
+"""Respells a language's phonemes in the symbols that Kokoro was trained on.
+
+A rule is a pattern and the ways of writing what it matches, `&` standing for the match itself.
+The first way is in use, and fit.py weighs the others. At each place in a word the first rule that
+matches applies. A `+` holds the symbol before it for longer.
+"""
 
 import re
+from collections.abc import Iterator, Mapping
 
-from misaki.zh import ZHG2P
+Rules = dict[str, str]
 
-from kokoro import alphabet
+VOWEL = "[aeiouyæɑɐɛɪɔʊʌəøœɯʏɨ]"
+TENSE = "\u0348"
+START = "(?<![^ ])"
+END = "(?![^ ])"
 
-Rules = list[tuple[str, str]]
-
-JOINED: Rules = [("aɪ", "I"), ("aʊ", "W"), ("eɪ", "A"), ("oʊ", "O"), ("ɔɪ", "Y")]
-AFFRICATES: Rules = [("tʃ", "ʧ"), ("dʒ", "ʤ")]
+JOINED: Rules = {"aɪ": "I", "aʊ": "W", "eɪ": "A", "oʊ": "O", "ɔɪ": "Y"}
+AFFRICATES: Rules = {"tʃ": "ʧ", "dʒ": "ʤ"}
 RULES: dict[str, Rules] = {
-    "en": [
-        *JOINED,
-        *AFFRICATES,
-        ("ʔ.?n\u0329", "tᵊn"),
-        ("ɚ", "əɹ"),
-        ("ɜːɹ?", "ɜɹ"),
-        ("əl\\b", "ᵊl"),
-        ("ɐ", "ə"),
-        ("ː", ""),
-        ("o", "ɔ"),
-        ("ɾ", "T"),
-    ],
-    "pt": [*JOINED, *AFFRICATES],
-    "es": [*JOINED, *AFFRICATES],
+    "en": {
+        **JOINED,
+        **AFFRICATES,
+        "ʔ.?n\u0329": "tᵊn",
+        "ɚ": "əɹ",
+        "ɜːɹ?": "ɜɹ",
+        "əl\\b": "ᵊl",
+        "ɐ": "ə",
+        "ː": "",
+        "o": "ɔ",
+        "ɾ": "T",
+    },
+    # Kokoro learnt Portuguese from espeak-ng, which writes the reduced a and e as æ and y.
+    "pt": {**JOINED, **AFFRICATES, "ɐ(?!\u0303)": "æ", "ɪ": "y"},
+    "es": {**JOINED, **AFFRICATES},
     "fr": AFFRICATES,
+    "ja": {"ᵝ": "w"},
+    "zh": {},
     # Kokoro knows neither German nor Korean, so their sounds are borrowed from its languages.
-    "de": [
-        *JOINED[:2],
-        *AFFRICATES,
-        ("ɔø", "Y"),
-        ("ts", "ʦ"),
-        ("ʏ", "y"),
-        ("ɑ", "a"),
-        ("ɜ", "ɐ"),
-        ("(?<=ː)[ɾr](?![ˈˌaeiouɛɪɔʊəɐyIWY])", "ɐ"),
-        ("[ɾr]", "ʁ"),
-    ],
-    "ko": [
-        ("t\u0348?ɕ", "ʨ"),
-        ("dʑ", "ʥ"),
-        ("(?<=[sɕ])ʰ", ""),
-        ("(?:^|(?<= ))([kptʨ])(?![ʰ\u0348])", "\\1"),
-        ("(?<=[aeiouɛʌɯ])([kptʨsɕ])\u0348", "ʔ\\1"),
-        ("\u0348", ""),
-        ("ʷ", ""),
-        ("ɥ", "w"),
-        ("[ɭʎ]", "l"),
-        ("[ɦʝɣβɸxç]", "h"),
-        ("ɰ", "ɯ"),
-        ("ʌ", "ɔ"),
-        ("[ɛ]", "e"),
-    ],
-    "ja": [("ᵝ", "w")],
+    "de": {
+        **AFFRICATES,
+        f"{START}ˈ(?={VOWEL})": "& ʔ&",
+        "aɪ": "I aɪ ai",
+        "aʊ": "au W",
+        "ɔʏ": "Y ɔɪ oi",
+        "ts": "ʦ ts ʦs",
+        "(?<![ʃs])[ptk](?=ˈ)": "& &ʰ",
+        f"[ptk]{END}": "& &ʰ",
+        f"[nml]{END}": "& &&",
+        f"ʁ(?=[ˈˌ]?{VOWEL})": "ʁ ɾ r",
+        "ʁ": "ʁ ɾ ɐ",
+        "(?<=ː)ɐ": "ɐʁ ɐ ʁ",
+        "ɐ": "ʌ ɐ a",
+        f"ə{END}": "ø ə e ɛ",
+        "ə": "ᵊ ə e",
+        "[eo]ː(?!ɐ)": "&ː &+ &",
+        "ː": "& &+ &&",
+        "ʏ": "y ɨ ø",
+        "ç": "ç ɕ çç",
+        "x": "x χ",
+        "h": "h hh",
+    },
+    "ko": {
+        "tɕʰ": "ʧʰ ʨʰ+ ʨʰ ʧ",
+        f"{START}tɕ(?!{TENSE})": "ʨ ʨʰ ʥ ʧ",
+        f"{START}tɕ{TENSE}": "ʨ ʔʨ",
+        f"tɕ{TENSE}": "tʨ ʨ ʔʨ",
+        "tɕ": "ʨ",
+        "dʑ": "ʥ ʤ ʨ",
+        "(?<=[sɕ])ʰ": "_ h",
+        f"{START}[kpt](?![ʰxç{TENSE}])": "& &ʰ",
+        f"{START}[kpts]{TENSE}": "&& ʔ& &",
+        f"(?<={VOWEL})[kptsɕ]{TENSE}": "ʔ& && &",
+        "(?<=[kpt])[ʰxç]": "ʰ+ˈ ʰ+ ʰ h",
+        f"[kpt]{END}": "&& & ʔ&",
+        "[ɭʎ]{2}": "ll l lɾ",
+        "[ɭʎ]": "ll l ɻ",
+        "[ɦʝɣβɸxç]": "h",
+        "ŋ": "ŋ ŋŋ ŋ+",
+        f"[nm]{END}": "&& &",
+        f"[ʷ{TENSE}]": "",
+        "ɥ": "ɥ w",
+        "ɰ": "ɯ",
+        "ʌ": "ɔ ʌ ɤ ə",
+        "o": "oː o ʊ",
+        "u": "u uː",
+        "ɯ": "ɯ ɨ",
+        "[eɛ]": "e ɛ",
+        "a": "a ɑ",
+    },
 }
 
 
-def respell(phonemes: str, language: str) -> str:
-    if language == "zh":
-        phonemes = "".join(map(ZHG2P.py2ipa, phonemes.split())).replace("\u032f", "")
-    for pattern, replacement in RULES.get(language, []):
-        phonemes = re.sub(pattern, replacement, phonemes)
-    unknown = set(phonemes) - set(alphabet())
-    if unknown:
-        raise ValueError(f"Kokoro cannot say {unknown} in {phonemes!r} ({language})")
-    return phonemes
+def ways_of(language: str, pattern: str) -> list[str]:
+    """`_` is the way that writes nothing."""
+    return RULES[language][pattern].split() or ["_"]
+
+
+def matches(phonemes: str, language: str) -> Iterator[tuple[str | None, str]]:
+    """The word in pieces, each with the pattern that claims it, if any."""
+    place = 0
+    while place < len(phonemes):
+        found = (re.compile(pattern).match(phonemes, place) for pattern in RULES[language])
+        match = next(filter(None, found), None)
+        piece = match[0] if match else phonemes[place]
+        yield (match.re.pattern if match else None), piece
+        place += len(piece)
+
+
+def respell(phonemes: str, language: str, ways: Mapping[str, str] | None = None) -> str:
+    """`ways` puts other ways on trial, by their patterns."""
+
+    def written(pattern: str | None, piece: str) -> str:
+        if pattern is None:
+            return piece
+        way = (ways or {}).get(pattern, ways_of(language, pattern)[0])
+        return way.replace("_", "").replace("&", piece.replace(TENSE, ""))
+
+    return "".join(written(*match) for match in matches(phonemes, language))

@@ -9,8 +9,9 @@ import soundfile
 from scipy.ndimage import uniform_filter1d
 from scipy.signal import butter, sosfiltfilt
 
-from kokoro import RATE
+from paths import clip_path
 
+RATE = 24_000
 MS = RATE // 1000
 LOUDNESS_DB = -19.0  # RMS of the sounding part.
 PEAK_DB = -4.0  # The encoder overshoots a little, and the limit is -3.
@@ -39,13 +40,16 @@ def fade(audio: np.ndarray, in_ms: int, out_ms: int) -> np.ndarray:
     return audio * rise * np.minimum(1, position[::-1] / (out_ms * MS))
 
 
-def encode(audio: np.ndarray, loudness: float = LOUDNESS_DB) -> bytes:
+def levelled(audio: np.ndarray, loudness: float = LOUDNESS_DB) -> np.ndarray:
     audio = sosfiltfilt(butter(2, 70, "highpass", fs=RATE, output="sos"), audio)
     # The encoder can lose a faint start, so the cut is made a little above the checked level.
     start = max(0, sounding(audio, ONSET_DB + 3)[0] - 12 * MS)
     audio = fade(audio[start : sounding(audio, TAIL_DB)[-1] + 30 * MS], 6, 25)
     rms = np.sqrt(np.mean(audio[sounding(audio, -20)] ** 2))
-    audio *= min(gain(loudness) / rms, gain(PEAK_DB) / np.abs(audio).max())
+    return audio * min(gain(loudness) / rms, gain(PEAK_DB) / np.abs(audio).max())
+
+
+def encode(audio: np.ndarray) -> bytes:
     # Only in a file does ffmpeg note the encoder's delay, which lets players skip it.
     with tempfile.NamedTemporaryFile(suffix=".mp3") as mp3:
         command = f"ffmpeg -v error -y -f f32le -ar {RATE} -i - -b:a 48k -id3v2_version 0"
@@ -56,6 +60,10 @@ def encode(audio: np.ndarray, loudness: float = LOUDNESS_DB) -> bytes:
 
 def decode(mp3: bytes) -> np.ndarray:
     return soundfile.read(BytesIO(mp3), dtype="float32")[0]
+
+
+def committed(language: str, key: str) -> np.ndarray:
+    return decode(clip_path(language, key).read_bytes())
 
 
 def faults_of(audio: np.ndarray) -> list[str]:

@@ -2,7 +2,7 @@
 
 import re
 import unicodedata
-from difflib import SequenceMatcher
+from functools import cache
 from itertools import islice, product
 
 import cn2an
@@ -34,6 +34,7 @@ def _beats(kana: str) -> str:
     return kana
 
 
+@cache
 def _readings(text: str, language: str) -> set[str]:
     """Every way in which the written text can be said."""
     if language == "zh":
@@ -53,18 +54,14 @@ def _readings(text: str, language: str) -> set[str]:
     return {sounds}
 
 
-def closeness(heard: str, key: str, text: str, phonemes: str, language: str) -> float:
-    """1 for a match. Lower values only rank the takes that missed."""
+def is_word(heard: str, key: str, text: str, phonemes: str, language: str) -> bool:
     if _letters(heard) == _letters(text) or key == f"number_{_letters(heard)}":
-        return 1.0
+        return True
     readings = _readings(heard, language)
-    if language == "zh":  # Tones must agree, except on a syllable that has none.
-        # A transcript shows a word's tones before they change each other in speech.
-        unchanged = " ".join(lazy_pinyin(_letters(text), Style.TONE3, neutral_tone_with_five=True))
-        pattern = f"{phonemes}|{unchanged}".replace("5", r"\d")
-        if any(re.fullmatch(pattern, reading) for reading in readings):
-            return 1.0
-        intended = {phonemes}
-    else:
-        intended = _readings(text, language)
-    return max(SequenceMatcher(None, a, b).ratio() for a, b in product(intended, readings))
+    if language != "zh":
+        return bool(readings & _readings(text, language))
+    # Tones must agree, except on a syllable that has none. A transcript shows them as they are
+    # before they change each other in speech.
+    unchanged = " ".join(lazy_pinyin(_letters(text), Style.TONE3, neutral_tone_with_five=True))
+    pattern = f"{phonemes}|{unchanged}".replace("5", r"\d")
+    return any(re.fullmatch(pattern, reading) for reading in readings)

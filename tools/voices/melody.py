@@ -5,7 +5,7 @@ import re
 import numpy as np
 from scipy.ndimage import uniform_filter1d
 
-from accents import respell
+from phonemes import pinyin_to_ipa
 
 VOICED_HZ = 80
 # Semitones from the speaker's middle pitch, at even steps through the syllable.
@@ -31,7 +31,7 @@ def _draw(pitch: np.ndarray, places: list[float], semitones: list[float]) -> np.
 def mandarin(pitch: np.ndarray, phonemes: str, starts: np.ndarray, end: int) -> np.ndarray:
     """`starts` holds the index in `pitch` of each of the word's symbols."""
     syllables = phonemes.split()
-    offsets = np.cumsum([0, *(len(respell(syllable, "zh")) for syllable in syllables)])
+    offsets = np.cumsum([0, *(len(pinyin_to_ipa(syllable)) for syllable in syllables)])
     tones = "".join(syllable[-1] for syllable in syllables)
     tones = re.sub("3(?=3)", "2", tones)
     places, semitones = [], []
@@ -49,8 +49,8 @@ def mandarin(pitch: np.ndarray, phonemes: str, starts: np.ndarray, end: int) -> 
 
 def korean(pitch: np.ndarray, phonemes: str, starts: np.ndarray, end: int) -> np.ndarray:
     """A word starts high after a tense or aspirated consonant, and low otherwise."""
-    starts_high = re.match("[shɕçɸx]|.ɕ?[ʰ\u0348]", phonemes)
-    shape = [3.5, 3.5, 2.5, -1, -4] if starts_high else [-2, -1.5, 1, -0.5, -4]
+    starts_high = re.match("[shɕçɸx]|.ɕ?[ʰxç\u0348]", phonemes)
+    shape = [6, 5.5, 4.5, 0.5, -4] if starts_high else [-3, -2.5, 1, -0.5, -4]
     return _draw(pitch, list(np.linspace(starts[0], end, len(shape))), shape)
 
 

@@ -3,10 +3,14 @@
 import re
 from functools import cache
 
+import jaconv
 from ko_pron import romanise
 from misaki.cutlet import Cutlet
 from misaki.espeak import EspeakG2P
+from misaki.zh import ZHG2P
 from pypinyin import Style, lazy_pinyin
+
+from corrections import corrected
 
 ESPEAK_VOICES = {"en": "en-us", "pt": "pt-br", "es": "es-419", "fr": "fr-fr", "de": "de"}
 
@@ -38,7 +42,20 @@ def to_phonemes(text: str, language: str) -> str:
     if language == "ko":
         return " ".join(_korean(w) if re.fullmatch("[가-힣]+", w) else w for w in words.split())
     if language == "ja":
+        # In katakana a first は or へ is read as a beat, not as a particle.
+        words = re.sub(r"\b[はへ]", lambda kana: jaconv.hira2kata(kana[0]), words)
         return " ".join(japanese()(word)[0].replace(" ", "") for word in words.split())
-    spoken = " ".join(_espeak(language).backend.phonemize([words]))
-    # espeak-ng has no symbol for the German vowel in "Turm".
-    return re.sub(r"[\^-]", "", spoken).replace("??", "ʊɐ").strip()
+    return corrected(" ".join(_espeak(language).backend.phonemize([words])), language)
+
+
+def pinyin_to_ipa(pinyin: str) -> str:
+    return "".join(map(ZHG2P.py2ipa, pinyin.split())).replace("\u032f", "")
+
+
+def sound_phonemes(sound: str, language: str) -> str:
+    """src/i18n/phonics holds IPA, or a syllable as it is written."""
+    if language == "zh":
+        return sound.split()[1]
+    if language == "ja":
+        return "ɴ" if sound == "ん" else to_phonemes(jaconv.hira2kata(sound), language)
+    return to_phonemes(sound, language) if language == "ko" else sound

@@ -1,9 +1,9 @@
-"""Transcribes a clip with whisper-small, which is told the language and nothing else."""
+"""Whisper, which is told the language and nothing else. It hears words in lists, with pauses."""
 
-import hashlib
+import math
 import re
-from functools import cache, lru_cache
-from itertools import takewhile
+from dataclasses import dataclass
+from functools import cache
 
 import ctranslate2
 import numpy as np
@@ -12,80 +12,87 @@ from scipy.signal import resample_poly
 from tokenizers import Tokenizer
 
 import whisper_model
-from clips import decode
-from kokoro import RATE
+from clips import MS, RATE
 from paths import CACHE
 
+CHOOSER = "openai/whisper-small"  # Fits the speakers and chooses takes.
+JUDGE = "openai/whisper-large-v3-turbo"  # Only reports.
+
 WHISPER_RATE = 16_000
-LEAD_SAMPLES = WHISPER_RATE // 5
-SHORT_WINDOW = 6  # Seconds. Whisper's own 30 cost seven times as much.
-MOST_TOKENS = 40
+OWN_WINDOW = 30  # Seconds.
+PAUSE_MS = 500
+MOST_TOKENS_A_WORD = 12
+LONGEST_TEXT = 448
 WHISPERS_OWN_BANS = -1
 
 
 @cache
-def _load() -> tuple[ctranslate2.models.Whisper, Tokenizer]:
-    folder = CACHE / "whisper_float32"
+def _load(name: str) -> tuple[ctranslate2.models.Whisper, Tokenizer]:
+    folder = CACHE / name
     if not folder.exists():
-        whisper_model.convert(folder)
-    # In 8 bits, one processor hears one word in twenty differently from another.
-    model = ctranslate2.models.Whisper(str(folder), compute_type="float32", intra_threads=1)
-    return model, whisper_model.tokenizer()
+        whisper_model.convert(name, folder)
+    model = ctranslate2.models.Whisper(str(folder), compute_type="int8", intra_threads=1)
+    return model, whisper_model.tokenizer(name)
 
 
 @cache
-def _banned_tokens(language: str) -> list[int]:
-    """On one short word Whisper often writes English whatever it was told, unless it cannot."""
+def _banned_tokens(name: str, language: str) -> list[int]:
+    """Given lone words Whisper often writes English whatever it was told, unless it cannot."""
     if language not in ("zh", "ko", "ja"):
         return [WHISPERS_OWN_BANS]
-    tokenizer = _load()[1]
+    tokenizer = _load(name)[1]
     words = range(tokenizer.token_to_id("<|endoftext|>"))
     return [WHISPERS_OWN_BANS, *(t for t in words if re.search("[A-Za-z]", tokenizer.decode([t])))]
 
 
-@lru_cache(maxsize=1)
-def _encode(mp3: bytes, window: int) -> ctranslate2.StorageView:
-    audio = resample_poly(decode(mp3), WHISPER_RATE, RATE)
-    padded = np.pad(audio, (LEAD_SAMPLES, window * WHISPER_RATE))[: window * WHISPER_RATE]
-    features = np.ascontiguousarray(FeatureExtractor()(padded, padding=0)[None])
-    return _load()[0].encode(ctranslate2.StorageView.from_array(features))
+@dataclass
+class Hearing:
+    """One list of clips, as one recogniser took it in."""
+
+    name: str
+    language: str
+    count: int
+    seconds: int
+    encoded: ctranslate2.StorageView
+
+    def _task(self) -> list[int]:
+        names = ["<|startoftranscript|>", f"<|{self.language}|>", "<|transcribe|>"]
+        return [_load(self.name)[1].token_to_id(name) for name in names]
+
+    def transcript(self) -> str:
+        model, tokenizer = _load(self.name)
+        (result,) = model.generate(
+            self.encoded,
+            [[*self._task(), tokenizer.token_to_id("<|notimestamps|>")]],
+            beam_size=1,
+            # Whisper keeps half of the length for a prompt.
+            max_length=min(LONGEST_TEXT, 2 * MOST_TOKENS_A_WORD * self.count),
+            suppress_tokens=_banned_tokens(self.name, self.language),
+        )
+        return tokenizer.decode(result.sequences_ids[0]).strip()
+
+    def taken_for_language(self) -> float:
+        (chances,) = _load(self.name)[0].detect_language(self.encoded)
+        return dict(chances)[f"<|{self.language}|>"]
+
+    def likelihoods(self, texts: list[str]) -> list[float]:
+        """For each word, the log of the chance that it is written after those before it."""
+        model, tokenizer = _load(self.name)
+        words = [tokenizer.encode(f" {text},", add_special_tokens=False).ids for text in texts]
+        tokens = [token for word in words for token in word]
+        (aligned,) = model.align(self.encoded, self._task(), [tokens], 100 * self.seconds)
+        chances = iter(np.log(np.maximum(aligned.text_token_probs, 1e-9)))
+        return [float(sum([next(chances) for _ in word][:-1])) for word in words]
 
 
-def _task(language: str) -> list[int]:
-    names = ["<|startoftranscript|>", f"<|{language}|>", "<|transcribe|>"]
-    return [_load()[1].token_to_id(name) for name in names]
-
-
-def _transcribe(mp3: bytes, language: str, window: int) -> str:
-    model, tokenizer = _load()
-    (result,) = model.generate(
-        _encode(mp3, window),
-        [_task(language)],
-        beam_size=1,
-        max_length=MOST_TOKENS,
-        suppress_tokens=_banned_tokens(language),
-    )
-    # The silence after a word tempts Whisper to repeat it, so only the first timed segment counts.
-    end_of_text = tokenizer.token_to_id("<|endoftext|>")
-    segment = takewhile(lambda token: token < end_of_text, result.sequences_ids[0][1:])
-    return tokenizer.decode(list(segment)).strip()
-
-
-def hear(mp3: bytes, language: str, window: int = SHORT_WINDOW) -> str:
-    saved = CACHE / "transcripts" / f"{language}_{window}_{hashlib.sha256(mp3).hexdigest()}"
-    if not saved.exists():
-        saved.parent.mkdir(parents=True, exist_ok=True)
-        saved.write_text(_transcribe(mp3, language, window), "utf-8")
-    return saved.read_text("utf-8")
-
-
-def likelihood(mp3: bytes, text: str, language: str) -> float:
-    """The log of the chance that Whisper writes `text`. It ranks misses, and never passes one."""
-    model, tokenizer = _load()
-    chance = 0.0
-    for spelling in {text, text[0].upper() + text[1:]}:
-        tokens = tokenizer.encode(f" {spelling}", add_special_tokens=False).ids
-        encoded = _encode(mp3, SHORT_WINDOW)
-        (aligned,) = model.align(encoded, _task(language), [tokens], 100 * SHORT_WINDOW)
-        chance += np.prod(aligned.text_token_probs)
-    return float(np.log(chance))
+def listen(name: str, clips: list[np.ndarray], language: str, seconds: int = 0) -> Hearing:
+    """Unless `seconds` is given the window is cut to the list, which costs less than half."""
+    pause = np.zeros(PAUSE_MS * MS, np.float32)
+    joined = np.concatenate([part for clip in clips for part in (pause, clip)])
+    audio = resample_poly(joined, WHISPER_RATE, RATE)
+    seconds = seconds or math.ceil(len(audio) / WHISPER_RATE) + 2
+    padded = np.pad(audio, (0, seconds * WHISPER_RATE - len(audio)))
+    model = _load(name)[0]
+    features = FeatureExtractor(feature_size=model.n_mels)(padded, padding=0)[None]
+    encoded = model.encode(ctranslate2.StorageView.from_array(np.ascontiguousarray(features)))
+    return Hearing(name, language, len(clips), seconds, encoded)

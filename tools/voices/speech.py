@@ -1,6 +1,7 @@
 """Speaks one take of a word."""
 
-from dataclasses import dataclass
+import re
+from collections.abc import Mapping
 from functools import cache
 
 import numpy as np
@@ -8,10 +9,13 @@ import numpy as np
 import kokoro
 from accents import respell
 from melody import MELODIES
-from phonemes import to_phonemes
+from phonemes import pinyin_to_ipa, to_phonemes
+from speakers import SPEAKERS, Speaker
+from takes import Delivery
 
 AUDIBLE_ENERGY = -1.0
 VOWEL_ENERGY = 5.0
+HELD = 1.6
 # Everyday sentences with a good spread of each language's sounds.
 SENTENCES = {
     "en": "Today the little children found a big yellow box. Please show me what you have.",
@@ -29,20 +33,15 @@ class SilentTake(ValueError):
     """In some carriers a very short word gets no pitch, and so no sound."""
 
 
-@dataclass(frozen=True)
-class Take:
-    voice: str
-    carrier: str = "{word}."  # May also hold {first} and {second}, which are read but not voiced.
-    stretch: float = 1.0
-    semitones: float = 0
-    # What is said for each symbol of the word, and for how long against its usual length.
-    symbols: tuple[tuple[str, float], ...] = ()
+def symbols_of(phonemes: str, language: str, ways: Mapping[str, str] | None = None) -> str:
+    return pinyin_to_ipa(phonemes) if language == "zh" else respell(phonemes, language, ways)
 
 
 @cache
 def _clauses(language: str) -> dict[str, str]:
     texts = SENTENCES[language].split(". ")
-    first, second = (respell(to_phonemes(text, language), language) for text in texts)
+    said = (symbols_of(to_phonemes(text, language), language) for text in texts)
+    first, second = (clause.replace("+", "") for clause in said)
     return {"first": first, "second": second}
 
 
@@ -50,18 +49,26 @@ def sentence(language: str) -> str:
     return "{first}. {second}.".format(**_clauses(language))
 
 
-def speak(phonemes: str, language: str, take: Take) -> np.ndarray:
-    symbols = take.symbols or [(symbol, 1.0) for symbol in respell(phonemes, language)]
-    word = "".join(said for said, _ in symbols)
-    before, after = (part.format(**_clauses(language)) for part in take.carrier.split("{word}"))
+def speak(
+    phonemes: str,
+    language: str,
+    delivery: Delivery,
+    speaker: Speaker | None = None,
+    ways: Mapping[str, str] | None = None,
+) -> np.ndarray:
+    """Only fit.py names a speaker or ways of its own."""
+    speaker = speaker or SPEAKERS[language]
+    symbols = re.findall(r"(.)(\+*)", symbols_of(phonemes, language, ways))
+    word = "".join(symbol for symbol, _ in symbols)
+    before, after = (part.format(**_clauses(language)) for part in delivery.carrier.split("{word}"))
     line = before + word + after
-    reading = kokoro.read(line, take.voice, len(line) - 1)
+    reading = kokoro.read(line, speaker, len(line) - 1)
 
     first = len(before) + 1
     last = first + len(word) - 1
     frames = reading.frames.copy()
-    frames[first:last] *= take.stretch
-    frames[first : last + 1] *= [length for said, length in symbols for _ in said]
+    frames[first:last] *= delivery.stretch
+    frames[first : last + 1] *= [HELD ** len(holds) for _, holds in symbols]
     frames = np.maximum(1, frames.round()).astype(int)
     starts = 2 * (np.cumsum(frames) - frames)
     pitch, energy = kokoro.intone(reading, frames)
@@ -77,9 +84,8 @@ def speak(phonemes: str, language: str, take: Take) -> np.ndarray:
     if language in MELODIES:
         end = np.flatnonzero(energy > min(VOWEL_ENERGY, energy.max() - 2))[-1]
         pitch = MELODIES[language](pitch, phonemes, starts[first:] - 2 * start, end)
-    pitch = pitch * np.float32(2 ** (take.semitones / 12))
     sounds = reading.sounds.repeat(frames, axis=2)[:, :, start:stop]
-    audio = kokoro.voice(sounds, pitch, energy, sentence(language), take.voice)
+    audio = kokoro.voice(sounds, pitch, energy, sentence(language), speaker)
     if not np.isfinite(audio).all():
         raise SilentTake(phonemes)
     return audio

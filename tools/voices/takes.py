@@ -1,38 +1,24 @@
-"""The ways of saying a word, in the order they are tried until one is recognised."""
+"""The deliveries of a word, in the order they are tried. None changes its speaker or its sounds."""
 
-from speech import Take
+from typing import NamedTuple
 
-# The language's own voice first. Kokoro has none for German or Korean, so those borrow.
-VOICES = {
-    "en": ["af_heart", "af_bella"],
-    "pt": ["pf_dora", "af_heart", "ef_dora"],
-    "es": ["ef_dora", "af_heart"],
-    "fr": ["ff_siwis", "af_heart", "ef_dora"],
-    "de": ["ef_dora", "if_sara", "af_heart", "ff_siwis"],
-    "zh": ["zf_xiaobei", "zf_xiaoyi", "zf_xiaoxiao"],
-    "ko": ["ef_dora", "hf_alpha", "jf_alpha", "if_sara"],
-    "ja": ["jf_alpha", "jf_gongitsune", "jf_tebukuro"],
-}
-# A carrier and a stretch. The words around {word} shape its sound and are then left out.
+
+class Delivery(NamedTuple):
+    carrier: str  # Around {word} it may hold {first} and {second}, which are read but not voiced.
+    stretch: float
+
+
 DELIVERIES = [
-    ("{word}.", 1.1),
-    ("{first}: {word}, {second}.", 1.3),
-    ("{word}!", 1.35),
-    ("{first}. {word}.", 1.15),
-    ("{word}. {first}.", 1.0),
-    ("{first} {word}.", 1.5),
-    ("{word}?", 1.2),
-    ("{word}.", 0.85),
+    Delivery("{word}.", 1.1),
+    Delivery("{first}: {word}, {second}.", 1.3),
+    Delivery("{word}!", 1.35),
+    Delivery("{first}. {word}.", 1.15),
+    Delivery("{word}. {first}.", 1.0),
+    Delivery("{first} {word}.", 1.5),
 ]
-OWN_VOICE_FIRST = 3
+FITTED_ORDER = {"de": [3, 1, 0, 4, 5, 2], "ko": [3, 4, 1, 0]}
 
 
-def takes_for(language: str) -> list[Take]:
-    """The first voice gets several tries before any other, so that most words share it."""
-    own, *others = VOICES[language]
-    order = [(own, delivery) for delivery in DELIVERIES[:OWN_VOICE_FIRST]]
-    for index, delivery in enumerate(DELIVERIES):
-        order += [(voice, delivery) for voice in others]
-        if index + OWN_VOICE_FIRST < len(DELIVERIES):
-            order.append((own, DELIVERIES[index + OWN_VOICE_FIRST]))
-    return [Take(voice, carrier, stretch) for voice, (carrier, stretch) in order]
+def deliveries_for(language: str) -> list[Delivery]:
+    order = FITTED_ORDER.get(language, range(len(DELIVERIES)))
+    return [DELIVERIES[index] for index in order]

@@ -1,7 +1,8 @@
-"""Converts openai/whisper-small to CTranslate2, without needing PyTorch."""
+"""Converts a Whisper model to CTranslate2, without needing PyTorch."""
 
 import json
 from pathlib import Path
+from typing import Any
 
 import numpy as np
 from ctranslate2.specs import WhisperSpec
@@ -10,16 +11,18 @@ from huggingface_hub import hf_hub_download
 from safetensors.numpy import load_file
 from tokenizers import Tokenizer
 
-MODEL = "openai/whisper-small"
-LAYERS = HEADS = 12
+
+def tokenizer(model: str) -> Tokenizer:
+    return Tokenizer.from_file(hf_hub_download(model, "tokenizer.json"))
 
 
-def tokenizer() -> Tokenizer:
-    return Tokenizer.from_file(hf_hub_download(MODEL, "tokenizer.json"))
+def _settings(model: str, file: str) -> dict[str, Any]:
+    return json.loads(Path(hf_hub_download(model, file)).read_text())
 
 
-def convert(folder: Path) -> None:
-    weights = load_file(hf_hub_download(MODEL, "model.safetensors"))
+def convert(model: str, folder: Path) -> None:
+    stored = load_file(hf_hub_download(model, "model.safetensors"))
+    weights = {name: values.astype(np.float32) for name, values in stored.items()}
 
     def linear(layer: LayerSpec, *names: str) -> None:
         parts = [weights[f"{name}.weight"] for name in names]
@@ -35,7 +38,13 @@ def convert(folder: Path) -> None:
         for target, group in zip(layer.linear, groups, strict=True):
             linear(target, *(f"{name}.{part}_proj" for part in group.split()))
 
-    spec = WhisperSpec(LAYERS, HEADS, LAYERS, HEADS)
+    shape = _settings(model, "config.json")
+    spec = WhisperSpec(
+        shape["encoder_layers"],
+        shape["encoder_attention_heads"],
+        shape["decoder_layers"],
+        shape["decoder_attention_heads"],
+    )
     for half, name in ((spec.encoder, "model.encoder"), (spec.decoder, "model.decoder")):
         half.position_encodings.encodings = weights[f"{name}.embed_positions.weight"]
         norm(half.layer_norm, f"{name}.layer_norm")
@@ -52,14 +61,14 @@ def convert(folder: Path) -> None:
     embeddings = weights["model.decoder.embed_tokens.weight"]
     spec.decoder.embeddings.weight = spec.decoder.projection.weight = embeddings
 
-    settings = json.loads(Path(hf_hub_download(MODEL, "generation_config.json")).read_text())
+    settings = _settings(model, "generation_config.json")
     spec.config.suppress_ids = settings["suppress_tokens"]
     spec.config.suppress_ids_begin = settings["begin_suppress_tokens"]
     spec.config.lang_ids = sorted(settings["lang_to_id"].values())
     spec.config.alignment_heads = settings["alignment_heads"]
-    tokens = tokenizer()
+    tokens = tokenizer(model)
     spec.register_vocabulary([tokens.id_to_token(index) for index in range(len(embeddings))])
     spec.validate()
-    spec.optimize(quantization="float32")
+    spec.optimize(quantization="int8")
     folder.mkdir(parents=True)
     spec.save(str(folder))
