@@ -1,5 +1,5 @@
-import { fiveMinuteLimit } from './support/records';
 import { expect, test } from './grownups/grownup';
+import { fiveMinuteLimit } from './support/records';
 
 const DAY = 24 * 60 * 60_000;
 

@@ -8,10 +8,9 @@ import { memoryOf, rememberedOf } from '@/toykit/world/remembering';
 
 import { playWorld, stageOf } from './support/playWorld';
 
-const SCENES = TOY_IDS.filter((id) => fs.existsSync(`src/toys/${id}/scene.ts`)).map((id) => [
-  id,
-  jest.requireActual(`@/toys/${id}/scene`).scene,
-]);
+const SCENES = TOY_IDS.filter((id) =>
+  fs.readdirSync(`src/toys/${id}`).some((file) => /^scene\.tsx?$/.test(file)),
+).map((id) => [id, jest.requireActual(`@/toys/${id}/scene`).scene]);
 const STAGES = [stageOf(360, 640), stageOf(390, 844), stageOf(820, 1180), stageOf(1180, 820)];
 const SAMPLES = [0.2, 0.35, 0.5, 0.65, 0.8];
 

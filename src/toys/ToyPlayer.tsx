@@ -6,7 +6,7 @@ import { ToyStage } from '@/toykit/host/ToyStage';
 import { openMemory, type Keepsake, type Memory } from '@/toykit/memory/memory';
 import { loadedPack, loadPack, type LanguagePack } from '@/toykit/speech/languagePack';
 
-import { toys } from './toys';
+import { toyNamed } from './toys';
 
 export interface ToyPlayerProps {
   toyId: ToyId;
@@ -28,7 +28,7 @@ export async function prepareToys(language: Language): Promise<void> {
 }
 
 async function load({ toyId, language, keepsakeFor }: ToyPlayerProps): Promise<Loaded> {
-  const shape = toys[toyId]().memory;
+  const shape = toyNamed(toyId).memory;
   const name = shape?.forEachLanguage ? `${toyId}/${language}` : toyId;
   const [pack, memory] = await Promise.all([
     loadedPack(language) ?? loadPack(language),
@@ -53,5 +53,5 @@ export function ToyPlayer(props: ToyPlayerProps): ReactElement | null {
 
   const { toyId, ageMonths, childName, language } = opening;
   if (!loaded) return null;
-  return <ToyStage toy={toys[toyId]()} {...{ ageMonths, childName, language }} {...loaded} />;
+  return <ToyStage toy={toyNamed(toyId)} {...{ ageMonths, childName, language }} {...loaded} />;
 }

@@ -2,7 +2,7 @@ import { sceneToy } from '@/toykit/world/sceneToy';
 
 import { scene } from './scene';
 
-export const aquarium = sceneToy(scene, {
+export const toy = sceneToy(scene, {
   sounds: ['tap', 'sprinkle', 'bubble', 'munch', 'click', 'boing', 'sparkle', 'swish'],
   words: ['fish'],
 });

@@ -2,4 +2,4 @@ import { sceneToy } from '@/toykit/world/sceneToy';
 
 import { scene } from './scene';
 
-export const bedtime = sceneToy(scene, { withoutMusic: true });
+export const toy = sceneToy(scene, { withoutMusic: true });

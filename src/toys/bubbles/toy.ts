@@ -2,7 +2,7 @@ import { sceneToy } from '@/toykit/world/sceneToy';
 
 import { scene } from './scene';
 
-export const bubbles = sceneToy(scene, {
+export const toy = sceneToy(scene, {
   sounds: ['bubble', 'pop', 'duck', 'frog', 'pig'],
   words: ['bubble'],
 });

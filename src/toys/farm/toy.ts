@@ -2,4 +2,4 @@ import { sceneToy } from '@/toykit/world/sceneToy';
 
 import { scene } from './scene';
 
-export const farm = sceneToy(scene, { answersSlaps: true });
+export const toy = sceneToy(scene, { answersSlaps: true });

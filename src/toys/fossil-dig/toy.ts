@@ -3,7 +3,7 @@ import type { Toy } from '@/toykit/stage/toy';
 import { DIG } from './dig';
 import { FossilDig } from './FossilDig';
 
-export const fossilDig: Toy = {
+export const toy: Toy = {
   View: FossilDig,
   memory: DIG,
   sounds: ['brush', 'sparkle', 'pick', 'pour', 'click', 'stomp', 'tap'],

@@ -2,6 +2,6 @@ import { sceneToy } from '@/toykit/world/sceneToy';
 
 import { scene } from './scene';
 
-export const hungryGuests = sceneToy(scene, {
+export const toy = sceneToy(scene, {
   sounds: ['pick', 'sizzle', 'ding', 'munch', 'bear', 'pig', 'boing', 'knock', 'tap'],
 });

@@ -3,7 +3,7 @@ import type { Toy } from '@/toykit/stage/toy';
 import { LetterSounds } from './LetterSounds';
 import { LETTER_MEMORY } from './memory';
 
-export const letterSounds: Toy = {
+export const toy: Toy = {
   View: LetterSounds,
   sounds: ['rasp', 'paper', 'sparkle', 'pick', 'plop'],
   memory: LETTER_MEMORY,

@@ -2,6 +2,6 @@ import { sceneToy } from '@/toykit/world/sceneToy';
 
 import { scene } from './scene';
 
-export const mixingBowl = sceneToy(scene, {
+export const toy = sceneToy(scene, {
   sounds: ['pick', 'plop', 'stir', 'pour', 'slurp', 'knock', 'ding', 'monkey', 'tap'],
 });

@@ -3,7 +3,7 @@ import type { Toy } from '@/toykit/stage/toy';
 import { Music } from './Music';
 import { NOTES } from './xylophone';
 
-export const music: Toy = {
+export const toy: Toy = {
   View: Music,
   sounds: [...NOTES.map((note) => `note_${note}` as const), 'drum', 'bell', 'shaker'],
   withoutMusic: true,

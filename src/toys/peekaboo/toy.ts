@@ -2,4 +2,4 @@ import { sceneToy } from '@/toykit/world/sceneToy';
 
 import { scene } from './scene';
 
-export const peekaboo = sceneToy(scene, { answersSlaps: true, words: ['peekaboo'] });
+export const toy = sceneToy(scene, { answersSlaps: true, words: ['peekaboo'] });

@@ -2,4 +2,4 @@ import { sceneToy } from '@/toykit/world/sceneToy';
 
 import { scene } from './scene';
 
-export const shapes = sceneToy(scene, { words: ['circle', 'square', 'triangle', 'star', 'heart'] });
+export const toy = sceneToy(scene, { words: ['circle', 'square', 'triangle', 'star', 'heart'] });

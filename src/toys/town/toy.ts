@@ -2,4 +2,4 @@ import { sceneToy } from '@/toykit/world/sceneToy';
 
 import { scene } from './scene';
 
-export const town = sceneToy(scene);
+export const toy = sceneToy(scene);

@@ -3,7 +3,7 @@ import type { Toy } from '@/toykit/stage/toy';
 import { PROGRESS } from './progress';
 import { Words } from './Words';
 
-export const words: Toy = {
+export const toy: Toy = {
   View: Words,
   sounds: ['click', 'swish', 'tap', 'pick'],
   memory: PROGRESS,

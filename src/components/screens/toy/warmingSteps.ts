@@ -6,7 +6,7 @@ import type { ToyId } from '@/rules/catalogue';
 import type { Language } from '@/rules/language';
 import { KIT_PARTS } from '@/toykit/host/kitParts';
 import { prepareToys } from '@/toys/ToyPlayer';
-import { toys } from '@/toys/toys';
+import { toyNamed } from '@/toys/toys';
 
 import { ToyScreen } from './ToyScreen';
 
@@ -21,6 +21,6 @@ export function warmingSteps(language: Language, shelf: ToyId[]): (() => unknown
     () => prepareToys(language),
     () => ToyScreen,
     ...KIT_PARTS,
-    ...shelf.map((id) => toys[id]),
+    ...shelf.map((id) => () => toyNamed(id)),
   ];
 }
