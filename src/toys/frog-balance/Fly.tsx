@@ -11,6 +11,7 @@ import { distance, least, rectAround, type Point } from '@/utils/geometry';
 import { placedAt } from '@/utils/placement';
 import { useTimers } from '@/utils/timers';
 
+const SIZE = 42;
 const BUZZ_MS = 900;
 const LICK_MS = 200;
 const AWAY_MS = 2600;
@@ -62,8 +63,8 @@ const NEXT: Record<Flight, [next: Flight, afterMs: number] | null> = {
   away: ['hovering', AWAY_MS],
 };
 
-/** Touched, it buzzes down to a frog, who catches it. Another soon comes. */
-export const Fly = memo(function Fly({ mouths }: FlyProps): ReactElement {
+/** Touched, it buzzes down to a frog, who catches it. Another soon flies in. */
+export const Fly = memo(function Fly({ mouths }: FlyProps): ReactElement | null {
   const stage = useStage();
   const perch = { x: stage.pick(stage.width - 40, stage.width / 2), y: TOP_BAR + 32 };
   const { voice } = usePlay();
@@ -81,14 +82,13 @@ export const Fly = memo(function Fly({ mouths }: FlyProps): ReactElement {
     if (next) timers.after(next[1], () => goOn(next[0]), 'fly');
   };
 
-  const places: Record<Flight, Point> = {
+  const places: Record<Exclude<Flight, 'away'>, Point> = {
     hovering: perch,
     buzzing: within,
     licked: within,
     caught: mouth ?? perch,
-    away: perch,
   };
-  const gone = flight === 'caught' || flight === 'away';
+  if (flight === 'away') return null;
   return (
     <>
       {mouth && (flight === 'licked' || flight === 'caught') && (
@@ -100,12 +100,11 @@ export const Fly = memo(function Fly({ mouths }: FlyProps): ReactElement {
         sound="buzz"
         art={things.fly}
         at={places[flight]}
-        size={42}
+        from={mouth && { x: stage.bleed.x + stage.bleed.width + SIZE, y: perch.y }}
+        size={SIZE}
         layer={flight === 'hovering' ? 'far' : 'air'}
         gait="drift"
         travelMs={flight === 'caught' ? LICK_MS : BUZZ_MS}
-        scale={gone ? 0 : 1}
-        easeMs={LICK_MS}
         idle="float"
         reaction="wiggle"
         disabled={flight !== 'hovering'}

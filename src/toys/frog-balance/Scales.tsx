@@ -1,11 +1,10 @@
 import { memo, type ReactElement } from 'react';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
 import { frogBalanceArt } from '@/assets/art/frog_balance';
 import { Picture } from '@/components/common/Picture';
 import { OWN_LAYER } from '@/toykit/motion/ownLayer';
 import { Piece } from '@/toykit/pieces/Piece';
-import { Scenery } from '@/toykit/pieces/Sprite';
 import { orderOf } from '@/toykit/stage/layers';
 import { useStage } from '@/toykit/stage/stage';
 import { usePlay } from '@/toykit/stage/toy';
@@ -31,22 +30,23 @@ interface ScalesProps {
 
 const Frame = memo(function Frame({
   layout: { pivot, arm, trunk },
-  beam: { angle },
+  beam: { tipped },
 }: Pick<ScalesProps, 'layout' | 'beam'>): ReactElement {
   const stage = useStage();
   const plank = stage.pick(frogBalanceArt.beam, frogBalanceArt.beam_long);
   const stretch = arm / (plank.width / 2 - BEAM_OVERHANG);
   const box = stage.toWindow(rectAround(pivot, plank.width * stretch, plank.height * stretch));
-  const tipped = useAnimatedStyle(() => ({ transform: [{ rotate: `${angle.get()}deg` }] }));
   const post = frogBalanceArt.trunk;
   const growth = trunk / (TRUNK_ISLAND - TRUNK_PIVOT);
+  const middle = offset(pivot, 0, (post.height / 2 - TRUNK_PIVOT) * growth);
+  const stem = stage.toWindow(rectAround(middle, post.width * growth, post.height * growth));
+  const zIndex = orderOf('back');
   return (
     <>
-      <Scenery
+      <Picture
         art={post}
-        at={offset(pivot, 0, (post.height / 2 - TRUNK_PIVOT) * growth)}
-        size={post.width * growth}
-        layer="back"
+        width={stem.width}
+        placing={{ position: 'absolute', left: stem.x, top: stem.y, zIndex }}
       />
       <Animated.View
         testID="beam"

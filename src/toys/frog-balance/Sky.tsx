@@ -16,6 +16,8 @@ import { useTimers } from '@/utils/timers';
 import { useAfter } from './useAfter';
 
 const DUSK_MS = 1400;
+/** The sun spins first, so the touch does not wait for the dark. */
+const SETS_MS = 100;
 const GATHERS_MS = 150;
 const SHOWER_MS = 1100;
 const SUN_SIZE = 76;
@@ -62,6 +64,32 @@ export const Cloud = memo(function Cloud(): ReactElement {
   );
 });
 
+/** The dark and its stars. It comes clear and then darkens, since only a change is eased. */
+const Night = memo(function Night({ fallen }: { fallen: boolean }): ReactElement {
+  const stage = useStage();
+  const dark = useAfter(SETS_MS, fallen);
+  return (
+    <>
+      <Animated.View
+        testID="night"
+        style={[
+          styles.night,
+          { opacity: dark ? 0.62 : 0, transitionProperty: 'opacity', transitionDuration: DUSK_MS },
+        ]}
+      />
+      {dark && (
+        <Scenery
+          testID="stars"
+          art={frogBalanceArt.stars}
+          at={{ x: stage.width / 2, y: stage.pick(SUN_LEVEL + 26, SUN_LEVEL - 20) }}
+          size={stage.pick(340, 440)}
+          layer="sky"
+        />
+      )}
+    </>
+  );
+});
+
 interface SunProps {
   /** Called a little after the light changes, as frogs take a moment to nod off or wake. */
   onSleepy: (sleepy: boolean) => void;
@@ -73,25 +101,12 @@ export const Sun = memo(function Sun({ onSleepy }: SunProps): ReactElement {
   const { voice, pack } = usePlay();
   const timers = useTimers();
   const [night, setNight] = useState(false);
+  const [hasSet, setHasSet] = useState(false);
   const light = night ? 'moon' : 'sun';
 
   return (
     <>
-      <Animated.View
-        style={[
-          styles.night,
-          { opacity: night ? 0.62 : 0, transitionProperty: 'opacity', transitionDuration: DUSK_MS },
-        ]}
-      />
-      {night && (
-        <Scenery
-          testID="stars"
-          art={frogBalanceArt.stars}
-          at={{ x: stage.width / 2, y: stage.pick(SUN_LEVEL + 26, SUN_LEVEL - 20) }}
-          size={stage.pick(340, 440)}
-          layer="sky"
-        />
-      )}
+      {hasSet && <Night fallen={night} />}
       <Piece
         name={light}
         label={pack.text(light)}
@@ -103,6 +118,7 @@ export const Sun = memo(function Sun({ onSleepy }: SunProps): ReactElement {
         onTouch={() => {
           voice.call(night ? 'bird' : 'owl', night ? 'sun' : 'good_night');
           setNight(!night);
+          timers.after(SETS_MS, () => setHasSet(true));
           timers.after(DUSK_MS / 2, () => onSleepy(!night), 'sleep');
         }}
       />

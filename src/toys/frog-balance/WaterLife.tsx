@@ -1,14 +1,17 @@
 import { memo, useState, type ReactElement } from 'react';
 
 import { frogBalanceArt } from '@/assets/art/frog_balance';
+import { Picture } from '@/components/common/Picture';
 import { colours } from '@/constants/theme';
+import { Idle } from '@/toykit/motion/Idle';
 import { Ground } from '@/toykit/pieces/Ground';
 import { Piece } from '@/toykit/pieces/Piece';
-import { Scenery, Sprite } from '@/toykit/pieces/Sprite';
+import { Sprite } from '@/toykit/pieces/Sprite';
 import { things } from '@/toykit/pieces/things';
+import { orderOf } from '@/toykit/stage/layers';
 import { useStage } from '@/toykit/stage/stage';
 import { usePlay } from '@/toykit/stage/toy';
-import { clamp, offset, type Point } from '@/utils/geometry';
+import { clamp, offset, rectAround, type Point } from '@/utils/geometry';
 import { useTimers } from '@/utils/timers';
 
 import type { PondLayout } from './layout';
@@ -19,6 +22,7 @@ const RIPPLES_TO_A_FISH = 3;
 /** A butterfly or a fish comes a moment after the touch that calls it. */
 const COMES_OUT_MS = 200;
 const FISH_LEAP_MS = 700;
+const REEDS_WIDTH = 54;
 
 /** Each touch grows it a step. The froglet hops off and a new tadpole swims up. */
 function Tadpole({ at }: { at: Point }): ReactElement {
@@ -125,6 +129,18 @@ function Water({ waterline }: { waterline: number }): ReactElement {
   );
 }
 
+function Reeds({ at, flipped }: { at: Point; flipped: boolean }): ReactElement {
+  const { reeds } = frogBalanceArt;
+  const tall = (REEDS_WIDTH * reeds.height) / reeds.width;
+  const { x, y, width } = useStage().toWindow(rectAround(at, REEDS_WIDTH, tall));
+  const zIndex = orderOf('far', at.y + tall / 2);
+  return (
+    <Idle kind="sway" style={{ position: 'absolute', left: x, top: y, zIndex }}>
+      <Picture art={reeds} width={width} flipped={flipped} />
+    </Idle>
+  );
+}
+
 export const WaterLife = memo(function WaterLife({ layout }: { layout: PondLayout }): ReactElement {
   const stage = useStage();
   const { waterline, lily, tadpole } = layout;
@@ -132,15 +148,7 @@ export const WaterLife = memo(function WaterLife({ layout }: { layout: PondLayou
     <>
       <Water waterline={waterline} />
       {[14, stage.width - 14].map((x, right) => (
-        <Scenery
-          key={right}
-          art={frogBalanceArt.reeds}
-          at={{ x, y: waterline - 26 }}
-          size={54}
-          idle="sway"
-          flipped={!!right}
-          layer="far"
-        />
+        <Reeds key={right} at={{ x, y: waterline - 26 }} flipped={!!right} />
       ))}
       <Lily at={lily} />
       <Tadpole at={tadpole} />

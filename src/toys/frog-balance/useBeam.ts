@@ -1,12 +1,16 @@
-import { useEffect, useMemo, useRef } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { Platform } from 'react-native';
 import {
+  useAnimatedStyle,
   useDerivedValue,
   useSharedValue,
   withSequence,
   withSpring,
   withTiming,
+  type AnimatedStyle,
   type SharedValue,
 } from 'react-native-reanimated';
+import { getRuntimeKind, RuntimeKind } from 'react-native-worklets';
 
 import type { Point } from '@/utils/geometry';
 
@@ -17,9 +21,12 @@ const SPRING = { mass: 1, stiffness: 48, damping: 6, energyThreshold: 1e-5 };
 const LANDING_KICK = 26;
 const NUDGE_DEGREES = 3;
 const NUDGE_MS = 160;
+/** Reanimated first runs a worklet here, where a read waits for the UI thread. A browser has none. */
+const WAITING_THREAD = Platform.OS === 'web' ? null : RuntimeKind.ReactNative;
 
 export interface Beam {
-  angle: SharedValue<number>;
+  /** Turns the plank. */
+  tipped: AnimatedStyle;
   sway: SharedValue<Point>;
   /** Sets it rocking about the same resting angle. Positive is clockwise. */
   nudge: (direction: number) => void;
@@ -27,8 +34,14 @@ export interface Beam {
 
 /** The beam as a damped spring, which dips toward each change in weight. */
 export function useBeam(difference: number, arm: number): Beam {
-  const angle = useSharedValue(restingAngle(difference));
-  const sway = useDerivedValue(() => swayAt(angle.get(), arm));
+  const [first] = useState(restingAngle(difference));
+  const angle = useSharedValue(first);
+  const sway = useDerivedValue(() =>
+    swayAt(getRuntimeKind() === WAITING_THREAD ? first : angle.get(), arm),
+  );
+  const tipped = useAnimatedStyle(() => ({
+    transform: [{ rotate: `${getRuntimeKind() === WAITING_THREAD ? first : angle.get()}deg` }],
+  }));
   const resting = useRef(difference);
 
   useEffect(() => {
@@ -43,6 +56,6 @@ export function useBeam(difference: number, arm: number): Beam {
       const dip = withTiming(rest + direction * NUDGE_DEGREES, { duration: NUDGE_MS });
       angle.set(withSequence(dip, withSpring(rest, SPRING)));
     };
-    return { angle, sway, nudge };
-  }, [angle, sway]);
+    return { tipped, sway, nudge };
+  }, [angle, tipped, sway]);
 }
