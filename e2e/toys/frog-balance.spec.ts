@@ -53,7 +53,21 @@ test('the pond has things to discover, and stays alive while the beam rocks', as
           .length,
     );
   await openToy('frog-balance');
-  await expect.poll(loops).toBeGreaterThan(6);
+  await expect(page.getByTestId('eyelids')).toHaveCount(6);
+  await expect.poll(loops).toBeGreaterThan(12);
+  const blinks = await page.getByTestId('eyelids').evaluateAll((all) =>
+    all.map((lids) => {
+      const [loop] = lids.getAnimations();
+      const { delay, duration } = loop.effect.getTiming();
+      const opacityAt = (share) => {
+        loop.currentTime = delay + share * duration;
+        return getComputedStyle(lids).opacity;
+      };
+      return { timing: `${delay} ${duration}`, opacities: [0.025, 0.5].map(opacityAt) };
+    }),
+  );
+  expect(new Set(blinks.map(({ timing }) => timing)).size).toBe(6);
+  for (const { opacities } of blinks) expect(opacities).toEqual(['1', '0']);
   const atRest = await loops();
   const rocks = page.waitForFunction(() => {
     const beam = document.querySelector('[data-testid="beam"]');

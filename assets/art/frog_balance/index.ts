@@ -36,6 +36,11 @@ export type FrogBalanceArtName =
   | 'frog_5_right'
   | 'frog_5_singing'
   | 'hub'
+  | 'lids_1'
+  | 'lids_2'
+  | 'lids_3'
+  | 'lids_4'
+  | 'lids_5'
   | 'lily_closed'
   | 'lily_open'
   | 'pad'
@@ -91,6 +96,11 @@ export const frogBalanceArt: Record<FrogBalanceArtName, Art> = {
   frog_5_right: { width: 100, height: 96, silhouette: '247e7e7e7effffff', get source() { return require('./frog_5_right.webp'); } },
   frog_5_singing: { width: 100, height: 96, silhouette: '247e7e7e7effffff', get source() { return require('./frog_5_singing.webp'); } },
   hub: { width: 36, height: 36, silhouette: '003c7e7e7e7e3c00', get source() { return require('./hub.webp'); } },
+  lids_1: { width: 100, height: 40, silhouette: '00243c7e7e3c2400', get source() { return require('./lids_1.webp'); } },
+  lids_2: { width: 100, height: 40, silhouette: '00243c7e7e3c2400', get source() { return require('./lids_2.webp'); } },
+  lids_3: { width: 100, height: 40, silhouette: '00243c7e7e3c2400', get source() { return require('./lids_3.webp'); } },
+  lids_4: { width: 100, height: 40, silhouette: '00243c7e7e3c2400', get source() { return require('./lids_4.webp'); } },
+  lids_5: { width: 100, height: 40, silhouette: '00243c7e7e3c2400', get source() { return require('./lids_5.webp'); } },
   lily_closed: { width: 80, height: 80, silhouette: '0000183c3c3c7f3c', get source() { return require('./lily_closed.webp'); } },
   lily_open: { width: 80, height: 80, silhouette: '0008187e7eff7f3c', get source() { return require('./lily_open.webp'); } },
   pad: { width: 180, height: 78, silhouette: '3cffffff7e181800', get source() { return require('./pad.webp'); } },

@@ -17,6 +17,7 @@ import { Scales } from './Scales';
 import { banksAndLeaves } from './scenery';
 import { homeOf, seatsOf } from './seats';
 import { Cloud, Sun } from './Sky';
+import { useAfter } from './useAfter';
 import { useBeam } from './useBeam';
 import { useCommentary } from './useCommentary';
 import { usePicked } from './usePicked';
@@ -24,11 +25,15 @@ import { usePond } from './usePond';
 import { useRide } from './useRide';
 import { WaterLife } from './WaterLife';
 
+/** Nobody blinks in the first moment, so the opening does not wait for eyelids. */
+const BLINKS_AFTER_MS = 1500;
+
 export function FrogBalance(): ReactElement {
   const stage = useStage();
   const { pack } = usePlay();
   const { cast, pond, dispatch } = usePond();
   const [sleepy, setSleepy] = useState(false);
+  const blinking = useAfter(BLINKS_AFTER_MS);
   const layout = useMemo(() => layOut(stage, cast), [stage, cast]);
   const sheets = useCallback((cut: Stage) => banksAndLeaves(cut, layout, cast), [layout, cast]);
   const seats = useMemo(() => seatsOf(pond, layout), [pond, layout]);
@@ -76,6 +81,7 @@ export function FrogBalance(): ReactElement {
           key={rider.id}
           {...seat}
           mood={moodOf(rider)}
+          blinks={blinking && rider.kind === 'frog'}
           litSpot={counted?.id === rider.id ? counted.spot : undefined}
           ride={rider.place === 'water' ? undefined : ride}
           {...{ rider, layout, onTouch, dispatch }}

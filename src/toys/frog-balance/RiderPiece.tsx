@@ -12,6 +12,7 @@ import { lightTick } from '@/utils/haptics';
 import { useTimers } from '@/utils/timers';
 import { useLatest } from '@/utils/useLatest';
 
+import { Eyelids } from './Eyelids';
 import { nearerSide, placeUnder, restingAt, type PondLayout } from './layout';
 import { Markings } from './Markings';
 import type { Move, Rider } from './pond';
@@ -50,6 +51,8 @@ function artOf({ kind, weight, place }: Rider, mood: Mood, dangles: boolean): Ar
 interface RiderPieceProps extends Seat {
   rider: Rider;
   mood: Mood;
+  /** Whether a seated frog that is awake has its eyelids. */
+  blinks: boolean;
   litSpot?: number;
   layout: PondLayout;
   /** Only for one that is on a pad. */
@@ -108,11 +111,18 @@ export const RiderPiece = memo(function RiderPiece(props: RiderPieceProps): Reac
     timers.after(CROUCH_MS, () => dispatch({ type: 'leap', ...move }), 'crouch');
   };
 
-  const markings = useMemo(() => {
-    if (litSpot === undefined && (isFrog || !known)) return undefined;
-    return <Markings {...{ rider, litSpot, width, height }} />;
-  }, [rider, litSpot, width, height, isFrog, known]);
   const dangles = doing === 'lifted' || doing === 'leaping' || (inHand && place === 'water');
+  const hasLids = props.blinks && mood === 'awake' && !dangles;
+  const isMarked = litSpot !== undefined || (!isFrog && known);
+  const overlay = useMemo(() => {
+    if (!hasLids && !isMarked) return undefined;
+    return (
+      <>
+        {hasLids && <Eyelids weight={rider.weight as FrogWeight} width={width} />}
+        {isMarked && <Markings {...{ rider, litSpot, width, height }} />}
+      </>
+    );
+  }, [hasLids, isMarked, rider, litSpot, width, height]);
   const name = pack.text(kind);
   const amount = weight < 0 ? pack.text('pulls_up') : pack.text(`number_${weight}`);
 
@@ -139,7 +149,7 @@ export const RiderPiece = memo(function RiderPiece(props: RiderPieceProps): Reac
       onTap={tap}
       onDrop={drop}
     >
-      {markings}
+      {overlay}
     </Piece>
   );
 });

@@ -3,13 +3,14 @@ import en from '@/i18n/play/en.json';
 import ko from '@/i18n/play/ko.json';
 import { distance, offset } from '@/utils/geometry';
 
-import { boxOf, labelOf, pointOf, shows, textOf } from '../drive/eyes';
+import { boxOf, labelOf, pointOf, shows, testIds, textOf } from '../drive/eyes';
 import { enterToy, launch, leaveToy, openToy } from '../drive/family';
 import { drag, land, press, slide, type Where } from '../drive/hands';
 import { expect, expectEqual, phone, wait } from '../drive/phone';
 import type { Scenarios } from '../protocol';
 
 const LANDED_MS = 800;
+const MOST_VIEWS = 120;
 const DAY_MS = 86_400_000;
 
 function totals(): string {
@@ -97,6 +98,32 @@ export const scenarios: Scenarios = {
     press('piece-frog-3-0');
     press('spot-water');
     expectTotals('0 against 3', 'After sending a frog to its leaf');
+  },
+
+  'frog-balance at its fullest: every frog blinks, with no render and few enough views'() {
+    openToy('frog-balance', { ageMonths: 66 });
+    expectEqual(testIds('eyelids').length, 8, 'Frogs with eyelids');
+    expectEqual(phone.costOf(() => wait(12_000)).commits, 0, 'Commits while they blink');
+
+    press('piece-sun');
+    wait(2000);
+    expectEqual(testIds('eyelids'), [], 'Eyelids at night');
+    press('piece-moon');
+    press('piece-lily');
+    const weighings = { bell: ['frog-4-0'], strawberry: ['frog-1-0'], feather: [] };
+    for (const [thing, frogs] of Object.entries(weighings)) {
+      put(`thing-${thing}`, 'spot-left');
+      frogs.forEach((frog) => put(frog, 'spot-right'));
+    }
+    put('thing-balloon', 'spot-right');
+    put('frog-1-1', 'spot-right');
+    expectTotals('5 against 5', 'With every thing weighed');
+    ['total-right', 'cloud', 'frog-4-0'].forEach((name) => press(`piece-${name}`));
+    const views = Array.from({ length: 20 }, () => {
+      wait(50);
+      return phone.nativeViews();
+    });
+    expect(Math.max(...views) <= MOST_VIEWS, `${Math.max(...views)} native views`);
   },
 
   'frog-balance at four: a thing is weighed, the pond is kept, and a new day invites': [
