@@ -12,8 +12,8 @@ import { useMemory, usePlay } from '@/toykit/stage/toy';
 import { centreOf, inset, rectAround, type Point, type Rect } from '@/utils/geometry';
 
 import { CRAYONS, merged, type Drawing } from './drawing';
+import { DrawingSheet } from './DrawingSheet';
 import { Ink } from './Ink';
-import { Paper } from './Paper';
 import { drawnOn, opened, SKETCHBOOK, turned, type Sketchbook } from './sketchbook';
 
 const IN_VIEW = 3;
@@ -105,7 +105,7 @@ export function Crayons(): ReactElement {
   return (
     <>
       <Backdrop colour={colours.wood} sheets={desk} />
-      <Paper
+      <DrawingSheet
         box={paper}
         drawing={book.desk}
         crayon={crayon}

@@ -1,3 +1,5 @@
+import { rememberedOf } from '@/toykit/world/remembering';
+
 import { playWorld } from '../../../tests/support/playWorld';
 
 import { scene } from './scene';
@@ -43,4 +45,13 @@ test('the next baking never throws a dish away: the teddy eats it', () => {
   play.wait(9000);
   expect(play.seen().item('teddy').meals).toBe(1);
   expect(dishes(play)).toEqual(['dish-pancake']);
+});
+
+test('a dish left in the oven is on the plate at the next visit', () => {
+  const play = after('flour', 'tomato', 'cheese');
+  play.tap('oven');
+  play.wait(1000);
+  expect(dishes(play)).toEqual([]);
+  const remembered = rememberedOf(play.seen().world);
+  expect(dishes(playWorld(scene, { remembered }))).toEqual(['dish-pizza']);
 });

@@ -57,12 +57,19 @@ function intoTheOven(turn: Turn): void {
   turn.change('bowl', { contents: [] });
   poseFor(turn, 'oven', 'hot', BAKING_MS);
   turn.sound('door');
-  turn.after(BAKING_MS, 'baking', (later) => {
-    const from = later.pointOf('oven');
-    later.send(`dish-${dish}`, { holder: 'plate', slot: 0 }, { from, gait: 'leap' });
-    later.sound('ding', dish);
-    later.burst(from, { art: things.star, size: 24, spread: 100 });
-  });
+  // The plate remembers what it is waiting for, in case the child leaves now.
+  turn.change('plate', { contents: [dish] });
+  turn.after(BAKING_MS, 'baking', serve);
+}
+
+function serve(turn: Turn): void {
+  const dish = DISHES.find((name) => turn.item('plate').contents?.includes(name));
+  if (!dish) return;
+  const from = turn.pointOf('oven');
+  turn.change('plate', { contents: [] });
+  turn.send(`dish-${dish}`, { holder: 'plate', slot: 0 }, { from, gait: 'leap' });
+  turn.sound('ding', dish);
+  turn.burst(from, { art: things.star, size: 24, spread: 100 });
 }
 
 /** The open recipe. What is not in the bowl yet is faint. */
@@ -151,4 +158,5 @@ export const scene: Scene = {
       home: onCounter(0.84, 0.9, -22),
     },
   },
+  opened: serve,
 };

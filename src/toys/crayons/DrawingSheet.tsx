@@ -13,7 +13,7 @@ import { Ink, THICKNESS } from './Ink';
 const SMALLEST_STEP = 5;
 const MOVES_IN_A_MARK = 40;
 
-interface PaperProps {
+interface DrawingSheetProps {
   box: Rect;
   drawing: Drawing;
   crayon: number;
@@ -27,7 +27,7 @@ function boxAround(points: Point[]): Rect {
 }
 
 /** Android redraws a changed SVG whole, so the top stretch and each growing mark have their own. */
-export function Paper({ box, drawing, crayon, onMark }: PaperProps): ReactElement {
+export function DrawingSheet({ box, drawing, crayon, onMark }: DrawingSheetProps): ReactElement {
   const { voice, pack } = usePlay();
   const [growing, setGrowing] = useState<Mark[]>([]);
   const [middle, inside] = [centreOf(box), inset(box, THICKNESS / 2)];
