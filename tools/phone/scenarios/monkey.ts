@@ -10,6 +10,7 @@ import type { Scenarios } from '../protocol';
 
 const FLURRIES = 8;
 const MOST_PLAYERS = 12;
+const MOST_VIEWS = 120;
 const CALM_AFTER_MS = 30_000;
 
 function grownUpsChoices(): unknown[] {
@@ -36,6 +37,7 @@ function hammer(screen: string, seed: number, mayPick = false): void {
   expect(testIds('in-hand').length <= (mayPick ? 1 : 0), 'A piece is still in hand');
   expectEqual(phone.speaker.sounding(), [], 'Still sounding');
   expect(phone.speaker.mostPlayers <= MOST_PLAYERS, `${phone.speaker.mostPlayers} audio players`);
+  expect(phone.nativeViews() <= MOST_VIEWS, `${phone.nativeViews()} native views`);
   const lost = testIds('piece-').filter((id) => !Number.isFinite(boxOf(id).x + boxOf(id).y));
   expectEqual(lost, [], 'Pieces with no place');
 }
