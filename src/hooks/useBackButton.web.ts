@@ -19,6 +19,8 @@ export function listenAheadOfRouter(): void {
 export function useBackButton(): void {
   const started = useApp((state) => state.screen !== null);
   useEffect(() => {
-    if (started) history.pushState(history.state, '');
+    const { screen } = useApp.getState();
+    // The address that the page was opened at may name a screen that the guard refused.
+    if (screen) history.pushState(history.state, '', pathOf(screen));
   }, [started]);
 }
