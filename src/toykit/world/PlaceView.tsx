@@ -12,8 +12,8 @@ import { ThingPiece } from './ThingPiece';
 import type { LiveScene } from './useWorld';
 import type { World } from './world';
 
-function ExtrasView({ live: { scene, world } }: { live: LiveScene }): ReactElement | undefined {
-  const seen = new Survey(scene, useStage(), useDeferredStore(world));
+function ExtrasView({ live: { scene, story } }: { live: LiveScene }): ReactElement | undefined {
+  const seen = new Survey(scene, useStage(), useDeferredStore(story));
   return scene.Extras && <scene.Extras seen={seen} />;
 }
 

@@ -19,6 +19,8 @@ import { startOf, type World } from './world';
 export interface LiveScene {
   scene: Scene;
   world: StoreApi<World>;
+  /** The same, but deaf to a thing merely being picked up, which must render little. */
+  story: StoreApi<World>;
   happen: (event: WorldEvent) => void;
   motions: Map<string, SpriteMotion | null>;
 }
@@ -45,6 +47,7 @@ export function useWorld(scene: Scene, memory?: Memory<Remembered>): LiveScene {
     const left = { ...startOf(scene), ...memory?.value, seed };
     const opening = step(scene, stage, left, { opened: true });
     const world = createStore(() => opening.world);
+    const story = createStore(() => opening.world);
     const carryOut = (effect: Effect): void =>
       'after' in effect
         ? timers.after(effect.after, () => happen({ waited: effect.rule }), effect.key)
@@ -56,10 +59,12 @@ export function useWorld(scene: Scene, memory?: Memory<Remembered>): LiveScene {
         world.setState(next, true);
         effects.forEach(carryOut);
         const changed = next.items !== before.items || next.place !== before.place;
-        if (changed && !('held' in event)) memory?.keep(rememberedOf(next));
+        if (!changed || 'held' in event) return;
+        story.setState(next, true);
+        memory?.keep(rememberedOf(next));
       });
     return {
-      live: { scene, world, happen, motions: new Map() },
+      live: { scene, world, story, happen, motions: new Map() },
       begin: () => opening.effects.forEach(carryOut),
     };
   });

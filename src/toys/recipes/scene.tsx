@@ -124,7 +124,10 @@ export const scene: Scene = {
       floors: (stage) => [{ ...stage.bleed, y: counterOf(stage) + 36, height: 1 }],
     },
   },
-  opened: (turn) => choose(turn, `recipe-${openRecipe(turn)}`),
+  opened: (turn) => {
+    choose(turn, `recipe-${openRecipe(turn)}`);
+    serve(turn);
+  },
   Extras: Needs,
   things: {
     ...Object.fromEntries([...pantry, ...pages, ...dishes]),
@@ -158,5 +161,4 @@ export const scene: Scene = {
       home: onCounter(0.84, 0.9, -22),
     },
   },
-  opened: serve,
 };
