@@ -66,9 +66,7 @@ test('every drawing is baked, and every picture has its drawing', () => {
 });
 
 test('every shared picture and every sound is used', () => {
-  const code = [toyCode, codeUnder('src/rules'), ...LANGUAGES.map(readingOf)].join(
-    '\n',
-  );
+  const code = [toyCode, codeUnder('src/rules'), ...LANGUAGES.map(readingOf)].join('\n');
   const shared = media.filter((file) =>
     /^assets\/(art\/creatures|art\/objects|sounds)\//.test(file),
   );

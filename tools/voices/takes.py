@@ -16,9 +16,18 @@ DELIVERIES = [
     Delivery("{word}. {first}.", 1.0),
     Delivery("{first} {word}.", 1.5),
 ]
-FITTED_ORDER = {"de": [3, 1, 0, 4, 5, 2], "ko": [3, 4, 1, 0]}
+# What fit.py found best for the blended speakers.
+FITTED = {
+    "de": [DELIVERIES[place] for place in (3, 1, 0, 4, 5, 2)],
+    "ko": [
+        *(DELIVERIES[place] for place in (3, 4, 1, 0)),
+        # Said slowly, a Korean syllable falls in two, so the last tries are quick ones.
+        Delivery("{first}. {word}.", 0.85),
+        Delivery("{word}. {first}.", 0.75),
+        Delivery("{first}: {word}, {second}.", 0.95),
+    ],
+}
 
 
 def deliveries_for(language: str) -> list[Delivery]:
-    order = FITTED_ORDER.get(language, range(len(DELIVERIES)))
-    return [DELIVERIES[index] for index in order]
+    return FITTED.get(language, DELIVERIES)
