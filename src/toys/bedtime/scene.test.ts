@@ -11,5 +11,6 @@ test('taps put the doll to bed under her blanket, and the lamp brings out the st
   expect(play.heard).toEqual(expect.arrayContaining(['lullaby', '"good_night"']));
   expect(play.seen().isShown('star1')).toBe(true);
   play.tap('lamp');
+  play.wait();
   expect(play.seen().isShown('star1')).toBe(false);
 });

@@ -11,6 +11,7 @@ import { offset, type Point } from '@/utils/geometry';
 import { Night } from './Night';
 
 const STRIPE_EVERY = 56;
+const STAR_EVERY_MS = 300;
 
 const skirting = (stage: Stage): Point => stage.at(0.5, stage.pick(0.6, 0.66));
 
@@ -64,14 +65,20 @@ const STARS = {
   star2: star('note_3', 48, at([46, -132], [300, -120])),
 };
 
+/** They come out one by one in the dark, and go so in the light. */
+function callStars(turn: Turn): void {
+  const hidden = turn.item('lamp').pose !== 'off';
+  Object.keys(STARS).forEach((id, index) => {
+    const trip = { gait: 'drift', ms: 1100, from: offset(turn.pointOf(id), 0, -90) } as const;
+    turn.after((index + 1) * STAR_EVERY_MS, id, (later) => later.change(id, { hidden, trip }));
+  });
+}
+
 function flickLamp(turn: Turn, lamp: string): void {
   const dark = toggle(turn, lamp, 'off');
   if (dark) turn.sound('lullaby');
   else turn.stopSound('lullaby');
-  for (const id of Object.keys(STARS)) {
-    const from = offset(turn.pointOf(id), 0, -90);
-    turn.change(id, { hidden: !dark, trip: { gait: 'drift', ms: 1100, from } });
-  }
+  callStars(turn);
 }
 
 function cuddle(turn: Turn): void {
@@ -153,5 +160,6 @@ export const scene: Scene = {
     },
     ...STARS,
   },
+  opened: callStars,
   Extras: Night,
 };
