@@ -26,12 +26,12 @@ export function heightOf({ art, size, height }: Look): number {
   return height ?? (art ? (size * art.height) / art.width : size);
 }
 
-/** Whether a figure at `centre` shows at `point`. One that is more than its art fills its box. */
+/** Whether a figure at `centre` shows at `point`. One with no art, or turned, fills its box. */
 export function isDrawnAt(look: Look, centre: Point, point: Point): boolean {
-  const { art, children, size, flipped, turn } = look;
+  const { art, size, flipped, turn } = look;
   const across = (point.x - centre.x) / size;
   const down = (point.y - centre.y) / heightOf(look);
-  if (!art || children || turn) return Math.abs(across) <= 0.5 && Math.abs(down) <= 0.5;
+  if (!art || turn) return Math.abs(across) <= 0.5 && Math.abs(down) <= 0.5;
   return hasPaperAt(art.silhouette, 0.5 + (flipped ? -across : across), 0.5 + down);
 }
 
