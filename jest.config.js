@@ -1,5 +1,7 @@
 const shared = {
   roots: ['<rootDir>/src', '<rootDir>/tests'],
+  // A global is slow to look up in Jest's sandbox, and the rules' geometry uses this one most.
+  sandboxInjectedGlobals: ['Math'],
   setupFilesAfterEnv: ['<rootDir>/tests/setup.js'],
   moduleNameMapper: {
     '^@/assets/(.*)$': '<rootDir>/assets/$1',
