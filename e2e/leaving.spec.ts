@@ -1,13 +1,7 @@
 import { test } from './grownups/grownup';
+import { withClockStopped } from './support/test';
 
 const PALM = { x: 340, y: 800 };
-
-/** Opens the farm, then stops the page's clock so that a hold lasts exactly as long as asked. */
-async function openFarmPaused(page, openToy) {
-  await page.clock.install();
-  await openToy('farm');
-  await page.clock.pauseAt(Date.now() + 60_000);
-}
 
 test('check 4: a hold of 1 s stays in the toy, and one of 2 s goes home', async ({
   page,
@@ -15,23 +9,23 @@ test('check 4: a hold of 1 s stays in the toy, and one of 2 s goes home', async 
   grownup,
   openToy,
 }) => {
-  await openFarmPaused(page, openToy);
-  for (const ms of [1000, 1900]) {
+  await page.clock.install();
+  await openToy('farm');
+  await withClockStopped(page, async () => {
+    for (const ms of [1000, 1900]) {
+      await hands.down('hold-home');
+      await grownup.sees('hold-ring');
+      await page.clock.runFor(ms);
+      await hands.up();
+    }
     await hands.down('hold-home');
-    await grownup.sees('hold-ring');
-    await page.clock.runFor(ms);
+    await hands.move(PALM);
+    await page.clock.runFor(3000);
     await hands.up();
-  }
-  await hands.down('hold-home');
-  await hands.move(PALM);
-  await page.clock.runFor(3000);
-  await hands.up();
-  await grownup.sees('screen-toy');
+    await grownup.sees('screen-toy');
 
-  await hands.down('hold-home');
-  await page.clock.runFor(2000);
-  await hands.up();
-  await page.clock.resume();
+    await hands.hold('hold-home', 2000);
+  });
   await grownup.sees('screen-home');
 });
 

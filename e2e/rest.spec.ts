@@ -1,5 +1,6 @@
 import { expect, test } from './grownups/grownup';
 import { fiveMinuteLimit } from './support/records';
+import { withClockStopped } from './support/test';
 
 const DAY = 24 * 60 * 60_000;
 
@@ -16,13 +17,13 @@ test('the limit ends in dusk and Rest, which only the gate ends', async ({
 }) => {
   await page.clock.install();
   await openToy('farm', { records: { 'play-time': fiveMinuteLimit(240) } });
-  await page.clock.pauseAt(Date.now() + 60_000);
-  await play(page, 20);
-  await grownup.sees('screen-toy');
-  await expect(page.getByTestId('dusk')).toBeHidden();
-  while (await page.getByTestId('dusk').isHidden()) await play(page, 2);
-  await play(page, 10);
-  await page.clock.resume();
+  await withClockStopped(page, async () => {
+    await play(page, 20);
+    await grownup.sees('screen-toy');
+    await expect(page.getByTestId('dusk')).toBeHidden();
+    while (await page.getByTestId('dusk').isHidden()) await play(page, 2);
+    await play(page, 10);
+  });
   await grownup.sees('screen-rest');
 
   await page.goto('/');

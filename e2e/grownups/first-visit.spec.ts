@@ -1,3 +1,5 @@
+import { withClockStopped } from '../support/test';
+
 import { expect, test } from './grownup';
 
 test('a new family goes from setup to the frogs, asks nothing of another origin, and is there after a restart', async ({
@@ -8,9 +10,13 @@ test('a new family goes from setup to the frogs, asks nothing of another origin,
 }) => {
   const origins = new Set();
   page.context().on('request', (request) => origins.add(new URL(request.url()).origin));
+  await page.clock.install();
   await page.goto('/');
-  await hands.hold('setup-hold', 300);
-  await page.waitForTimeout(1000);
+  await grownup.sees('setup-hold');
+  await withClockStopped(page, async () => {
+    await hands.hold('setup-hold', 300);
+    await page.clock.runFor(2000);
+  });
   await expect(page.getByTestId('profile-name')).toBeHidden();
   await grownup.holdUntil('setup-hold', 'profile-name');
 

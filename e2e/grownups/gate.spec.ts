@@ -1,5 +1,5 @@
 // Only what a browser does in its own way. The rest is in tools/phone/scenarios/gate.ts.
-import { resize } from '../support/test';
+import { resize, withClockStopped } from '../support/test';
 
 import { expect, test } from './grownup';
 
@@ -8,6 +8,7 @@ test('the gate in a browser: a low window, fingers, a stray touch and a double t
   hands,
   grownup,
 }) => {
+  await page.clock.install();
   await grownup.arrive();
   await grownup.holdUntil('hold-grownups', 'screen-gate');
   for (const window of [
@@ -31,8 +32,11 @@ test('the gate in a browser: a low window, fingers, a stray touch and a double t
 
   await grownup.enter('sound');
   const back = await hands.pointOf('back');
-  await hands.tap(back);
-  await hands.tap(back);
+  await withClockStopped(page, async () => {
+    await hands.tap(back);
+    await page.clock.runFor(200);
+    await hands.tap(back);
+  });
   await expect(page.getByTestId('double-tap-shield')).toBeHidden();
   await grownup.sees('screen-grownups');
 });

@@ -24,8 +24,32 @@ export async function resize(page, size) {
   });
 }
 
+/**
+ * Runs `act` with the page's clock stopped, so that the time between its touches is the same on
+ * any machine. The clock must have been installed before the page was opened.
+ */
+export async function withClockStopped(page, act) {
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
+  await act();
+  await page.clock.resume();
+}
+
 /** Like a real hand, these are slower than the app's render. The monkey's are not. */
 class UnhurriedHands extends Hands {
+  /** Reaching for a thing by name is never the second half of a double tap. A bare point may be. */
+  async down(place, finger) {
+    if (typeof place === 'string')
+      await this.page.getByTestId('double-tap-shield').first().waitFor({ state: 'detached' });
+    await super.down(place, finger);
+  }
+
+  /** In the page’s own time, so only while its clock is stopped. */
+  async hold(place, ms) {
+    await this.down(place);
+    await this.page.clock.runFor(ms);
+    await this.up();
+  }
+
   async send(type, touchPoints) {
     await super.send(type, touchPoints);
     if (type !== 'touchMove')
