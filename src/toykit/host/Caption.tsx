@@ -13,7 +13,7 @@ const LONG_TEXT = 12;
 /** What was just said, beside the home button. */
 export function Caption(): ReactElement {
   const stage = useStage();
-  const { text } = useDeferredStore(usePlay().voice.caption);
+  const text = useDeferredStore(usePlay().voice.caption);
   const isLong = typeof text === 'string' && text.length > LONG_TEXT;
   const right = isLong && !stage.wide ? 8 : TOP_BAR;
   const strip = { x: TOP_BAR, y: 4, width: stage.width - TOP_BAR - right, height: TOP_BAR - 4 };

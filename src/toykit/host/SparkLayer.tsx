@@ -1,9 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { css } from 'react-native-reanimated';
+import { css } from 'react-native-reanimated';
 
 import { Picture } from '@/components/common/Picture';
 import { colours } from '@/constants/theme';
+import { AnimatedBox } from '@/toykit/motion/AnimatedBox';
 import { SPARK_MS, type Spark } from '@/toykit/stage/sparks';
 import { useStage } from '@/toykit/stage/stage';
 import { usePlay } from '@/toykit/stage/toy';
@@ -41,9 +42,9 @@ const Flourish = memo(function Flourish({ spark }: { spark: Spark }): ReactEleme
   const isRipple = spark.kind === 'ripple';
   const ring = { borderColor: spark.colour, borderWidth: 5 * stage.unit, borderRadius: box.width };
   return (
-    <Animated.View testID="spark" style={[placedAt(box), isRipple && ring, animations.spread]}>
+    <AnimatedBox testID="spark" still={[placedAt(box), isRipple && ring]} style={animations.spread}>
       {!isRipple && <Bits {...spark} />}
-    </Animated.View>
+    </AnimatedBox>
   );
 });
 

@@ -2,13 +2,14 @@ import { Path } from 'react-native-svg';
 
 import { Grain } from '@/components/common/Grain';
 import { openMemory } from '@/toykit/memory/memory';
-import { Animator } from '@/toykit/motion/Animator';
+import { AnimatedBox } from '@/toykit/motion/AnimatedBox';
 import { Idle } from '@/toykit/motion/Idle';
 import { SpriteMotion } from '@/toykit/motion/SpriteMotion';
 import { useMotion } from '@/toykit/motion/useMotion';
+import { useMotionStyle } from '@/toykit/motion/useMotionStyle';
 import { Figure } from '@/toykit/pieces/Figure';
 import { Ground } from '@/toykit/pieces/Ground';
-import { Moving } from '@/toykit/pieces/Moving';
+import { viewFor } from '@/toykit/pieces/Moving';
 import { Piece } from '@/toykit/pieces/Piece';
 import { Spot } from '@/toykit/pieces/Spot';
 import { Scenery } from '@/toykit/pieces/Sprite';
@@ -31,6 +32,6 @@ import { ToyStage } from './ToyStage';
 export const KIT_PARTS: (() => unknown)[] = [
   () => [ToyStage, Caption, Writing, SparkLayer, Sparks, Voice, openMemory],
   () => [Backdrop, band, Path, Grain, Ground, Spot, Scenery],
-  () => [Piece, Moving, Figure, Idle, useMotion, SpriteMotion, Animator],
+  () => [Piece, viewFor, Figure, AnimatedBox, Idle, useMotion, SpriteMotion, useMotionStyle],
   () => [PlaceView, ThingPiece, useWorld, step, Turn],
 ];

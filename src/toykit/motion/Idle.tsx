@@ -1,28 +1,32 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
-import Animated, { css, useReducedMotion, type CSSKeyframesRule } from 'react-native-reanimated';
+import { css, useReducedMotion, type CSSKeyframesRule } from 'react-native-reanimated';
+
+import { AnimatedBox } from './AnimatedBox';
 
 export type IdleKind = keyof typeof LOOPS;
 
 interface Loop {
   ms: number;
   frames: CSSKeyframesRule;
-  origin: string;
+  origin: ViewStyle;
 }
 
 function loop(
   ms: number,
   halfway: Pick<ViewStyle, 'opacity' | 'transform'>,
-  origin = 'center',
+  origin: ViewStyle = {},
 ): Loop {
   return { ms, origin, frames: css.keyframes({ '50%': halfway }) };
 }
 
+const STANDING: ViewStyle = { transformOrigin: ['50%', '100%', 0] };
+
 const LOOPS = {
-  breathe: loop(3400, { transform: [{ scaleY: 1.035 }] }, 'bottom'),
+  breathe: loop(3400, { transform: [{ scaleY: 1.035 }] }, STANDING),
   float: loop(3800, { transform: [{ translateY: -6 }] }),
   drift: loop(16000, { transform: [{ translateX: 22 }] }),
-  sway: loop(4600, { transform: [{ rotate: '4deg' }] }, 'bottom'),
+  sway: loop(4600, { transform: [{ rotate: '4deg' }] }, STANDING),
   twinkle: loop(3000, { opacity: 0.5, transform: [{ scale: 0.85 }] }),
 };
 
@@ -42,10 +46,9 @@ export function Idle({ kind, style, children }: IdleProps): ReactElement {
   if (useReducedMotion()) return <View style={style}>{children}</View>;
 
   return (
-    <Animated.View
+    <AnimatedBox
+      still={[style, origin]}
       style={{
-        ...style,
-        transformOrigin: origin,
         animationName: frames,
         animationDuration: ms,
         animationDelay: Math.round(phase * LATEST_START_MS),
@@ -54,6 +57,6 @@ export function Idle({ kind, style, children }: IdleProps): ReactElement {
       }}
     >
       {children}
-    </Animated.View>
+    </AnimatedBox>
   );
 }

@@ -12,17 +12,19 @@ export interface Plan {
   reaction: Reaction;
   reacted: number;
   scale: number;
+  /** The sprite's, as a taller one hops higher. */
+  height: number;
 }
 
 /** Where a sprite is and is going. It lives on the JavaScript side, so a touch never waits to ask. */
 export class SpriteMotion {
   /** Where the thing that it rides on comes to rest. */
   swayRest?: Point;
-  /** Set by its view: told each new plan. */
-  follower?: (plan: Plan) => void;
   trip: Trip;
+  private follower?: (plan: Plan) => void;
   private onWake?: () => void;
   private isAwake = false;
+  private hasChanged = false;
   private scale = 1;
   private setOffAt = -Infinity;
   private reaction: Reaction = 'none';
@@ -31,12 +33,15 @@ export class SpriteMotion {
   constructor(
     readonly start: Point,
     swayShare: number,
+    private height: number,
+    /** It moves as it appears, so its view must be ready to at once. */
+    readonly startsMoving: boolean,
   ) {
     this.trip = stayAt(start, swayShare);
   }
 
   plan(): Plan {
-    const { trip, reaction, scale } = this;
+    const { trip, reaction, scale, height } = this;
     const now = performance.now();
     const travelled = Math.min(now - this.setOffAt, trip.ms);
     return {
@@ -45,6 +50,7 @@ export class SpriteMotion {
       reaction,
       reacted: Math.min(now - this.reactedAt, REACTION_MS),
       scale,
+      height,
     };
   }
 
@@ -84,6 +90,18 @@ export class SpriteMotion {
     this.changed();
   }
 
+  resize(height: number): void {
+    if (height === this.height) return;
+    this.height = height;
+    this.tell();
+  }
+
+  /** `follower` is told each new plan. */
+  follow(follower: (plan: Plan) => void): void {
+    this.follower = follower;
+    if (this.hasChanged) this.tell();
+  }
+
   /** `onWake` runs when it first has to move. */
   whenAwake(onWake: () => void): void {
     this.onWake = onWake;
@@ -98,6 +116,11 @@ export class SpriteMotion {
 
   private changed(): void {
     this.wake();
+    this.tell();
+  }
+
+  private tell(): void {
+    this.hasChanged = true;
     this.follower?.(this.plan());
   }
 }

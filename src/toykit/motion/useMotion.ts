@@ -1,7 +1,7 @@
 import { useLayoutEffect, useRef, useState } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 
-import { useStage } from '@/toykit/stage/stage';
+import { useStage, type Stage } from '@/toykit/stage/stage';
 import type { Point } from '@/utils/geometry';
 
 import type { Reaction } from './reaction';
@@ -30,27 +30,39 @@ export interface Hand {
   held: boolean;
 }
 
+interface Seen {
+  stage: Stage;
+  cue: unknown;
+  at: Point;
+  swayShare: number;
+  hand?: Hand;
+}
+
 /** Keeps a sprite heading for `at`. While it is held, a finger decides where it is. */
-export function useMotion(props: MotionProps, hand?: Hand): SpriteMotion {
+export function useMotion(props: MotionProps, height: number, hand?: Hand): SpriteMotion {
   const { at, cue, swayShare = 0 } = props;
   const stage = useStage();
-  const [motion] = useState(() => new SpriteMotion(props.from ?? at, swayShare));
-  const last = useRef({ stage, cue: undefined as unknown, goal: '', hand });
+  const [motion] = useState(() => {
+    const { from } = props;
+    return new SpriteMotion(from ?? at, swayShare, height, !!(from || cue || swayShare));
+  });
+  const last = useRef<Seen>(null);
 
   useLayoutEffect(() => {
     const before = last.current;
-    const goal = `${at.x} ${at.y} ${swayShare}`;
-    last.current = { stage, cue, goal, hand };
+    last.current = { stage, cue, at, swayShare, hand };
     motion.swayRest = props.swayRest;
-    if (cue && cue !== before.cue) motion.react(props.reaction ?? 'hop');
+    motion.resize(height);
+    if (cue && cue !== before?.cue) motion.react(props.reaction ?? 'hop');
     if (hand?.held) return motion.wake();
 
     // A finger may have taken it since the last render, so only news sends it anywhere.
-    if (goal === before.goal && hand === before.hand) return;
-    const { to, swayShare: share } = motion.trip;
-    if (to.x === at.x && to.y === at.y && share === swayShare) return;
+    const isBoundFor = (to: Point, share: number): boolean =>
+      to.x === at.x && to.y === at.y && share === swayShare;
+    if (before && hand === before.hand && isBoundFor(before.at, before.swayShare)) return;
+    if (isBoundFor(motion.trip.to, motion.trip.swayShare)) return;
     // After a resize everything is in its place at once, as the backdrop is.
-    if (before.stage !== stage) return motion.putAt({ x: at.x, y: at.y }, swayShare);
+    if (before && before.stage !== stage) return motion.putAt({ x: at.x, y: at.y }, swayShare);
     const { gait = 'glide', travelMs } = props;
     const from = motion.where();
     const ms = travelMs ?? travelTime(from, at, gait);

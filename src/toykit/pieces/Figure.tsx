@@ -1,15 +1,14 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated from 'react-native-reanimated';
 
 import { Picture } from '@/components/common/Picture';
+import { AnimatedBox } from '@/toykit/motion/AnimatedBox';
 import { Idle } from '@/toykit/motion/Idle';
 import { useStage } from '@/toykit/stage/stage';
 
-import { heightOf, type Look } from './look';
+import { heightOf, isSameLook, type Look } from './look';
 
-/** How a sprite looks, wherever it is. Its parent centres it. */
-export const Figure = memo(function Figure(look: Look): ReactElement {
+function Drawn({ look }: { look: Look }): ReactElement {
   const { art, children, size, idle, flipped, turn, scale, opacity, easeMs = 300 } = look;
   const { unit } = useStage();
   const box = { width: size * unit, height: heightOf(look) * unit };
@@ -32,9 +31,9 @@ export const Figure = memo(function Figure(look: Look): ReactElement {
   if ((turn ?? scale ?? opacity) === undefined) return alive;
 
   return (
-    <Animated.View
+    <AnimatedBox
+      still={box}
       style={{
-        ...box,
         opacity: opacity ?? 1,
         transform: [{ rotate: `${turn ?? 0}deg` }, { scale: scale ?? 1 }],
         transitionProperty: ['opacity', 'transform'],
@@ -43,9 +42,16 @@ export const Figure = memo(function Figure(look: Look): ReactElement {
       }}
     >
       {alive}
-    </Animated.View>
+    </AnimatedBox>
   );
-});
+}
+
+/** How a sprite looks, wherever it is. Its parent centres it. `look` may hold other things too. */
+export const Looks = memo(Drawn, (before, now) => isSameLook(before.look, now.look));
+
+export function Figure(look: Look): ReactElement {
+  return <Looks look={look} />;
+}
 
 const styles = StyleSheet.create({
   flipped: { transform: [{ scaleX: -1 }] },

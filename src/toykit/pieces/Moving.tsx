@@ -1,20 +1,22 @@
-import { memo, useLayoutEffect, useState, type ReactElement } from 'react';
+import { memo, useLayoutEffect, useState, type ComponentType, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { type AnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import type { AnimatedStyle, SharedValue } from 'react-native-reanimated';
 
 import { colours } from '@/constants/theme';
 import { assistiveButton } from '@/touch/assistive';
-import { Animator } from '@/toykit/motion/Animator';
+import { AnimatedBox } from '@/toykit/motion/AnimatedBox';
 import { OWN_LAYER } from '@/toykit/motion/ownLayer';
 import type { SpriteMotion } from '@/toykit/motion/SpriteMotion';
-import { useStage } from '@/toykit/stage/stage';
+import { useMotionStyle } from '@/toykit/motion/useMotionStyle';
+import { useStage, type Stage } from '@/toykit/stage/stage';
 import { rectAround, type Point } from '@/utils/geometry';
 import { placedAt } from '@/utils/placement';
 
-import { Figure } from './Figure';
-import { heightOf, lookOf, type Look } from './look';
+import { Looks } from './Figure';
+import { heightOf, isSameLook, type Look } from './look';
 
-interface MovingProps extends Look {
+interface MovingProps {
+  look: Look;
   motion: SpriteMotion;
   zIndex: number;
   /** Makes it a target, at least this wide and high whatever the figure's size. */
@@ -30,32 +32,65 @@ interface MovingProps extends Look {
 
 const ORIGIN = { x: 0, y: 0 };
 
-/** The view that follows a motion. Its props are plain values, so a toy's render skips it. */
-export const Moving = memo(function Moving(props: MovingProps): ReactElement {
-  const { motion, zIndex, smallest = 0, lifted, sway, testID, label = '', onActivate } = props;
-  const { unit, toWindow } = useStage();
+function boxOf(props: MovingProps, { unit, toWindow }: Stage, moved?: AnimatedStyle): ReactElement {
+  const { look, motion, zIndex, smallest = 0, lifted, testID, label = '', onActivate } = props;
+  const box = rectAround(ORIGIN, Math.max(look.size, smallest), Math.max(heightOf(look), smallest));
+  const { x, y } = motion.start;
+  const atStart = { zIndex, transform: [{ translateX: x * unit }, { translateY: y * unit }] };
+  return (
+    <AnimatedBox
+      testID={testID}
+      still={[placedAt(toWindow(box)), atStart, moved && OWN_LAYER]}
+      style={moved}
+      assistive={onActivate && assistiveButton(label, onActivate)}
+    >
+      {lifted && <View testID="in-hand" style={lifted === 'picked' && styles.halo} />}
+      <Looks look={look} />
+    </AnimatedBox>
+  );
+}
+
+function isUnchanged(before: MovingProps, now: MovingProps): boolean {
+  const names = Object.keys(now) as (keyof MovingProps)[];
+  return names.every((name) =>
+    name === 'look' ? isSameLook(before.look, now.look) : before[name] === now[name],
+  );
+}
+
+interface AnimatorProps extends Pick<MovingProps, 'motion' | 'sway'> {
+  onStyle: (style: AnimatedStyle) => void;
+}
+
+const Animator = memo(function Animator({ motion, sway, onStyle }: AnimatorProps): null {
+  const style = useMotionStyle(motion, useStage().unit, sway);
+  useLayoutEffect(() => onStyle(style), [onStyle, style]);
+  return null;
+});
+
+/** It has no animation until it is woken, which then takes two commits. */
+const MovingLater = memo(function MovingLater(props: MovingProps): ReactElement {
+  const { motion, sway } = props;
+  const stage = useStage();
   const [awake, setAwake] = useState(false);
   const [moved, setMoved] = useState<AnimatedStyle>();
   useLayoutEffect(() => motion.whenAwake(() => setAwake(true)), [motion]);
-
-  const height = heightOf(props);
-  const box = rectAround(ORIGIN, Math.max(props.size, smallest), Math.max(height, smallest));
-  const { x, y } = motion.start;
-  const still = { zIndex, transform: [{ translateX: x * unit }, { translateY: y * unit }] };
   return (
-    <Animated.View
-      testID={testID}
-      style={[placedAt(toWindow(box)), still, moved && OWN_LAYER, moved]}
-      {...(onActivate && assistiveButton(label, onActivate))}
-    >
-      {lifted && <View testID="in-hand" style={lifted === 'picked' && styles.halo} />}
-      <Figure {...lookOf(props)} />
-      {(awake || sway) && (
-        <Animator motion={motion} sway={sway} unit={unit} height={height} onStyle={setMoved} />
-      )}
-    </Animated.View>
+    <>
+      {boxOf(props, stage, moved)}
+      {(awake || sway) && <Animator motion={motion} sway={sway} onStyle={setMoved} />}
+    </>
   );
-});
+}, isUnchanged);
+
+const MovingAtOnce = memo(function MovingAtOnce(props: MovingProps): ReactElement {
+  const stage = useStage();
+  return boxOf(props, stage, useMotionStyle(props.motion, stage.unit, props.sway));
+}, isUnchanged);
+
+/** The view that follows a motion. A toy's render skips it unless it has changed. */
+export function viewFor(motion: SpriteMotion): ComponentType<MovingProps> {
+  return motion.startsMoving ? MovingAtOnce : MovingLater;
+}
 
 const styles = StyleSheet.create({
   halo: {

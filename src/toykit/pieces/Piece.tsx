@@ -23,8 +23,8 @@ import { gapTo, rectAround, type Point, type Rect } from '@/utils/geometry';
 import { useLatest } from '@/utils/useLatest';
 
 import { dragFrom } from './drag';
-import { heightOf, isDrawnAt, lookOf } from './look';
-import { Moving } from './Moving';
+import { heightOf, isDrawnAt } from './look';
+import { viewFor } from './Moving';
 import { stackingOf, type SpriteProps } from './Sprite';
 import { usePicking } from './usePicking';
 
@@ -71,7 +71,7 @@ export function Piece(props: PieceProps): ReactElement {
   const latest = useLatest(props);
   const [hand, setHand] = useState<Hand>({ held: false });
   const { held } = hand;
-  const motion = useMotion(props, props.carried ? CARRIED : hand);
+  const motion = useMotion(props, heightOf(props), props.carried ? CARRIED : hand);
   useImperativeHandle(props.motionRef, () => motion, [motion]);
   const { picked, pick, putDown } = usePicking((point) =>
     afterFrame(() => latest.current.onDrop?.(point)),
@@ -81,7 +81,7 @@ export function Piece(props: PieceProps): ReactElement {
     if (picks && ageMonths >= CHOOSES_FROM_MONTHS) pick();
     else onTap?.();
   };
-  useLayoutEffect(() => wakeSoon(motion), [motion]);
+  useLayoutEffect(() => (motion.startsMoving ? undefined : wakeSoon(motion)), [motion]);
   useLayoutEffect(() => motion.setLifted(held || picked), [motion, held, picked]);
   const order = held || picked ? IN_HAND : stackingOf(props);
   const width = Math.max(props.size, SMALLEST_TARGET);
@@ -152,15 +152,18 @@ export function Piece(props: PieceProps): ReactElement {
   const activate = useCallback(() => touchAndTap.current(), [touchAndTap]);
   const label = props.label ?? pack.text(word ?? '');
 
+  const Moving = viewFor(motion);
   return (
     <Moving
-      {...lookOf(props)}
+      look={props}
       motion={motion}
       zIndex={order}
       smallest={SMALLEST_TARGET}
       lifted={picked ? 'picked' : held ? 'held' : undefined}
       sway={props.swayShare ? props.sway : undefined}
-      {...(!disabled && { testID: `piece-${name}`, label, onActivate: activate })}
+      testID={disabled ? undefined : `piece-${name}`}
+      label={label}
+      onActivate={disabled ? undefined : activate}
     />
   );
 }

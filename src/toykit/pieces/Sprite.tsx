@@ -4,12 +4,12 @@ import { View } from 'react-native';
 import { useMotion, type MotionProps } from '@/toykit/motion/useMotion';
 import { orderOf, type Layer } from '@/toykit/stage/layers';
 import { useStage } from '@/toykit/stage/stage';
-import { rectAround, type Point } from '@/utils/geometry';
+import { rectAround } from '@/utils/geometry';
 import { placedAt } from '@/utils/placement';
 
-import { Figure } from './Figure';
-import { heightOf, lookOf, type Look } from './look';
-import { Moving } from './Moving';
+import { Looks } from './Figure';
+import { heightOf, isSameLook, type Look } from './look';
+import { viewFor } from './Moving';
 
 export interface Placing extends Pick<MotionProps, 'at'> {
   /** A higher layer is drawn in front and wins touches. */
@@ -28,10 +28,11 @@ export function stackingOf(props: Look & Placing): number {
 
 /** A picture that can travel and react, but not be touched. */
 export function Sprite(props: SpriteProps): ReactElement {
-  const motion = useMotion(props);
+  const motion = useMotion(props, heightOf(props));
+  const Moving = viewFor(motion);
   return (
     <Moving
-      {...lookOf(props)}
+      look={props}
       motion={motion}
       sway={props.swayShare ? props.sway : undefined}
       zIndex={stackingOf(props)}
@@ -41,24 +42,19 @@ export function Sprite(props: SpriteProps): ReactElement {
 }
 
 /** A picture that stays where it is. It is much cheaper than a `Sprite`. */
-export function Scenery(props: Look & Placing): ReactElement {
-  const { at, testID } = props;
-  return (
-    <Standing {...lookOf(props)} x={at.x} y={at.y} zIndex={stackingOf(props)} testID={testID} />
-  );
-}
-
-const Standing = memo(function Standing({
-  x,
-  y,
-  zIndex,
-  testID,
-  ...look
-}: Look & Point & { zIndex: number; testID?: string }): ReactElement {
-  const box = useStage().toWindow(rectAround({ x, y }, look.size, heightOf(look)));
-  return (
-    <View testID={testID} style={[placedAt(box), { zIndex }]}>
-      <Figure {...look} />
-    </View>
-  );
-});
+export const Scenery = memo(
+  function Scenery(props: Look & Placing): ReactElement {
+    const box = useStage().toWindow(rectAround(props.at, props.size, heightOf(props)));
+    return (
+      <View testID={props.testID} style={[placedAt(box), { zIndex: stackingOf(props) }]}>
+        <Looks look={props} />
+      </View>
+    );
+  },
+  (before, now) =>
+    isSameLook(before, now) &&
+    before.at.x === now.at.x &&
+    before.at.y === now.at.y &&
+    before.testID === now.testID &&
+    stackingOf(before) === stackingOf(now),
+);

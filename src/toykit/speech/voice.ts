@@ -26,7 +26,7 @@ export interface Line {
 
 /** What a toy sounds and says. Captions and pacing are the same with the volume at 0. */
 export class Voice {
-  readonly caption = createStore<{ text: ReactNode }>(() => ({ text: null }));
+  readonly caption = createStore<ReactNode>(() => null);
   private readonly timers = new Timers();
   private readonly rubbing = new Set<SoundName>();
 
@@ -87,14 +87,14 @@ export class Voice {
 
   private speakFrom([line, ...rest]: Line[]): void {
     if (!line) {
-      this.timers.after(CAPTION_LINGER_MS, () => this.caption.setState({ text: null }), 'speech');
+      this.timers.after(CAPTION_LINGER_MS, () => this.caption.setState(null, true), 'speech');
       return;
     }
     const clip = this.pack.voices[line.word ?? ''];
     if (clip) this.channels.speak(clip);
     else this.channels.hush();
     const text = line.caption ?? (line.word && this.pack.text(line.word));
-    if (text) this.caption.setState({ text });
+    if (text) this.caption.setState(text, true);
     this.timers.after(this.lengthOf(line), () => this.speakFrom(rest), 'speech');
     line.onStart?.();
   }

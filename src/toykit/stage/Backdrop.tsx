@@ -1,6 +1,6 @@
 import { Fragment, memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { Path, type PathProps } from 'react-native-svg';
 
 import { Grain } from '@/components/common/Grain';
 import { colours } from '@/constants/theme';
@@ -40,5 +40,6 @@ const SHADOW = {
   strokeOpacity: 0.07,
   strokeWidth: 3.5,
   strokeLinejoin: 'round',
-  transform: 'translate(0.4 1)',
-} as const;
+  // A matrix, as text would need the library's parser.
+  transform: [1, 0, 0, 1, 0.4, 1],
+} satisfies PathProps;

@@ -17,20 +17,26 @@ function wander(step: number): number {
   return 0.45 * Math.sin(step * 1.9) + 0.35 * Math.sin(step * 0.7 + 1);
 }
 
+/** The scissors' way along straight lines, from the first corner to the last. */
+function cutAlong(corners: Point[]): string {
+  const steps: string[] = [];
+  for (let corner = 1; corner < corners.length; corner += 1) {
+    const from = corners[corner - 1]!;
+    const across = corners[corner]!.x - from.x;
+    const down = corners[corner]!.y - from.y;
+    const snips = Math.max(1, Math.round(Math.hypot(across, down) / SNIP));
+    for (let snip = 0; snip < snips; snip += 1) {
+      const x = from.x + (across * snip) / snips + wander(steps.length);
+      const y = from.y + (down * snip) / snips + wander(steps.length + 40);
+      steps.push(`${x.toFixed(1)} ${y.toFixed(1)}`);
+    }
+  }
+  return `M${steps.join('L')}`;
+}
+
 /** A sheet cut along straight lines between the corners. */
 export function cutOut(corners: Point[], colour: string): Sheet {
-  const points = corners.flatMap((from, index) => {
-    const to = corners[(index + 1) % corners.length] ?? from;
-    const snips = Math.max(1, Math.round(Math.hypot(to.x - from.x, to.y - from.y) / SNIP));
-    return Array.from({ length: snips }, (_, snip) => ({
-      x: from.x + ((to.x - from.x) * snip) / snips,
-      y: from.y + ((to.y - from.y) * snip) / snips,
-    }));
-  });
-  const steps = points.map(
-    ({ x, y }, step) => `${(x + wander(step)).toFixed(1)} ${(y + wander(step + 40)).toFixed(1)}`,
-  );
-  return { path: `M${steps.join('L')}Z`, colour };
+  return { path: `${cutAlong(corners.concat(corners.slice(0, 1)))}Z`, colour };
 }
 
 interface Swell {
@@ -46,13 +52,14 @@ interface Swell {
 export function band({ bleed }: Stage, top: number, colour: string, swell: Swell = {}): Sheet {
   const { height = 0, length = 420, phase = 0 } = swell;
   const left = bleed.x - SNIP;
-  const snips = Math.ceil(bleed.width / SNIP) + 2;
+  const snips = Math.ceil(bleed.width / SNIP) + 3;
   const edge = Array.from({ length: snips + 1 }, (_, snip) => {
     const x = left + snip * SNIP;
     return { x, y: top + height * Math.sin(2 * Math.PI * (x / length + phase)) };
   });
-  const bottom = bleed.y + bleed.height + SNIP;
-  return cutOut([...edge, { x: left + snips * SNIP, y: bottom }, { x: left, y: bottom }], colour);
+  // Its other three sides are out of sight, so they need no scissors.
+  const bottom = Math.round(bleed.y + bleed.height + SNIP);
+  return { path: `${cutAlong(edge)}V${bottom}H${Math.round(left)}Z`, colour };
 }
 
 /** A rectangle with round corners. */

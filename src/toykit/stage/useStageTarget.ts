@@ -4,10 +4,14 @@ import { useTarget } from '@/touch/TouchSurface';
 import { useStage } from './stage';
 
 /** A touch target whose box and points are all in stage units. */
-export function useStageTarget({ box, press, isDrawnAt, ...rules }: Target): void {
+export function useStageTarget(target: Target): void {
+  const { box, press, isDrawnAt, layer, reach, ground, shared } = target;
   const { toWindow, fromWindow } = useStage();
   useTarget({
-    ...rules,
+    layer,
+    reach,
+    ground,
+    shared,
     box: () => {
       const rect = box();
       return rect && toWindow(rect);

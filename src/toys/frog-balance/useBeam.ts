@@ -1,5 +1,4 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { Platform } from 'react-native';
 import {
   useAnimatedStyle,
   useDerivedValue,
@@ -10,8 +9,8 @@ import {
   type AnimatedStyle,
   type SharedValue,
 } from 'react-native-reanimated';
-import { getRuntimeKind, RuntimeKind } from 'react-native-worklets';
 
+import { readsWouldWait } from '@/toykit/motion/threads';
 import type { Point } from '@/utils/geometry';
 
 import { restingAngle, swayAt } from './tilt';
@@ -21,8 +20,6 @@ const SPRING = { mass: 1, stiffness: 48, damping: 6, energyThreshold: 1e-5 };
 const LANDING_KICK = 26;
 const NUDGE_DEGREES = 3;
 const NUDGE_MS = 160;
-/** Reanimated first runs a worklet here, where a read waits for the UI thread. A browser has none. */
-const WAITING_THREAD = Platform.OS === 'web' ? null : RuntimeKind.ReactNative;
 
 export interface Beam {
   /** Turns the plank. */
@@ -36,11 +33,9 @@ export interface Beam {
 export function useBeam(difference: number, arm: number): Beam {
   const [first] = useState(restingAngle(difference));
   const angle = useSharedValue(first);
-  const sway = useDerivedValue(() =>
-    swayAt(getRuntimeKind() === WAITING_THREAD ? first : angle.get(), arm),
-  );
+  const sway = useDerivedValue(() => swayAt(readsWouldWait() ? first : angle.get(), arm));
   const tipped = useAnimatedStyle(() => ({
-    transform: [{ rotate: `${getRuntimeKind() === WAITING_THREAD ? first : angle.get()}deg` }],
+    transform: [{ rotate: `${readsWouldWait() ? first : angle.get()}deg` }],
   }));
   const resting = useRef(difference);
 

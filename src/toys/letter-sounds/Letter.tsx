@@ -52,7 +52,7 @@ export const Letter = memo(function Letter({
           colour={colours.shadow}
           width={pen + 1.5}
           opacity={0.18}
-          transform="translate(.5 2)"
+          transform={[1, 0, 0, 1, 0.5, 2]}
         />
         <Lines testID="letter-line" path={line} colour={colours.card} width={pen} />
         {finished >= 0 && (

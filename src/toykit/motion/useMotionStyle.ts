@@ -1,5 +1,4 @@
-import { memo, useLayoutEffect, useState } from 'react';
-import { Platform } from 'react-native';
+import { useLayoutEffect, useState } from 'react';
 import {
   Easing,
   ReduceMotion,
@@ -10,25 +9,15 @@ import {
   type AnimatedStyle,
   type SharedValue,
 } from 'react-native-reanimated';
-import { getRuntimeKind, RuntimeKind } from 'react-native-worklets';
 
 import type { Point } from '@/utils/geometry';
 
 import { flourishAt, REACTION_MS } from './reaction';
 import type { Plan, SpriteMotion } from './SpriteMotion';
+import { HAS_UI_THREAD, readsWouldWait } from './threads';
 import { pointAlong } from './trip';
 
 const FRAME_MS = 16;
-const HAS_UI_THREAD = Platform.OS !== 'web';
-const JAVASCRIPT_THREAD = RuntimeKind.ReactNative;
-
-interface AnimatorProps {
-  motion: SpriteMotion;
-  sway?: SharedValue<Point>;
-  unit: number;
-  height: number;
-  onStyle: (style: AnimatedStyle) => void;
-}
 
 function play(plan: SharedValue<Plan>, clock: SharedValue<number>, next: Plan): void {
   'worklet';
@@ -43,17 +32,22 @@ function play(plan: SharedValue<Plan>, clock: SharedValue<number>, next: Plan): 
   clock.set(withTiming(ms, { ...timing, duration: ms - FRAME_MS }));
 }
 
-/** Plays a sprite's plans on the UI thread. It is dear to mount, so a sprite has none until it moves. */
-export const Animator = memo(function Animator(props: AnimatorProps): null {
-  const { motion, sway, unit, height, onStyle } = props;
+// One message to the UI thread, where setting each value from here would be three.
+const send = HAS_UI_THREAD ? runOnUI(play) : play;
+
+/** Plays a sprite's plans on the UI thread. It is dear to mount. */
+export function useMotionStyle(
+  motion: SpriteMotion,
+  unit: number,
+  sway?: SharedValue<Point>,
+): AnimatedStyle {
   const [first] = useState(() => motion.plan());
   const plan = useSharedValue(first);
   const clock = useSharedValue(FRAME_MS);
 
   const style = useAnimatedStyle(() => {
-    // Reanimated first calls this while rendering, where each read would wait for the UI thread.
-    if (HAS_UI_THREAD && getRuntimeKind() === JAVASCRIPT_THREAD) return {};
-    const { trip, travelled, reaction, reacted, scale } = plan.get();
+    if (readsWouldWait()) return {};
+    const { trip, travelled, reaction, reacted, scale, height } = plan.get();
     const ms = clock.get();
     const along = travelled + ms >= trip.ms ? 1 : (travelled + ms) / trip.ms;
     const { x, y } = pointAlong(trip, along, sway?.get());
@@ -73,13 +67,7 @@ export const Animator = memo(function Animator(props: AnimatorProps): null {
     };
   });
 
-  useLayoutEffect(() => {
-    onStyle(style);
-    // One message to the UI thread, where setting each value from here would be three.
-    const send = HAS_UI_THREAD ? runOnUI(play) : play;
-    motion.follower = (next) => send(plan, clock, next);
-    motion.follower(motion.plan());
-  }, [motion, plan, clock, style, onStyle]);
+  useLayoutEffect(() => motion.follow((next) => send(plan, clock, next)), [motion, plan, clock]);
 
-  return null;
-});
+  return style;
+}
