@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useState, type ReactElement } from 'react';
+import { memo, useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 
 import { crayonsArt } from '@/assets/art/crayons';
 import { colours } from '@/constants/theme';
@@ -48,6 +48,37 @@ const Miniature = memo(function Miniature({ sheet }: { sheet: Drawing }): ReactE
   return <Ink stretches={stretches} part={rectAround({ x: 0, y: 0 }, side)} scale={52 / side} />;
 });
 
+function pegAt(stage: Stage, index: number): Point {
+  return cellIn(areasOf(stage).line, index, IN_VIEW + 1, stage.pick(IN_VIEW + 1, 1));
+}
+
+interface KeptSheetProps {
+  sheet: Sketchbook['line'][0];
+  /** Its place on the whole line, and among those in view. */
+  index: number;
+  peg: number;
+  takeDown: (id: number) => void;
+}
+
+const KeptSheet = memo(function KeptSheet(props: KeptSheetProps): ReactElement {
+  const { sheet, index, peg, takeDown } = props;
+  const stage = useStage();
+  const miniature = useMemo(() => <Miniature sheet={sheet} />, [sheet]);
+  return (
+    <Piece
+      name={`sheet-${index}`}
+      word="drawing"
+      art={crayonsArt.kept_sheet}
+      from={index === 0 ? centreOf(areasOf(stage).paper) : pegAt(stage, IN_VIEW)}
+      at={pegAt(stage, peg)}
+      size={72}
+      onTouch={() => takeDown(sheet.id)}
+    >
+      {miniature}
+    </Piece>
+  );
+});
+
 interface CrayonProps {
   name: (typeof CRAYONS)[number];
   chosen: boolean;
@@ -88,25 +119,26 @@ export function Crayons(): ReactElement {
   const [leaving, setLeaving] = useState<Sketchbook['line'][0]>();
   // A frame late, so that the paper never waits for the line.
   const kept = useDeferredValue(book.line, []);
-  const { line, paper } = areasOf(stage);
-  const peg = (index: number): Point =>
-    cellIn(line, index, IN_VIEW + 1, stage.pick(IN_VIEW + 1, 1));
 
-  const change = (next: Sketchbook): void => {
-    const before = memory.value.line;
-    memory.keep(next);
-    setBook(next);
-    if (next.line === before) return;
-    voice.sound('paper');
-    setFirst(0);
-    setLeaving(before.find((sheet) => sheet !== next.desk && !next.line.includes(sheet)));
-  };
+  const change = useCallback(
+    (next: Sketchbook): void => {
+      const before = memory.value.line;
+      memory.keep(next);
+      setBook(next);
+      if (next.line === before) return;
+      voice.sound('paper');
+      setFirst(0);
+      setLeaving(before.find((sheet) => sheet !== next.desk && !next.line.includes(sheet)));
+    },
+    [memory, voice],
+  );
+  const takeDown = useCallback((id?: number) => change(turned(memory.value, id)), [change, memory]);
 
   return (
     <>
       <Backdrop colour={colours.wood} sheets={desk} />
       <DrawingSheet
-        box={paper}
+        box={areasOf(stage).paper}
         drawing={book.desk}
         crayon={crayon}
         onMark={(mark) => change(drawnOn(memory.value, mark))}
@@ -117,21 +149,10 @@ export function Crayons(): ReactElement {
         art={crayonsArt.fresh_sheet}
         at={{ x: stage.width - 44, y: 40 }}
         size={60}
-        onTouch={() => change(turned(memory.value))}
+        onTouch={() => takeDown()}
       />
-      {kept.slice(first, first + IN_VIEW).map((sheet, index) => (
-        <Piece
-          key={sheet.id}
-          name={`sheet-${first + index}`}
-          word="drawing"
-          art={crayonsArt.kept_sheet}
-          from={first + index === 0 ? centreOf(paper) : peg(IN_VIEW)}
-          at={peg(index)}
-          size={72}
-          onTouch={() => change(turned(memory.value, sheet.id))}
-        >
-          <Miniature sheet={sheet} />
-        </Piece>
+      {kept.slice(first, first + IN_VIEW).map((sheet, peg) => (
+        <KeptSheet key={sheet.id} index={first + peg} {...{ sheet, peg, takeDown }} />
       ))}
       {kept.length > IN_VIEW && (
         <Piece
@@ -139,7 +160,7 @@ export function Crayons(): ReactElement {
           label={pack.text('drawing')}
           sound="swish"
           art={crayonsArt.more_sheets}
-          at={peg(IN_VIEW)}
+          at={pegAt(stage, IN_VIEW)}
           size={72}
           onTouch={() => setFirst(first + IN_VIEW < kept.length ? first + IN_VIEW : 0)}
         />
@@ -149,7 +170,7 @@ export function Crayons(): ReactElement {
           key={leaving.id}
           testID="leaving-sheet"
           art={crayonsArt.kept_sheet}
-          from={peg(IN_VIEW)}
+          from={pegAt(stage, IN_VIEW)}
           at={stage.at(1.3, -0.2)}
           size={72}
           gait="drift"

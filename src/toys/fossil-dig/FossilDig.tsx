@@ -1,5 +1,5 @@
-import { useState, type ReactElement } from 'react';
-import Svg, { Path } from 'react-native-svg';
+import { useMemo, useState, type ReactElement } from 'react';
+import { createStore } from 'zustand';
 
 import { effectsArt } from '@/assets/art/effects';
 import { fossilDigArt as art } from '@/assets/art/fossil_dig';
@@ -14,9 +14,12 @@ import { cellIn } from '@/toykit/stage/grid';
 import { card, type Sheet } from '@/toykit/stage/sheets';
 import { TOP_BAR, useStage, type Stage } from '@/toykit/stage/stage';
 import { useMemory, usePlay } from '@/toykit/stage/toy';
-import { centreOf, distance, inset, offset, type Point, type Rect } from '@/utils/geometry';
+import { inset, offset, type Point, type Rect } from '@/utils/geometry';
+import { useDeferredStore } from '@/utils/useDeferredStore';
 
-import { brushed, buried, DIG, graves, heapAt, heapRadius, SKELETONS, type Dig } from './dig';
+import { Bones } from './Bones';
+import { brushed, buried, DIG, isJoined, leftToBrush, skeletonOf, type Dig } from './dig';
+import { Sand } from './Sand';
 
 function areasOf({ pick, width, height }: Stage): { pit: Rect; tools: Rect } {
   const pit = { x: 20, y: TOP_BAR + 18, width: width - 40, height: height - TOP_BAR - 150 };
@@ -32,59 +35,30 @@ function site(stage: Stage): Sheet[] {
   return [card(inset(pit, -16), colours.wood, 30), card(inset(pit, -2), colours.bark, 20)];
 }
 
-/** Every heap in one path, where a picture for each would be a hundred views. */
-function Sand({ heaps, pit }: { heaps: number[]; pit: Rect }): ReactElement {
-  const box = inset(pit, -16);
-  const dots = (moved: (heap: number) => [number, number]): string =>
-    heaps
-      .map((heap) => offset(heapAt(pit, heap), ...moved(heap)))
-      .map(({ x, y }) => `M${x | 0} ${y | 0}h.1`)
-      .join('');
-  const [mounds, wide] = [dots(() => [0, 0]), 2 * heapRadius(pit)];
-  return (
-    <Scenery testID="sand" at={centreOf(box)} size={box.width} height={box.height} layer="back">
-      <Svg
-        width="100%"
-        height="100%"
-        viewBox={`${box.x} ${box.y} ${box.width} ${box.height}`}
-        strokeLinecap="round"
-      >
-        <Path d={mounds} stroke="#DCC291" strokeWidth={wide + 6} />
-        <Path d={mounds} stroke={colours.sand} strokeWidth={wide} />
-        <Path
-          d={dots((heap) => [((heap * 37) % 29) - 14, ((heap * heap) % 31) - 15])}
-          stroke={colours.wood}
-          strokeWidth={3}
-        />
-      </Svg>
-    </Scenery>
-  );
-}
-
 export function FossilDig(): ReactElement {
   const stage = useStage();
   const { voice, sparks, pack } = usePlay();
   const memory = useMemory(DIG);
-  const [dig, setDig] = useState(memory.value);
-  const { pit, tools } = areasOf(stage);
+  const [dig] = useState(() => createStore(() => memory.value));
+  const joined = useDeferredStore(dig, isJoined);
+  const { pit, tools } = useMemo(() => areasOf(stage), [stage]);
   const tool = (index: number): Point => cellIn(tools, index, 4, stage.pick(4, 2));
-  const { bones, ...dinosaur } = SKELETONS[dig.burials % SKELETONS.length] ?? SKELETONS[0];
-  const places = graves(dig, pit);
-  const joined = dig.heaps.length === 0;
 
   const change = (next: Dig): void => {
     memory.keep(next);
-    setDig(next);
+    dig.setState(next, true);
   };
-  const hidden = (): Point[] => graves(memory.value, pit).flatMap(({ sand }) => sand[0] ?? []);
+  const hidden = (): Point[] => leftToBrush(memory.value, pit);
   const sweep = (from: Point, to = from): void => {
-    const [before, next] = [hidden().length, brushed(memory.value, pit, from, to)];
+    const next = brushed(memory.value, pit, from, to);
     voice.rub('brush');
     if (next === memory.value) return;
+    const before = hidden().length;
     change(next);
     if (hidden().length === before) return;
     sparks.burst(to, { art: things.star, size: 20 });
-    if (next.heaps.length === 0) voice.call(dinosaur.sound, dinosaur.word);
+    const { sound, word } = skeletonOf(next.burials);
+    if (isJoined(next)) voice.call(sound, word);
     else voice.call('sparkle', 'bone');
   };
   const press = (start: Point): Grip => {
@@ -97,37 +71,15 @@ export function FossilDig(): ReactElement {
   // The bucket buries only a finished skeleton, so a slip undoes no digging.
   const pour = (finger: Point): void => {
     sparks.burst(finger, { colour: colours.sand, size: 10 });
-    if (joined) change(buried(dig.burials + 1));
+    if (isJoined(memory.value)) change(buried(memory.value.burials + 1));
   };
 
   return (
     <>
       <Backdrop colour={colours.mint} sheets={site} />
       <Ground name="sand" label={pack.text('sand')} box={pit} onPress={press} />
-      <Sand heaps={dig.heaps} pit={pit} />
-      {bones.map(([bone, x, y], index) => {
-        const { at = pit, sand = [] } = places[index] ?? {};
-        const found = sand.length === 0;
-        return (
-          <Piece
-            key={`${dig.burials} ${index}`}
-            name={`bone-${index}`}
-            {...(joined ? dinosaur : { word: 'bone', sound: 'brush' })}
-            art={art[bone]}
-            at={joined ? offset(centreOf(pit), x, y) : at}
-            size={art[bone].width}
-            gait="leap"
-            layer={found ? 'ground' : 'far'}
-            disabled={!found}
-          />
-        );
-      })}
-      {places.map(
-        ({ at, sand }, index) =>
-          sand.some((heap) => distance(heap, at) < heapRadius(pit)) && (
-            <Scenery key={index} testID={`tip-${index}`} art={art.bone_tip} at={at} size={56} />
-          ),
-      )}
+      <Sand dig={dig} pit={pit} />
+      <Bones dig={dig} pit={pit} />
       {joined && (
         <Scenery
           testID="beckoning"

@@ -1,10 +1,10 @@
-import { useEffect, type ReactElement } from 'react';
-import { useSharedValue } from 'react-native-reanimated';
+import { useEffect, useState, type ReactElement } from 'react';
 
 import { colours } from '@/constants/theme';
+import { createPathStore } from '@/toykit/motion/LivePath';
 import { useTimers } from '@/utils/timers';
 
-import { Layer, LiveLines, NO_PATH } from './Lines';
+import { Layer, LiveLines } from './Lines';
 import { pathOf } from './strokes/curve';
 import type { Glyph } from './strokes/glyph';
 
@@ -26,11 +26,11 @@ function grownPath({ strokes }: Glyph, share: number): string {
 
 /** A character's strokes growing out of its picture, in school order. */
 export function GrowingStrokes({ glyph }: { glyph: Glyph }): ReactElement {
-  const path = useSharedValue(NO_PATH);
+  const [path] = useState(createPathStore);
   const timers = useTimers();
   useEffect(() => {
     const grow = (frame: number): void => {
-      path.set(grownPath(glyph, frame / FRAMES));
+      path.setState(grownPath(glyph, frame / FRAMES), true);
       if (frame < FRAMES) timers.after(FRAME_MS, () => grow(frame + 1), 'growth');
     };
     timers.after(PICTURE_ALONE_MS, () => grow(1), 'growth');

@@ -10,6 +10,7 @@ import Animated, {
 import { lettersArt } from '@/assets/art/letters';
 import { Picture } from '@/components/common/Picture';
 import { OWN_LAYER } from '@/toykit/motion/ownLayer';
+import { readsWouldWait } from '@/toykit/motion/threads';
 import { clamp, rectAround } from '@/utils/geometry';
 import { placedAt } from '@/utils/placement';
 
@@ -44,6 +45,7 @@ export const GuideDot = memo(function GuideDot({ tracer, zoom }: GuideDotProps):
   }, [tracer, route, moment]);
 
   const moved = useAnimatedStyle(() => {
+    if (readsWouldWait()) return { opacity: 0 };
     const [poses, now] = [route.get(), moment.get()];
     const from = poses[Math.floor(now)] ?? poses[0];
     const to = poses[Math.ceil(now)] ?? from;

@@ -1,10 +1,10 @@
-import { memo, useLayoutEffect, type ReactElement } from 'react';
-import { useSharedValue } from 'react-native-reanimated';
+import { memo, useLayoutEffect, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { colours } from '@/constants/theme';
+import { createPathStore } from '@/toykit/motion/LivePath';
 
-import { Layer, Lines, LiveLines, NO_PATH } from './Lines';
+import { Layer, Lines, LiveLines } from './Lines';
 import type { LetterShape } from './shapes';
 import { pathOf } from './strokes/curve';
 import type { Tracer } from './Tracer';
@@ -21,7 +21,7 @@ function crayonFor(round: number): string {
 function colouredPath({ glyph, inOrder, state }: Tracer): string {
   const { colouring, isAwake } = state.getState();
   const start = inOrder && !isAwake ? piecesOf(glyph, colouring, false)[0]?.slice(0, 1) : undefined;
-  return pathOf([...piecesOf(glyph, colouring, true), ...(start ? [start] : [])]) || NO_PATH;
+  return pathOf([...piecesOf(glyph, colouring, true), ...(start ? [start] : [])]);
 }
 
 /** The letter cut from white paper. A new round is coloured over the last, so no work is lost. */
@@ -34,12 +34,12 @@ export const Letter = memo(function Letter({
   const isAwake = useStore(tracer.state, (state) => state.isAwake);
   const round = useStore(tracer.state, (state) => state.round);
   const finished = isAwake ? round : round - 1;
-  const coloured = useSharedValue(NO_PATH);
+  const [coloured] = useState(createPathStore);
   useLayoutEffect(() => {
-    coloured.set(colouredPath(tracer));
+    coloured.setState(colouredPath(tracer), true);
     return tracer.state.subscribe((now, before) => {
       const isSame = now.colouring === before.colouring && now.isAwake === before.isAwake;
-      if (!isSame) coloured.set(colouredPath(tracer));
+      if (!isSame) coloured.setState(colouredPath(tracer), true);
     });
   }, [tracer, coloured]);
   const crayon = pen * (1 - PAPER_EDGE);

@@ -1,14 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedProps, type SharedValue } from 'react-native-reanimated';
 import Svg, { Path, type PathProps } from 'react-native-svg';
+
+import { LivePath, type PathStore } from '@/toykit/motion/LivePath';
 
 import { BOARD } from './strokes/glyph';
 
-const LivePath = Animated.createAnimatedComponent(Path);
 const PEN = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
-/** A path that draws nothing. An empty one is taken for no change. */
-export const NO_PATH = 'M0 0';
 
 /** A layer of the board. Android redraws a changed SVG whole, so what changes gets its own. */
 export function Layer({ children }: { children: ReactNode }): ReactElement {
@@ -35,8 +33,6 @@ export function Lines({ path, colour, width, ...rest }: LinesProps<string>): Rea
 }
 
 /** Lines that change with no render. */
-export function LiveLines(props: LinesProps<SharedValue<string>>): ReactElement {
-  const { path, colour, width, ...rest } = props;
-  const data = useAnimatedProps(() => ({ d: path.get() }));
-  return <LivePath animatedProps={data} stroke={colour} strokeWidth={width} {...PEN} {...rest} />;
+export function LiveLines({ colour, width, ...rest }: LinesProps<PathStore>): ReactElement {
+  return <LivePath stroke={colour} strokeWidth={width} {...PEN} {...rest} />;
 }

@@ -4,6 +4,7 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 
 import { colours } from '@/constants/theme';
 import type { Tile } from '@/i18n/spellings/spelling';
+import { readsWouldWait } from '@/toykit/motion/threads';
 import { useStage } from '@/toykit/stage/stage';
 import { inset } from '@/utils/geometry';
 import { placedAt } from '@/utils/placement';
@@ -22,7 +23,7 @@ interface OutlineProps {
 /** The word's slots, each with its letter pencilled in. */
 export const Outline = memo(function Outline({ tiles, row, pencil }: OutlineProps): ReactElement {
   const { toWindow, unit } = useStage();
-  const faded = useAnimatedStyle(() => ({ opacity: pencil.get() }));
+  const faded = useAnimatedStyle(() => ({ opacity: readsWouldWait() ? 1 : pencil.get() }));
   const inSlot = (index: number): ViewStyle[] => placedAt(toWindow(inset(row.slot(index), 4)));
   return (
     <>

@@ -14,6 +14,7 @@ import { wordsArt } from '@/assets/art/words';
 import { Picture } from '@/components/common/Picture';
 import { OWN_LAYER } from '@/toykit/motion/ownLayer';
 import { flourishAt } from '@/toykit/motion/reaction';
+import { readsWouldWait } from '@/toykit/motion/threads';
 import { Figure } from '@/toykit/pieces/Figure';
 import { things, type Thing } from '@/toykit/pieces/things';
 import { useStage } from '@/toykit/stage/stage';
@@ -52,8 +53,9 @@ const Actor = memo(function Actor({ word, shows, nudge, zoom }: ActorProps): Rea
   }, [shows, time]);
 
   const posed = useAnimatedStyle(() => {
-    const { x, y, turn, widen, heighten } = poseAt(act, time.get());
-    const start = flourishAt('squash', nudge.get());
+    const atRest = readsWouldWait();
+    const { x, y, turn, widen, heighten } = poseAt(act, atRest ? 1 : time.get());
+    const start = flourishAt('squash', atRest ? 1 : nudge.get());
     return {
       transform: [
         { translateX: (ACTOR.x + x) * zoom },
