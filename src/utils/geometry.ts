@@ -28,7 +28,7 @@ export function centreOf(rect: Rect): Point {
 }
 
 export function rectAround(centre: Point, width: number, height: number = width): Rect {
-  return { ...offset(centre, -width / 2, -height / 2), width, height };
+  return { x: centre.x - width / 2, y: centre.y - height / 2, width, height };
 }
 
 export function inset(rect: Rect, x: number, y: number = x): Rect {

@@ -1,4 +1,11 @@
-import { memo, useLayoutEffect, useState, type ComponentType, type ReactElement } from 'react';
+import {
+  memo,
+  useLayoutEffect,
+  useMemo,
+  useState,
+  type ComponentType,
+  type ReactElement,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { AnimatedStyle, SharedValue } from 'react-native-reanimated';
 
@@ -74,9 +81,10 @@ const MovingLater = memo(function MovingLater(props: MovingProps): ReactElement 
   const [awake, setAwake] = useState(false);
   const [moved, setMoved] = useState<AnimatedStyle>();
   useLayoutEffect(() => motion.whenAwake(() => setAwake(true)), [motion]);
+  const box = useMemo(() => boxOf(props, stage, moved), [props, stage, moved]);
   return (
     <>
-      {boxOf(props, stage, moved)}
+      {box}
       {(awake || sway) && <Animator motion={motion} sway={sway} onStyle={setMoved} />}
     </>
   );

@@ -7,8 +7,8 @@ export const CHOOSES_FROM_MONTHS = 36;
 
 /** The piece that a tap has picked, and that waits to be placed. */
 export interface Picked {
-  placeAt: (point: Point) => void;
-  putDown: () => void;
+  placeAt(point: Point): void;
+  putDown(): void;
 }
 
 export type Picking = StoreApi<Picked | null>;

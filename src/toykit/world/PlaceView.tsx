@@ -1,4 +1,4 @@
-import { useCallback, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Ground } from '@/toykit/pieces/Ground';
@@ -10,25 +10,29 @@ import { useDeferredStore } from '@/utils/useDeferredStore';
 import { Survey } from './Survey';
 import { ThingPiece } from './ThingPiece';
 import type { LiveScene } from './useWorld';
-import type { World } from './world';
+import type { Items, World } from './world';
 
-function ExtrasView({ live: { scene, story } }: { live: LiveScene }): ReactElement | undefined {
+const placeOf = ({ place }: World): string => place;
+const itemsOf = ({ items }: World): Items => items;
+
+const ExtrasView = memo(function ExtrasView({
+  live: { scene, story },
+}: {
+  live: LiveScene;
+}): ReactElement | undefined {
   const seen = new Survey(scene, useStage(), useDeferredStore(story));
   return scene.Extras && <scene.Extras seen={seen} />;
-}
+});
 
 /** The place in view, and the things in it. */
 export function PlaceView({ live }: { live: LiveScene }): ReactElement {
   const { scene, world, happen } = live;
   const stage = useStage();
   const { pack } = usePlay();
-  // As one text, so that it changes only when something comes or goes.
-  const roll = useCallback(
-    (now: World) => [now.place, ...new Survey(scene, stage, now).here()].join('\n'),
-    [scene, stage],
-  );
-  const [place = '', ...here] = useDeferredStore(world, roll).split('\n');
-  const { colour, sheets } = new Survey(scene, stage, world.getState()).place(place);
+  const place = useDeferredStore(world, placeOf);
+  const items = useDeferredStore(world, itemsOf);
+  const seen = new Survey(scene, stage, { ...world.getState(), place, items });
+  const { colour, sheets } = seen.place();
   const { ground } = scene;
 
   return (
@@ -42,8 +46,8 @@ export function PlaceView({ live }: { live: LiveScene }): ReactElement {
           onPress={(touchedGround) => happen({ touchedGround })}
         />
       )}
-      {here.map((id) => (
-        <ThingPiece key={id} id={id} live={live} />
+      {seen.here().map((id) => (
+        <ThingPiece key={id} id={id} live={live} seen={seen} />
       ))}
       {scene.Extras && <ExtrasView live={live} />}
     </View>

@@ -8,10 +8,20 @@ import { firstPlaceOf, isInSlot, type Item, type World } from './world';
 
 const AS_IT_STARTS: Item = {};
 
-export function pointAt(position: Position, stage: Stage): Point {
+const pointsOnStages = new WeakMap<Stage, Map<Position, Point>>();
+
+function workOut(position: Position, stage: Stage): Point {
   if (typeof position === 'function') return position(stage);
   const [across, down, wideAcross, wideDown] = position;
   return stage.wide ? stage.at(wideAcross, wideDown) : stage.at(across, down);
+}
+
+/** Each render and each rule asks many times, so it is worked out once for a stage. */
+export function pointAt(position: Position, stage: Stage): Point {
+  const points = pointsOnStages.get(stage) ?? new Map<Position, Point>();
+  const point = points.get(position) ?? workOut(position, stage);
+  pointsOnStages.set(stage, points.set(position, point));
+  return point;
 }
 
 /** Says what is where in a world. Drawing, touch and rules all ask it, so they cannot disagree. */

@@ -4,18 +4,17 @@ import type { SpriteMotion } from '@/toykit/motion/SpriteMotion';
 import { Face } from '@/toykit/pieces/Face';
 import { Piece } from '@/toykit/pieces/Piece';
 import { Spot } from '@/toykit/pieces/Spot';
-import { useStage } from '@/toykit/stage/stage';
 import { nearestPointIn, offset, type Point } from '@/utils/geometry';
-import { useDeferredStore } from '@/utils/useDeferredStore';
 
 import { Survey } from './Survey';
 import type { Thing } from './Turn';
 import type { LiveScene } from './useWorld';
-import type { World } from './world';
+import type { Item } from './world';
 
 interface ThingPieceProps {
   id: string;
   live: LiveScene;
+  seen: Survey<Thing>;
 }
 
 /** Keeps a holder's guests with it while a finger has it at `centre`. */
@@ -27,21 +26,15 @@ function carryGuests(seen: Survey, holder: string, centre: Point, live: LiveScen
       ?.putAt(offset(seen.pointOf(guest), centre.x - from.x, centre.y - from.y));
 }
 
-/** It renders when its own item changes, or its holder's, and at no other time. */
-export const ThingPiece = memo(function ThingPiece({ id, live }: ThingPieceProps): ReactElement {
+function holderItemOf(seen: Survey, id: string): Item {
+  return seen.item(seen.seatOf(id)?.holder ?? '');
+}
+
+function ThingView({ id, live, seen }: ThingPieceProps): ReactElement {
   const { scene, world, happen, motions } = live;
-  const stage = useStage();
-  const survey = (): Survey<Thing> => new Survey(scene, stage, world.getState());
-  const seen = survey();
-  const [thing, item, holder = ''] = [seen.thing(id), seen.item(id), seen.seatOf(id)?.holder];
-  useDeferredStore(
-    world,
-    useCallback(({ items }: World) => items[id], [id]),
-  );
-  useDeferredStore(
-    world,
-    useCallback(({ items }: World) => items[holder], [holder]),
-  );
+  const { stage } = seen;
+  const item = seen.item(id);
+  const thing = seen.thing(id);
   const keepMotion = useCallback(
     (motion: SpriteMotion | null) => void motions.set(id, motion),
     [motions, id],
@@ -51,9 +44,13 @@ export const ThingPiece = memo(function ThingPiece({ id, live }: ThingPieceProps
   const { layer, depth } = seen.stackOf(id);
   const face = seen.fittedTo(id)?.shown === 'window' && art;
   const { Over, slots } = thing;
-  const range = thing.range?.(stage);
+  const moves = seen.is(id, 'moves');
   const keepTo = (point: Point): Point =>
-    range && seen.keepsToLane(id) ? nearestPointIn(range, point) : point;
+    thing.range && seen.keepsToLane(id) ? nearestPointIn(thing.range(stage), point) : point;
+  const drag = (at: Point): void => {
+    if (slots) carryGuests(new Survey(scene, stage, world.getState()), id, keepTo(at), live);
+    if (thing.dragged) happen({ dragged: id, at });
+  };
 
   return (
     <>
@@ -76,19 +73,14 @@ export const ThingPiece = memo(function ThingPiece({ id, live }: ThingPieceProps
         reaction={thing.reaction}
         cue={item.reactions}
         disabled={item.inFlight}
-        carried={seen.item(holder).held}
+        carried={holderItemOf(seen, id).held}
         motionRef={keepMotion}
         onTouch={() => happen({ touched: id })}
-        {...(seen.is(id, 'moves') && {
-          onHeld: (is) => happen({ held: id, is }),
-          onTap: () => happen({ tapped: id }),
-          onDrop: (at) => happen({ dropped: id, at }),
-          onDrag: (at) => {
-            if (slots) carryGuests(survey(), id, keepTo(at), live);
-            if (thing.dragged) happen({ dragged: id, at });
-          },
-          keepTo,
-        })}
+        onHeld={(is) => happen({ held: id, is })}
+        onTap={moves ? () => happen({ tapped: id }) : undefined}
+        onDrop={moves ? (at) => happen({ dropped: id, at }) : undefined}
+        onDrag={drag}
+        keepTo={keepTo}
       >
         {face ? (
           <Face art={face} size={size} whole={!thing.upright} />
@@ -98,4 +90,13 @@ export const ThingPiece = memo(function ThingPiece({ id, live }: ThingPieceProps
       </Piece>
     </>
   );
-});
+}
+
+/** It renders when its own item changes, or its holder's, or the stage, and at no other time. */
+export const ThingPiece = memo(
+  ThingView,
+  ({ seen: before }, { seen, id }) =>
+    seen.stage === before.stage &&
+    seen.item(id) === before.item(id) &&
+    holderItemOf(seen, id) === holderItemOf(before, id),
+);

@@ -3,9 +3,9 @@ import { BLANK, CRAYONS, withMarks, type Mark } from '@/toys/crayons/drawing';
 import { turned, type Sketchbook } from '@/toys/crayons/sketchbook';
 
 import type { Family } from '../../../e2e/support/records';
-import { testIds } from '../drive/eyes';
+import { nodeOf, pointOf, testIds } from '../drive/eyes';
 import { leaveToy, openToy, stored } from '../drive/family';
-import { drag, press } from '../drive/hands';
+import { drag, land, press, slide } from '../drive/hands';
 import { expect, expectEqual, phone, wait } from '../drive/phone';
 import type { Scenarios } from '../protocol';
 
@@ -39,6 +39,20 @@ function keptBook(): Sketchbook {
 }
 
 export const scenarios: Scenarios = {
+  'a line follows the finger with no commit in crayons'() {
+    openToy('crayons');
+    const finger = land('piece-paper');
+    wait(100);
+    const { x, y } = pointOf('piece-paper');
+    const { commits } = phone.costOf(() => {
+      slide(finger, { x: x + 60, y }, 10);
+      slide(finger, { x: x + 60, y: y + 60 }, 10);
+    });
+    expectEqual(commits, 0, 'commits');
+    const line = String(phone.propsOf(nodeOf('wet-ink')).d);
+    expect(/l\.1 0 \d\d 0 0 \d\d$/.test(line), `The line is ${line}`);
+  },
+
   'every sheet of a full line can be reached in crayons'() {
     openToy('crayons', withFullSketchbook());
     const reached = new Set<string>();
