@@ -73,3 +73,15 @@ test('neither back nor a reload keeps a pass through the gate', async ({ page, g
   await page.waitForTimeout(500);
   await grownup.sees('screen-home');
 });
+
+test('a toy opens and closes with no error where the screen may not be kept awake', async ({
+  page,
+  grownup,
+  openToy,
+}) => {
+  await page.addInitScript(() => {
+    navigator.wakeLock.request = () => Promise.reject(new DOMException('No', 'NotAllowedError'));
+  });
+  await openToy('farm');
+  await grownup.holdUntil('hold-home', 'screen-home');
+});

@@ -1,4 +1,3 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -19,6 +18,7 @@ import { Dusk } from './components/Dusk';
 import { ToyBoundary } from './components/ToyBoundary';
 import { useAudioSession } from './useAudioSession';
 import { usePlayClock } from './usePlayClock';
+import { useScreenAwake } from './useScreenAwake';
 
 function Toy({ toyId, profile }: { toyId: ToyId; profile: Profile }): ReactElement {
   const language = usePlayLanguage();
@@ -41,7 +41,7 @@ export function ToyScreen(): ReactElement {
   const toyId = useApp((state) => state.toyId);
   const profile = useApp((state) => activeChild(state)?.profile);
   const goHome = useApp((state) => state.goHome);
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useScreenAwake();
   usePlayClock();
   useAudioSession();
 
