@@ -25,7 +25,8 @@ export interface ShelfItem {
 
 function Standing({ item, slot }: { item: ShelfItem; slot: Slot }): ReactElement {
   const { box, card, labelHeight } = slot;
-  const fontSize = Math.max(12, Math.min(labelHeight * 0.58, box.width / LONGEST_NAME));
+  // Whole points, as some screens round each glyph's width up.
+  const fontSize = Math.floor(Math.max(12, Math.min(labelHeight * 0.58, box.width / LONGEST_NAME)));
   return (
     <TapTarget box={box} label={item.label} testID={item.testID} onTouch={item.onTouch}>
       {item.draw({ ...card, x: (box.width - card.width) / 2, y: card.height * 0.04 })}
