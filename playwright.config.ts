@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { installedBrowser } from './e2e/support/browser';
+import { launchOptions } from './e2e/support/browser';
 
 const address = `http://127.0.0.1:${process.env.PORT ?? 4173}`;
 
@@ -17,13 +17,10 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     locale: 'en-US',
-    launchOptions: {
-      executablePath: installedBrowser(),
-      args: ['--autoplay-policy=no-user-gesture-required'],
-    },
+    launchOptions,
   },
   webServer: {
-    command: `serve dist --listen tcp://${new URL(address).host} --no-clipboard --no-request-logging`,
+    command: `serve dist --listen tcp://${new URL(address).host} --no-clipboard --no-compression --no-request-logging`,
     url: address,
     env: { NO_UPDATE_CHECK: '1' },
     reuseExistingServer: !process.env.CI,

@@ -1,6 +1,8 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
+import type { LaunchOptions } from '@playwright/test';
+
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
 const USUAL_PLACES = [
   '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
@@ -13,3 +15,23 @@ export function installedBrowser(): string | undefined {
   const onPath = NAMES.flatMap((name) => folders.map((folder: string) => path.join(folder, name)));
   return process.env.CHROME_PATH ?? [...onPath, ...USUAL_PLACES].find(existsSync);
 }
+
+const UNWANTED_FEATURES = [
+  // Chrome builds these for the address bar of each new window, at a second of processor time.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // This list replaces Playwright's own. Of that, these hold back input or use the network.
+  'PaintHolding',
+  'HttpsUpgrades',
+  'MediaRouter',
+  'OptimizationHints',
+  'NetworkTimeServiceQuerying',
+  'PreconnectToSearch',
+  'AimEnabled',
+  'DestroyProfileOnBrowserClose',
+];
+
+export const launchOptions: LaunchOptions = {
+  executablePath: installedBrowser(),
+  args: ['--autoplay-policy=no-user-gesture-required', `--disable-features=${UNWANTED_FEATURES}`],
+};

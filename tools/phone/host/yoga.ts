@@ -2,11 +2,13 @@
 import type { Rect } from '@/utils/geometry';
 
 import { print } from './engine';
-import { isModal, propsOf, textIn, viewsIn, type ViewNode } from './tree';
+import { isModal, propsOf, textIn, viewsIn, type Props, type ViewNode } from './tree';
 
 type Size = Pick<Rect, 'width' | 'height'>;
 type Box = Record<`set${string}`, (...given: unknown[]) => void> & {
   insertChild(child: Box, index: number): void;
+  removeChild(child: Box): void;
+  getParent(): Box | null;
   calculateLayout(width: number, height: number, direction: number): void;
   getComputedLayout(): Size & { left: number; top: number };
 };
@@ -80,42 +82,74 @@ function measureOf(node: ViewNode): ((room: number) => Size) | undefined {
 
 const signatures = new WeakMap<ViewNode, string>();
 
+function ownSignature({ tag, props }: Pick<ViewNode, 'tag' | 'props'>): string {
+  let signature = `${tag}`;
+  for (const name in props)
+    if (name in STYLES || name === 'text' || name === 'fontSize') signature += name + props[name];
+  return signature;
+}
+
 /** Equal for two trees that lay out alike. Most commits only turn, fade or colour something. */
 export function signatureOf(node: ViewNode): string {
   let signature = signatures.get(node);
   if (signature === undefined) {
-    signature = `${node.tag}`;
-    for (const name in node.props)
-      if (name in STYLES || name === 'text' || name === 'fontSize')
-        signature += name + node.props[name];
-    signature += `(${node.children.map(signatureOf).join()})`;
+    signature = `${ownSignature(node)}(${node.children.map(signatureOf).join()})`;
     signatures.set(node, signature);
   }
   return signature;
 }
 
+/** Yoga is slow in Hermes, so a view keeps its box, and Yoga its results, until it changes. */
+interface Kept {
+  box: Box;
+  signature: string;
+  children: Kept[];
+}
+let kept = new Map<number, Kept>();
+
+function adopt(parent: Kept, children: Kept[]): void {
+  const had = parent.children;
+  if (children.length === had.length && children.every((one, at) => one === had[at])) return;
+  had.forEach(({ box }) => parent.box.removeChild(box));
+  children.forEach(({ box }, index) => {
+    box.getParent()?.removeChild(box);
+    parent.box.insertChild(box, index);
+  });
+  parent.children = children;
+}
+
 /** Each view's frame in its parent, by tag. */
 export function framesOf(root: ViewNode, window: Size): Map<number, Rect> {
   const { Node, MeasureCallback } = (yoga ??= loadYoga({ print, printErr: print }));
-  const boxes = new Map<number, Box>();
+  const before = kept;
+  kept = new Map();
 
-  function boxFor(node: ViewNode): Box {
+  function newBox(node: ViewNode, props: Props): Box {
     const box = Node.createDefault();
-    const props = isModal(node) ? { ...node.props, ...window } : propsOf(node);
-    boxes.set(node.tag, box);
     for (const name in props) setStyle(box, name, props[name]);
-    viewsIn(node).forEach((child, index) => box.insertChild(boxFor(child), index));
     const measure = measureOf(node);
     if (measure) box.setMeasureFunc?.(MeasureCallback.implement({ measure }));
     return box;
   }
 
-  boxFor(root).calculateLayout(window.width, window.height, LEFT_TO_RIGHT);
+  function keep(node: ViewNode): Kept {
+    const props = isModal(node) ? { ...node.props, ...window } : propsOf(node);
+    const words = node.type === 'RCTText' ? `${props.lineHeight} ${textIn(node)}` : '';
+    const signature = ownSignature({ tag: node.tag, props }) + words;
+    const old = before.get(node.tag);
+    const mine =
+      old?.signature === signature ? old : { box: newBox(node, props), signature, children: [] };
+    kept.set(node.tag, mine);
+    adopt(mine, viewsIn(node).map(keep));
+    return mine;
+  }
+
+  keep(root).box.calculateLayout(window.width, window.height, LEFT_TO_RIGHT);
+  before.forEach((old, tag) => kept.get(tag) !== old && Node.destroy(old.box));
   const frames = new Map<number, Rect>();
-  boxes.forEach((box, tag) => {
+  kept.forEach(({ box }, tag) => {
     const { left, top, width, height } = box.getComputedLayout();
     frames.set(tag, { x: left, y: top, width, height });
   });
-  boxes.forEach((box) => Node.destroy(box));
   return frames;
 }
