@@ -68,8 +68,6 @@ module.exports = defineConfig([
   expoConfig,
   {
     rules: {
-      // It takes over half of the linter's time, to find what tsc and a test run both find.
-      'import/namespace': 'off',
       'import/order': [
         'error',
         {
