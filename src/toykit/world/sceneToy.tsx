@@ -12,13 +12,17 @@ import { useWorld } from './useWorld';
 export function sceneToy(scene: Scene, options: Partial<Toy> = {}): Toy {
   const shape = memoryOf(scene);
 
-  function SceneView(): ReactElement {
-    const memory = useMemory(shape);
-    return <PlaceView live={useWorld(scene, scene.forgets ? undefined : memory)} />;
+  function AsItStarts(): ReactElement {
+    return <PlaceView live={useWorld(scene)} />;
+  }
+
+  function AsItWasLeft(): ReactElement {
+    return <PlaceView live={useWorld(scene, useMemory(shape))} />;
   }
 
   const things = Object.values(scene.things);
   const moversFirst = [...things.filter(({ is }) => is), ...things.filter(({ is }) => !is)];
   const sounds = new Set<SoundName>(['tap', ...moversFirst.flatMap(({ sound }) => sound ?? [])]);
-  return { View: SceneView, memory: shape, sounds: [...sounds], ...options };
+  const opening = scene.forgets ? { View: AsItStarts } : { View: AsItWasLeft, memory: shape };
+  return { ...opening, sounds: [...sounds], ...options };
 }
