@@ -11,6 +11,11 @@ import type { Scenarios } from '../protocol';
 const SOFT_TAP = 'sounds_tap';
 /** Their pieces say sounds and numbers, which their own plays check. */
 const LEARNING: ToyId[] = ['letter-sounds', 'words', 'frog-balance'];
+const SECOND_PLACES: Partial<Record<ToyId, string>> = {
+  farm: 'barn',
+  'family-home': 'garden',
+  town: 'shop',
+};
 /** The middle of a bath may be under its bather. */
 const POINTS = [
   [0.5, 0.5],
@@ -38,13 +43,21 @@ function faultOf(piece: string, [across, down]: readonly [number, number], named
   return moved ? '' : 'does not move';
 }
 
-function openAfresh(toy: ToyId): void {
+function goTo(place?: string): void {
+  if (!place) return;
+  press(`piece-door-${place}`);
+  wait(4000);
+  expect(shows(`place-${place}`), `Not in the ${place}`);
+}
+
+function openAfresh(toy: ToyId, place?: string): void {
   leaveToy();
   const { storage } = phone.device;
   [...storage.keys()]
     .filter((key) => key.includes('/keepsake/'))
     .forEach((key) => storage.delete(key));
   enterToy(toy);
+  goTo(place);
 }
 
 export const scenarios: Scenarios = {
@@ -63,31 +76,38 @@ export const scenarios: Scenarios = {
   },
 };
 
-for (const { id: toy, minAgeMonths } of CATALOGUE) {
-  scenarios[`each piece of ${toy} answers as itself`] = () => {
-    openToy(toy, {
-      ageMonths: minAgeMonths + (phone.platform === 'ios' ? 0 : 24),
-      settings: { playLanguage: 'es' },
-    });
-    const named = !LEARNING.includes(toy);
-    const faults: string[] = [];
-    const pieces = testIds('piece-').filter(inView);
-    expect(pieces.length >= 4, `${pieces.length} pieces`);
-    for (const piece of pieces) {
-      let fault = 'is gone';
-      for (const point of POINTS) {
-        // Opening again is slow, so it is kept for a piece that an earlier touch may have upset.
-        if (point !== POINTS[0] || !shows(piece)) openAfresh(toy);
-        if (!shows(piece)) break;
-        fault = faultOf(piece, point, named);
-        wait(4000);
-        if (!fault) break;
-      }
-      // Some toys deal other pieces each time.
-      if (fault && shows(piece)) faults.push(`${piece} ${fault}`);
+function touchEachPiece(toy: ToyId, minAgeMonths: number, place?: string): void {
+  openToy(toy, {
+    ageMonths: minAgeMonths + (phone.platform === 'ios' ? 0 : 24),
+    settings: { playLanguage: 'es' },
+  });
+  goTo(place);
+  const named = !LEARNING.includes(toy);
+  const faults: string[] = [];
+  const pieces = testIds('piece-').filter(inView);
+  expect(pieces.length >= 4, `${pieces.length} pieces`);
+  for (const piece of pieces) {
+    let fault = 'is gone';
+    for (const point of POINTS) {
+      // Opening again is slow, so it is kept for a piece that an earlier touch may have upset.
+      if (point !== POINTS[0] || !shows(piece)) openAfresh(toy, place);
+      if (!shows(piece)) break;
+      fault = faultOf(piece, point, named);
+      wait(4000);
+      if (!fault) break;
     }
-    expectEqual(faults, [], 'Faults');
-    const spoken = phone.speaker.heard.filter((clip) => clip.startsWith('voices_'));
-    expectEqual([...new Set(spoken.map((clip) => clip.split('_')[1]))], ['es'], 'Languages');
-  };
+    // Some toys deal other pieces each time.
+    if (fault && shows(piece)) faults.push(`${piece} ${fault}`);
+  }
+  expectEqual(faults, [], 'Faults');
+  const spoken = phone.speaker.heard.filter((clip) => clip.startsWith('voices_'));
+  expectEqual([...new Set(spoken.map((clip) => clip.split('_')[1]))], ['es'], 'Languages');
+}
+
+for (const { id: toy, minAgeMonths } of CATALOGUE) {
+  scenarios[`each piece of ${toy} answers as itself`] = () => touchEachPiece(toy, minAgeMonths);
+  const place = SECOND_PLACES[toy];
+  if (place)
+    scenarios[`each piece in the ${place} of ${toy} answers as itself`] = () =>
+      touchEachPiece(toy, minAgeMonths, place);
 }
