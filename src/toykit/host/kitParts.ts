@@ -9,10 +9,12 @@ import { useMotion } from '@/toykit/motion/useMotion';
 import { useMotionStyle } from '@/toykit/motion/useMotionStyle';
 import { Figure } from '@/toykit/pieces/Figure';
 import { Ground } from '@/toykit/pieces/Ground';
+import { Handler } from '@/toykit/pieces/Handler';
 import { viewFor } from '@/toykit/pieces/Moving';
 import { Piece } from '@/toykit/pieces/Piece';
 import { Spot } from '@/toykit/pieces/Spot';
 import { Scenery } from '@/toykit/pieces/Sprite';
+import { things } from '@/toykit/pieces/things';
 import { Writing } from '@/toykit/pieces/Writing';
 import { Voice } from '@/toykit/speech/voice';
 import { Backdrop } from '@/toykit/stage/Backdrop';
@@ -32,6 +34,16 @@ import { ToyStage } from './ToyStage';
 export const KIT_PARTS: (() => unknown)[] = [
   () => [ToyStage, Caption, Writing, SparkLayer, Sparks, Voice, openMemory],
   () => [Backdrop, band, Path, Grain, Ground, Spot, Scenery],
-  () => [Piece, viewFor, Figure, AnimatedBox, Idle, useMotion, SpriteMotion, useMotionStyle],
-  () => [PlaceView, ThingPiece, useWorld, step, Turn],
+  () => [
+    Piece,
+    Handler,
+    viewFor,
+    Figure,
+    AnimatedBox,
+    Idle,
+    useMotion,
+    SpriteMotion,
+    useMotionStyle,
+  ],
+  () => [PlaceView, ThingPiece, useWorld, step, Turn, things],
 ];
