@@ -6,9 +6,10 @@ import { AnimatedBox } from '@/toykit/motion/AnimatedBox';
 import { Idle } from '@/toykit/motion/Idle';
 import { useStage } from '@/toykit/stage/stage';
 
-import { heightOf, isSameLook, type Look } from './look';
+import { heightOf, type Look } from './look';
 
-function Drawn({ look }: { look: Look }): ReactElement {
+/** How a sprite looks, wherever it is. Its parent centres it. */
+export const Figure = memo(function Figure(look: Look): ReactElement {
   const { art, children, size, idle, flipped, turn, scale, opacity, easeMs = 300 } = look;
   const { unit } = useStage();
   const box = { width: size * unit, height: heightOf(look) * unit };
@@ -44,14 +45,7 @@ function Drawn({ look }: { look: Look }): ReactElement {
       {alive}
     </AnimatedBox>
   );
-}
-
-/** How a sprite looks, wherever it is. Its parent centres it. `look` may hold other things too. */
-export const Looks = memo(Drawn, (before, now) => isSameLook(before.look, now.look));
-
-export function Figure(look: Look): ReactElement {
-  return <Looks look={look} />;
-}
+});
 
 const styles = StyleSheet.create({
   flipped: { transform: [{ scaleX: -1 }] },

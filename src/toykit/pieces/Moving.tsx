@@ -19,11 +19,10 @@ import { useStage, type Stage } from '@/toykit/stage/stage';
 import { rectAround, type Point } from '@/utils/geometry';
 import { placedAt } from '@/utils/placement';
 
-import { Looks } from './Figure';
-import { heightOf, isSameLook, type Look } from './look';
+import { Figure } from './Figure';
+import { heightOf, lookOf, type Look } from './look';
 
-interface MovingProps {
-  look: Look;
+interface MovingProps extends Look {
   motion: SpriteMotion;
   zIndex: number;
   /** Makes it a target, at least this wide and high whatever the figure's size. */
@@ -40,8 +39,12 @@ interface MovingProps {
 const ORIGIN = { x: 0, y: 0 };
 
 function boxOf(props: MovingProps, { unit, toWindow }: Stage, moved?: AnimatedStyle): ReactElement {
-  const { look, motion, zIndex, smallest = 0, lifted, testID, label = '', onActivate } = props;
-  const box = rectAround(ORIGIN, Math.max(look.size, smallest), Math.max(heightOf(look), smallest));
+  const { motion, zIndex, smallest = 0, lifted, testID, label = '', onActivate } = props;
+  const box = rectAround(
+    ORIGIN,
+    Math.max(props.size, smallest),
+    Math.max(heightOf(props), smallest),
+  );
   const { x, y } = motion.start;
   const atStart = { zIndex, transform: [{ translateX: x * unit }, { translateY: y * unit }] };
   return (
@@ -52,15 +55,8 @@ function boxOf(props: MovingProps, { unit, toWindow }: Stage, moved?: AnimatedSt
       assistive={onActivate && assistiveButton(label, onActivate)}
     >
       {lifted && <View testID="in-hand" style={lifted === 'picked' && styles.halo} />}
-      <Looks look={look} />
+      <Figure {...lookOf(props)} />
     </AnimatedBox>
-  );
-}
-
-function isUnchanged(before: MovingProps, now: MovingProps): boolean {
-  const names = Object.keys(now) as (keyof MovingProps)[];
-  return names.every((name) =>
-    name === 'look' ? isSameLook(before.look, now.look) : before[name] === now[name],
   );
 }
 
@@ -88,14 +84,14 @@ const MovingLater = memo(function MovingLater(props: MovingProps): ReactElement 
       {(awake || sway) && <Animator motion={motion} sway={sway} onStyle={setMoved} />}
     </>
   );
-}, isUnchanged);
+});
 
 const MovingAtOnce = memo(function MovingAtOnce(props: MovingProps): ReactElement {
   const stage = useStage();
   return boxOf(props, stage, useMotionStyle(props.motion, stage.unit, props.sway));
-}, isUnchanged);
+});
 
-/** The view that follows a motion. A toy's render skips it unless it has changed. */
+/** The view that follows a motion. Its props are plain values, so a toy's render skips it. */
 export function viewFor(motion: SpriteMotion): ComponentType<MovingProps> {
   return motion.startsMoving ? MovingAtOnce : MovingLater;
 }

@@ -8,7 +8,7 @@ import { usePlay } from '@/toykit/stage/toy';
 import { useStageTarget } from '@/toykit/stage/useStageTarget';
 
 import { Handler, SMALLEST_TARGET } from './Handler';
-import { heightOf } from './look';
+import { heightOf, lookOf } from './look';
 import { viewFor } from './Moving';
 import type { PieceProps } from './pieceProps';
 import { stackingOf } from './Sprite';
@@ -47,7 +47,7 @@ export function Piece(props: PieceProps): ReactElement {
   const Moving = viewFor(motion);
   return (
     <Moving
-      look={props}
+      {...lookOf(props)}
       motion={motion}
       zIndex={order}
       smallest={SMALLEST_TARGET}

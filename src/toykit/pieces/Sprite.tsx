@@ -4,11 +4,11 @@ import { View } from 'react-native';
 import { useMotion, type MotionProps } from '@/toykit/motion/useMotion';
 import { orderOf, type Layer } from '@/toykit/stage/layers';
 import { useStage } from '@/toykit/stage/stage';
-import { rectAround } from '@/utils/geometry';
+import { rectAround, type Point } from '@/utils/geometry';
 import { placedAt } from '@/utils/placement';
 
-import { Looks } from './Figure';
-import { heightOf, isSameLook, type Look } from './look';
+import { Figure } from './Figure';
+import { heightOf, lookOf, type Look } from './look';
 import { viewFor } from './Moving';
 
 export interface Placing extends Pick<MotionProps, 'at'> {
@@ -32,7 +32,7 @@ export function Sprite(props: SpriteProps): ReactElement {
   const Moving = viewFor(motion);
   return (
     <Moving
-      look={props}
+      {...lookOf(props)}
       motion={motion}
       sway={props.swayShare ? props.sway : undefined}
       zIndex={stackingOf(props)}
@@ -42,19 +42,24 @@ export function Sprite(props: SpriteProps): ReactElement {
 }
 
 /** A picture that stays where it is. It is much cheaper than a `Sprite`. */
-export const Scenery = memo(
-  function Scenery(props: Look & Placing): ReactElement {
-    const box = useStage().toWindow(rectAround(props.at, props.size, heightOf(props)));
-    return (
-      <View testID={props.testID} style={[placedAt(box), { zIndex: stackingOf(props) }]}>
-        <Looks look={props} />
-      </View>
-    );
-  },
-  (before, now) =>
-    isSameLook(before, now) &&
-    before.at.x === now.at.x &&
-    before.at.y === now.at.y &&
-    before.testID === now.testID &&
-    stackingOf(before) === stackingOf(now),
-);
+export function Scenery(props: Look & Placing): ReactElement {
+  const { at, testID } = props;
+  return (
+    <Standing {...lookOf(props)} x={at.x} y={at.y} zIndex={stackingOf(props)} testID={testID} />
+  );
+}
+
+const Standing = memo(function Standing({
+  x,
+  y,
+  zIndex,
+  testID,
+  ...look
+}: Look & Point & { zIndex: number; testID?: string }): ReactElement {
+  const box = useStage().toWindow(rectAround({ x, y }, look.size, heightOf(look)));
+  return (
+    <View testID={testID} style={[placedAt(box), { zIndex }]}>
+      <Figure {...look} />
+    </View>
+  );
+});

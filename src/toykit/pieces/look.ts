@@ -22,19 +22,6 @@ export interface Look {
   easeMs?: number;
 }
 
-const PARTS = Object.keys({
-  art: 0,
-  children: 0,
-  size: 0,
-  height: 0,
-  idle: 0,
-  flipped: 0,
-  turn: 0,
-  scale: 0,
-  opacity: 0,
-  easeMs: 0,
-} satisfies Record<keyof Look, 0>) as (keyof Look)[];
-
 export function heightOf({ art, size, height }: Look): number {
   return height ?? (art ? (size * art.height) / art.width : size);
 }
@@ -48,6 +35,7 @@ export function isDrawnAt(look: Look, centre: Point, point: Point): boolean {
   return hasPaperAt(art.silhouette, 0.5 + (flipped ? -across : across), 0.5 + down);
 }
 
-export function isSameLook(one: Look, other: Look): boolean {
-  return PARTS.every((part) => one[part] === other[part]);
+export function lookOf(props: Look): Look {
+  const { art, children, size, height, idle, flipped, turn, scale, opacity, easeMs } = props;
+  return { art, children, size, height, idle, flipped, turn, scale, opacity, easeMs };
 }
