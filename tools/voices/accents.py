@@ -2,7 +2,9 @@
 
 A rule is a pattern and the ways of writing what it matches, `&` standing for the match itself.
 The first way is in use, and fit.py weighs the others. At each place in a word the first rule that
-matches applies. A `+` holds the symbol before it for longer.
+matches applies. A mark changes the symbol before it: `+` holds it for longer, each `~` gives it
+25 ms of breath, `|` ends the word while its stop is still shut, and `/` takes it halfway to the
+symbol after.
 """
 
 import re
@@ -14,6 +16,7 @@ VOWEL = "[aeiouyæɑɐɛɪɔʊʌəøœɯʏɨ]"
 TENSE = "\u0348"
 START = "(?<![^ ])"
 END = "(?![^ ])"
+MARK = "(?:[+~|]|/.)"
 
 JOINED: Rules = {"aɪ": "I", "aʊ": "W", "eɪ": "A", "oʊ": "O", "ɔɪ": "Y"}
 AFFRICATES: Rules = {"tʃ": "ʧ", "dʒ": "ʤ"}
@@ -35,7 +38,7 @@ RULES: dict[str, Rules] = {
     "es": {**JOINED, **AFFRICATES},
     "fr": AFFRICATES,
     "ja": {"ᵝ": "w"},
-    "zh": {},
+    "zh": {"(?<=^[ptk])ʰ": "ʰ~~~", "(?<=^[ꭧʦʨ])ʰ": "ʰ~~~~~"},
     # Kokoro knows neither German nor Korean, so their sounds are borrowed from its languages.
     "de": {
         **AFFRICATES,
@@ -61,26 +64,30 @@ RULES: dict[str, Rules] = {
         "h": "h hh",
     },
     "ko": {
-        "tɕʰ": "ʧʰ ʨʰ+ ʨʰ ʧ",
-        f"{START}tɕ(?!{TENSE})": "ʨ ʨʰ ʥ ʧ",
+        f"{START}tɕʰ": "ʨʰ~~~~~ ʨʰ~~~~ ʨʰ",
+        "tɕʰ": "ʨʰ ʧʰ ʨʰ+ ʧ",
+        f"{START}tɕ(?=ɯ)": "ʦ ʨ ʥ ʨʰ",
+        f"{START}tɕ(?!{TENSE})": "ʨʰ ʨ ʥ ʧ",
         f"{START}tɕ{TENSE}": "ʨ ʔʨ",
         f"tɕ{TENSE}": "tʨ ʨ ʔʨ",
         "tɕ": "ʨ",
         "dʑ": "ʥ ʤ ʨ",
         "(?<=[sɕ])ʰ": "_ h",
-        f"{START}[kpt](?![ʰxç{TENSE}])": "& &ʰ",
-        f"{START}[kpts]{TENSE}": "&& ʔ& &",
-        f"(?<={VOWEL})[kptsɕ]{TENSE}": "ʔ& && &",
-        "(?<=[kpt])[ʰxç]": "ʰ+ˈ ʰ+ ʰ h",
-        f"[kpt]{END}": "&& & ʔ&",
+        f"{START}[kpt](?![ʰxç{TENSE}])": "&ʰ~ &ʰ &ʰ~~ &",
+        f"{START}[kpts]{TENSE}": "& && ʔ&",
+        f"(?<={VOWEL})[kptsɕ]{TENSE}": "&& ʔ& &",
+        f"(?<={START}[kpt])[ʰxç]": "ʰ~~~~ ʰ~~~ ʰ",
+        "(?<=[kpt])[ʰxç]": "ʰ~~ ʰ ʰ+ˈ",
+        f"[kpt]{END}": "&&| && &",
         "[ɭʎ]{2}": "ll l lɾ",
-        "[ɭʎ]": "ll l ɻ",
+        "[ɭʎ]": "l ll ɻ",
         "[ɦʝɣβɸxç]": "h",
         "ŋ": "ŋ ŋŋ ŋ+",
-        f"[nm]{END}": "&& &",
+        f"[nm]{END}": "& &&",
         f"[ʷ{TENSE}]": "",
         "ɥ": "ɥ w",
         "ɰ": "ɯ",
+        f"(?<=[mp])ʌ{END}": "ɔ/ɑ ɔ/ʌ ɔ ʌ",
         "ʌ": "ɔ ʌ ɤ ə",
         "o": "oː o ʊ",
         "u": "u uː",
@@ -117,3 +124,8 @@ def respell(phonemes: str, language: str, ways: Mapping[str, str] | None = None)
         return way.replace("_", "").replace("&", piece.replace(TENSE, ""))
 
     return "".join(written(*match) for match in matches(phonemes, language))
+
+
+def marked_symbols(spelling: str) -> list[tuple[str, str]]:
+    """Each symbol with the marks that follow it."""
+    return re.findall(f"(.)({MARK}*)", spelling)

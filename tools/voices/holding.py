@@ -2,6 +2,7 @@
 
 import numpy as np
 import parselmouth
+from parselmouth.praat import call
 from scipy.signal import welch
 
 from clips import MS, RATE
@@ -36,7 +37,13 @@ def hold_breath(steady: np.ndarray, lowest_hz: int) -> np.ndarray:
     return held / held.std()
 
 
-def stretched(audio: np.ndarray, ms: int) -> np.ndarray:
-    """Changes a sound's length, and neither its pitch nor its formants."""
-    factor = min(MOST_STRETCH, ms * MS / len(audio))
-    return parselmouth.Sound(audio, RATE).lengthen(120, 600, factor).values[0]
+def stretched(audio: np.ndarray, ms: int, start: int = 0) -> np.ndarray:
+    """Makes a sound last `ms` by changing what follows `start`, but not its pitch or formants."""
+    factor = np.clip((ms * MS - start) / (len(audio) - start), 1 / MOST_STRETCH, MOST_STRETCH)
+    sound = parselmouth.Sound(audio.astype(float), RATE)
+    manipulation = call(sound, "To Manipulation", 0.01, 120, 600)
+    pace = call("Create DurationTier", "pace", 0, sound.xmax)
+    call(pace, "Add point", start / RATE, 1)
+    call(pace, "Add point", (start + MS) / RATE, factor)
+    call([manipulation, pace], "Replace duration tier")
+    return call(manipulation, "Get resynthesis (overlap-add)").values[0]

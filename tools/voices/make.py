@@ -10,7 +10,7 @@ from phonics import SoundMaker
 from records import Record, read_records, write_records
 from speakers import SPEAKERS
 from speech import symbols_of
-from words import choose_takes
+from words import choose_words
 
 INDEX = """// Made by `npm run voices`.
 import type {{ Clip }} from '@/audio/clip';
@@ -75,14 +75,15 @@ def make(language: str, mend: bool) -> None:
     }
     write_records(language, records)
     finished = {key: records[key] for key in words if key in records}
-    keep(choose_takes(stale(words), finished, language))
+    keep(choose_words(stale(words), finished, language))
     if mend or stale(sounds):
         maker = SoundMaker(language, words)
-        keep(
-            (key, *maker.choose(record))
+        right = {
+            key: record
             for key, record in sounds.items()
-            if key not in records or (mend and maker.is_wrong(key, record))
-        )
+            if key in records and not (mend and maker.is_wrong(committed(language, key), record))
+        }
+        keep(maker.choose({key: sounds[key] for key in sounds if key not in right}, right))
     write_index(language, records)
 
 

@@ -18,13 +18,17 @@ TONES = {
 }
 LAST_THIRD_TONE = [-2, -5.5, -7, -4.5, 0]
 NEUTRAL_AFTER_THIRD = [0, 1.5, 1.5, 1]
+# Late in a sentence the voice sinks, and a high tone would be heard as a low one.
+MANDARIN_MIDDLE_HZ = 265
 LEAD = 5  # Pitch values by which Kokoro's sound runs ahead of its phonemes.
 
 
-def _draw(pitch: np.ndarray, places: list[float], semitones: list[float]) -> np.ndarray:
+def _draw(
+    pitch: np.ndarray, places: list[float], semitones: list[float], lowest_middle: float = 0
+) -> np.ndarray:
     voiced = pitch > VOICED_HZ
     line = uniform_filter1d(np.interp(np.arange(len(pitch)), places, semitones), 3)
-    middle = np.median(pitch[pitch > 1.6 * VOICED_HZ])
+    middle = np.maximum(lowest_middle, np.median(pitch[pitch > 1.6 * VOICED_HZ]))
     return np.where(voiced, middle * 2 ** (line / 12), pitch).astype(np.float32)
 
 
@@ -44,7 +48,7 @@ def mandarin(pitch: np.ndarray, phonemes: str, starts: np.ndarray, end: int) -> 
         last = end if is_last else starts[offsets[index + 1]] - LEAD
         places += list(np.linspace(first, max(last, first + 1), len(shape)))
         semitones += [step - 0.5 * index for step in shape]
-    return _draw(pitch, places, semitones)
+    return _draw(pitch, places, semitones, MANDARIN_MIDDLE_HZ)
 
 
 def korean(pitch: np.ndarray, phonemes: str, starts: np.ndarray, end: int) -> np.ndarray:

@@ -5,6 +5,7 @@ from pathlib import Path
 from typing import Any
 
 LANGUAGES = ["de", "ko", "en", "pt", "es", "fr", "zh", "ja"]
+SYLLABIC = ["zh", "ja", "ko"]  # Their letters are whole syllables.
 
 TOOL = Path(__file__).parent
 ROOT = TOOL.parent.parent

@@ -29,8 +29,10 @@ SAME_SOUND = {
     "pt": [("ɾə|r", "ɾ"), ("lj", "ʎ"), ("ɪ", "i"), ("ʊ", "u")],
     "ja": [("[ʲː]", ""), ("ɨ", "ɯ"), ("β", "w"), ("ɲ(?=i)", "n")],
     "ko": [("(?<=[sɕ])(?<!tɕ)ʰ|ʷ", ""), ("(?<=k)[xç]", "ʰ"), ("[ɦʝɣβɸç]", "h"), ("[ɭʎɾ]", "l")],
-    "zh": [("[→↗↓↘]", ""), ("ʊ", "u"), ("o(?!u)|ə", "ɤ"), ("ɛ", "e")],
+    "zh": [("[→↗↓↘]", ""), ("ʊ", "u"), ("o(?!u)|ə(?!n)", "ɤ"), ("ɛ", "e")],
 }
+# How a vowel or glide colours the consonant before it.
+COLOURS = {"front": "[ieɪɛyjøɥʏ]", "round": "[uoɔʊw]", "open": VOWEL + "|ɤ"}
 # Pairs of symbols that are one sound.
 PAIRS = {"en": "[aeoɔ][ɪʊ]|", "de": "ts|a[ɪʊ]|ɔʏ|", "zh": "[ae]i|[ao]u|"}
 
@@ -46,10 +48,19 @@ def kind_of(phone: str) -> str:
     return next(kind for kind, pattern in KINDS.items() if re.match(pattern, phone))
 
 
+def colour_of(phone: str) -> str | None:
+    return next((colour for colour, vowels in COLOURS.items() if re.match(vowels, phone)), None)
+
+
+def has_burst(phone: str) -> bool:
+    """Whether it is a stop, or a hiss that begins with one."""
+    return phone[0] in "ptkbdɡʦʨʥꭧ"
+
+
 def ends_in_release(phones: list[str]) -> bool:
     """A stop cannot be heard without a trace of the vowel after it."""
-    is_stop = re.match("[ptkbdɡ]", phones[0]) and phones[-1] != "s"
-    return bool(is_stop) and all(kind_of(phone) != "vowel" for phone in phones)
+    is_stop = has_burst(phones[0]) and phones[-1] != "s"
+    return is_stop and all(kind_of(phone) != "vowel" for phone in phones)
 
 
 def are_neighbours(one: str, other: str) -> bool:

@@ -13,7 +13,7 @@ from tokenizers import Tokenizer
 
 import whisper_model
 from clips import MS, RATE
-from paths import CACHE
+from paths import CACHE, SYLLABIC
 
 CHOOSER = "openai/whisper-small"  # Fits the speakers and chooses takes.
 JUDGE = "openai/whisper-large-v3-turbo"  # Only reports.
@@ -38,7 +38,7 @@ def _load(name: str) -> tuple[ctranslate2.models.Whisper, Tokenizer]:
 @cache
 def _banned_tokens(name: str, language: str) -> list[int]:
     """Given lone words Whisper often writes English whatever it was told, unless it cannot."""
-    if language not in ("zh", "ko", "ja"):
+    if language not in SYLLABIC:
         return [WHISPERS_OWN_BANS]
     tokenizer = _load(name)[1]
     words = range(tokenizer.token_to_id("<|endoftext|>"))

@@ -1,5 +1,6 @@
 """What each committed clip was made from, so that only a stale one is made again."""
 
+import re
 from dataclasses import asdict, dataclass, field
 
 from paths import TOOL, read_table, write_table
@@ -15,6 +16,11 @@ class Record:
     speaker: str
     take: int = field(default=0, compare=False)  # Counted from 1.
     passed: bool = field(default=False, compare=False)  # If no take did, the best was kept.
+
+    @property
+    def written(self) -> str:
+        """As a transcript would have it: no closing mark, and no pinyin after a character."""
+        return re.sub(r"(?<=[一-鿿]) [a-z]+\d$", "", self.text).strip(" .!¡。！")
 
 
 def read_records(language: str) -> dict[str, Record]:

@@ -43,8 +43,8 @@ SPEAKERS = {
     ),
     "ko": Speaker(
         blend(
-            hf_alpha=0.35, ef_dora=0.2, jf_alpha=0.1, jf_nezumi=0.1, if_sara=0.1, zf_xiaoxiao=0.15
+            hf_alpha=0.45, jf_alpha=0.2, ef_dora=0.15, zf_xiaoxiao=0.1, jf_nezumi=0.05, if_sara=0.05
         ),
-        blend(zf_xiaoyi=0.35, hf_alpha=0.3, af_heart=0.2, jf_alpha=0.15),
+        blend(jf_alpha=0.5, hf_alpha=0.25, zf_xiaoyi=0.15, af_heart=0.1),
     ),
 }

@@ -19,12 +19,15 @@ DELIVERIES = [
 # What fit.py found best for the blended speakers.
 FITTED = {
     "de": [DELIVERIES[place] for place in (3, 1, 0, 4, 5, 2)],
+    # Said slowly, a Korean syllable falls in two.
     "ko": [
-        *(DELIVERIES[place] for place in (3, 4, 1, 0)),
-        # Said slowly, a Korean syllable falls in two, so the last tries are quick ones.
-        Delivery("{first}. {word}.", 0.85),
-        Delivery("{word}. {first}.", 0.75),
+        Delivery("{first}. {word}.", 1.0),
+        Delivery("{first}. {word}.", 0.8),
+        Delivery("{word}. {first}.", 0.9),
         Delivery("{first}: {word}, {second}.", 0.95),
+        Delivery("{first}. {word}. {second}.", 1.15),
+        Delivery("{word}. {first}.", 0.75),
+        Delivery("{first}. {word}!", 1.2),
     ],
 }
 

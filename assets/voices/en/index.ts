@@ -205,7 +205,7 @@ export const voices: Record<string, Clip> = {
   sound_i: { ms: 260, get source() { return require('./sound_i.mp3'); } },
   sound_j: { ms: 138, get source() { return require('./sound_j.mp3'); } },
   sound_k: { ms: 134, get source() { return require('./sound_k.mp3'); } },
-  sound_ks: { ms: 237, get source() { return require('./sound_ks.mp3'); } },
+  sound_ks: { ms: 412, get source() { return require('./sound_ks.mp3'); } },
   sound_kw: { ms: 249, get source() { return require('./sound_kw.mp3'); } },
   sound_l: { ms: 480, get source() { return require('./sound_l.mp3'); } },
   sound_m: { ms: 480, get source() { return require('./sound_m.mp3'); } },

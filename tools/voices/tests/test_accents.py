@@ -1,6 +1,6 @@
 import pytest
 
-from accents import RULES, matches, respell, ways_of
+from accents import RULES, marked_symbols, matches, respell, ways_of
 from corrections import corrected
 from paths import LANGUAGES, TOOL, play_words, read_table
 
@@ -58,3 +58,17 @@ def test_corrected_words_stay_corrected(language: str, text: str, phonemes: str)
     table = read_table(TOOL / "phonemes" / f"{language}.json")
     said = {table[key] for key, word in play_words(language).items() if word == text}
     assert said <= {phonemes}
+
+
+def test_marks_belong_to_the_symbol_before_them() -> None:
+    assert marked_symbols("kʰ~~a+p|") == [("k", ""), ("ʰ", "~~"), ("a", "+"), ("p", "|")]
+
+
+def test_only_a_mandarin_words_first_aspirate_is_given_breath() -> None:
+    symbols = marked_symbols(respell("pʰau↘pʰau", "zh"))
+    assert [place for place, (_, marks) in enumerate(symbols) if marks] == [1]
+
+
+def test_korean_stops_have_three_lengths_of_breath() -> None:
+    tense, lax, aspirated = (respell(word, "ko").count("~") for word in ("t͈aɭ", "taɭ", "tʰaɭ"))
+    assert 0 == tense < lax < aspirated

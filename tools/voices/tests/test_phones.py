@@ -2,7 +2,7 @@ import numpy as np
 
 from alignment import Aligner, Utterance
 from margins import margin_of
-from phones import are_neighbours, ends_in_release, phones_of
+from phones import are_neighbours, ends_in_release, has_burst, phones_of
 
 
 def test_marks_stay_with_their_sound() -> None:
@@ -45,3 +45,13 @@ def test_the_aligner_finds_edges_that_it_was_never_told() -> None:
     aligner = Aligner([say(word, list(chance.integers(8, 20, 3))) for word in words])
     edges = [span.stop for span in aligner.spans(*say("sam", [25, 8, 16]))]
     assert np.abs(np.subtract(edges, [30, 38, 54])).max() <= 2
+
+
+def test_a_stop_and_an_affricate_have_a_burst() -> None:
+    assert all(map(has_burst, ["k͈", "b", "tʃ", "ꭧʰ"]))
+    assert not any(map(has_burst, ["s", "m", "a"]))
+
+
+def test_mandarin_keeps_the_vowel_of_men_apart_from_that_of_meng() -> None:
+    assert phones_of("mə↗n", "zh") == ["m", "ə", "n"]
+    assert phones_of("mə↗ŋ", "zh") == ["m", "ɤ", "ŋ"]

@@ -25,3 +25,11 @@ def test_every_clip_is_by_the_speaker_of_its_language(language: str) -> None:
 def test_no_clip_has_sounds_of_its_own(language: str) -> None:
     for record in read_records(language).values():
         assert record.symbols == respell(record.phonemes, language)
+
+
+@pytest.mark.parametrize(
+    ("text", "written"),
+    [("车 che1", "车"), ("你好！", "你好"), ("잘 자요.", "잘 자요"), ("a b1", "a b1")],
+)
+def test_a_record_is_written_without_its_pinyin_or_closing_mark(text: str, written: str) -> None:
+    assert Record(text, "", "", "").written == written
