@@ -20,7 +20,7 @@ const UNWANTED_FEATURES = [
   // Chrome builds these for the address bar of each new window, at a second of processor time.
   'WebUIOmniboxPopup',
   'WebUIOmniboxAimPopup',
-  // This list replaces Playwright's own. Of that, these hold back input or use the network.
+  // This list replaces Playwright's own. Of that, these affect input, the network or closing.
   'PaintHolding',
   'HttpsUpgrades',
   'MediaRouter',
